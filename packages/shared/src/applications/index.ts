@@ -1,0 +1,3 @@
+export * from './applications';
+export * from './routes';
+export * from './statuses';

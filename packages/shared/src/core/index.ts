@@ -1,0 +1,6 @@
+export * from './calendar-date';
+export * from './lists';
+export * from './messages';
+export * from './refusal';
+export * from './route';
+export * from './values';

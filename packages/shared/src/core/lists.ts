@@ -1,0 +1,19 @@
+import { z } from 'zod';
+import { queryNumber } from './values';
+
+export const pageQuery = z.object({
+  cursor: z.string().max(500).optional(),
+  limit: queryNumber(1, 100).int().default(20),
+});
+export type PageQuery = z.output<typeof pageQuery>;
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+export function pageOf<Item extends z.ZodType>(
+  item: Item,
+): z.ZodObject<{ items: z.ZodArray<Item>; nextCursor: z.ZodNullable<z.ZodString> }> {
+  return z.object({ items: z.array(item), nextCursor: z.string().nullable() });
+}

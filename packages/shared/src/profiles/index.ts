@@ -1,0 +1,3 @@
+export * from './entries';
+export * from './members';
+export * from './routes';

@@ -1,0 +1,3 @@
+export * from './pay';
+export * from './routes';
+export * from './vacancies';
