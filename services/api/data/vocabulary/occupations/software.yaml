@@ -1,0 +1,37 @@
+Application development:
+  Software Engineer: { names: [Software Developer, Programmer, Developer, SWE, Software Development Engineer, SDE, Application Developer, Computer Programmer, C++ Developer], related: [Backend Developer, Full Stack Developer, Frontend Developer], skills: [Software Development, Git, Algorithms, SQL, Unit Testing, Code Review] }
+  Backend Developer: { names: [Backend Engineer, Back End Developer, API Developer, Python Developer, Node.js Developer, Golang Developer, Ruby on Rails Developer, Backend Software Engineer], related: [Software Engineer, Full Stack Developer, Java Developer], skills: [REST APIs, SQL, Microservices, PostgreSQL, Docker, Python] }
+  Frontend Developer: { names: [Frontend Engineer, Front End Developer, UI Developer, React Developer, JavaScript Developer, Angular Developer, Vue Developer, UI Engineer], related: [Full Stack Developer, Web Developer, Software Engineer], skills: [JavaScript, TypeScript, React, CSS, HTML] }
+  Full Stack Developer: { names: [Full Stack Engineer, Fullstack Developer, Full Stack Software Engineer, MERN Stack Developer, Web Application Developer], related: [Backend Developer, Frontend Developer, Software Engineer], skills: [JavaScript, React, Node.js, SQL, REST APIs, TypeScript] }
+  Web Developer: { names: [Website Developer, WordPress Developer, PHP Developer, Webmaster, Shopify Developer, Drupal Developer, Laravel Developer], related: [Frontend Developer, Full Stack Developer, Web Designer], skills: [HTML, CSS, JavaScript, PHP, WordPress] }
+  Java Developer: { names: [Java Engineer, Java Software Engineer, J2EE Developer, Spring Boot Developer, Scala Developer], related: [Backend Developer, Software Engineer, ".NET Developer"], skills: [Java, Spring Boot, Microservices, SQL, Hibernate] }
+  ".NET Developer": { names: ["C# Developer", Dotnet Developer, ASP.NET Developer, ".NET Engineer", "C# Software Engineer"], related: [Backend Developer, Software Engineer, Java Developer], skills: ["C#", ".NET", ASP.NET, SQL Server, Azure] }
+  Blockchain Developer: { names: [Smart Contract Engineer, Solidity Developer, Web3 Developer, Blockchain Engineer, Protocol Engineer], related: [Backend Developer, Software Engineer, Full Stack Developer], skills: [Blockchain, Solidity, Smart Contracts, Cryptography, Rust] }
+  Mainframe Developer: { names: [COBOL Developer, COBOL Programmer, Mainframe Programmer, RPG Developer, AS400 Developer], related: [Software Engineer, Database Developer, Systems Analyst], skills: [COBOL, JCL, Db2, CICS, z/OS] }
+
+Mobile development:
+  Mobile Developer: { names: [Mobile App Developer, Mobile Engineer, App Developer, React Native Developer, Flutter Developer], related: [iOS Developer, Android Developer, Frontend Developer], skills: [React Native, Flutter, iOS Development, Android Development, REST APIs] }
+  iOS Developer: { names: [iOS Engineer, Swift Developer, iPhone Developer, iOS Software Engineer, macOS Developer], related: [Mobile Developer, Android Developer, Software Engineer], skills: [Swift, iOS Development, SwiftUI, Xcode, Objective-C] }
+  Android Developer: { names: [Android Engineer, Kotlin Developer, Android Software Engineer, Android App Developer, Android Programmer], related: [Mobile Developer, iOS Developer, Java Developer], skills: [Kotlin, Android Development, Jetpack Compose, Java, Gradle] }
+
+Systems and games:
+  Embedded Software Engineer: { names: [Firmware Engineer, Embedded Developer, Embedded Systems Engineer, IoT Engineer, Kernel Developer, Systems Programmer], related: [Electronics Engineer, Software Engineer, Robotics Engineer], skills: [C, C++, Embedded Systems, RTOS, Microcontrollers] }
+  Game Developer: { names: [Game Programmer, Unity Developer, Gameplay Programmer, Unreal Developer, Graphics Programmer, VR Developer], related: [Software Engineer, Game Designer, "3D Artist"], skills: [Unity, Unreal Engine, C++, "C#", Shader Programming] }
+  Game Designer: { names: [Level Designer, Narrative Designer, Gameplay Designer, Game Systems Designer, Game Economy Designer], related: [Game Developer, "3D Artist", UX Designer], skills: [Game Design, Level Design, Unity, Prototyping, Unreal Engine] }
+
+Software testing:
+  QA Engineer: { names: [Software Tester, QA Analyst, QA Tester, Test Analyst, Manual Tester, Quality Assurance Engineer, Game Tester], related: [Test Automation Engineer, Test Manager, Software Engineer], skills: [Manual Testing, Test Planning, Regression Testing, API Testing, Jira] }
+  Test Automation Engineer: { names: [SDET, QA Automation Engineer, Automation Tester, Software Development Engineer in Test, Performance Tester], related: [QA Engineer, Software Engineer, Test Manager], skills: [Test Automation, Selenium, Playwright, API Testing, CI/CD] }
+  Test Manager: { names: [QA Manager, Head of QA, Software Quality Manager, UAT Manager, Test Coordinator], related: [QA Engineer, Test Automation Engineer, Engineering Manager], skills: [Test Planning, Test Automation, People Management, User Acceptance Testing, ISTQB] }
+
+Engineering leadership:
+  Engineering Manager: { names: [Software Engineering Manager, Software Development Manager, Director of Engineering, Head of Engineering, Development Team Leader], related: [Software Architect, Chief Technology Officer, Software Engineer], skills: [People Management, Software Development, Agile, Software Architecture, Mentoring] }
+  Software Architect: { names: [Technical Architect, Application Architect, Software Design Architect, Java Architect, Systems Architect], related: [Software Engineer, Solutions Architect, Engineering Manager], skills: [Software Architecture, Distributed Systems, Microservices, Design Patterns, API Design] }
+  Chief Technology Officer: { names: [CTO, VP of Engineering, Head of Technology, Technology Director, Technical Co-Founder], related: [Engineering Manager, Chief Information Officer, Software Architect], skills: [IT Strategy, Executive Leadership, Software Architecture, People Management, Product Strategy] }
+  Developer Advocate: { names: [Developer Relations Engineer, DevRel, Developer Evangelist, Technical Evangelist, Developer Educator], related: [Software Engineer, Technical Writer, Sales Engineer], skills: [Software Development, Public Speaking, Technical Writing, Community Management, REST APIs] }
+
+Product and delivery:
+  Product Manager: { names: [Technical Product Manager, Digital Product Manager, Head of Product, Director of Product, Chief Product Officer, Group Product Manager, VP of Product], related: [Product Owner, Product Marketing Manager, Business Analyst], skills: [Product Management, Product Roadmapping, Product Strategy, Product Discovery, Stakeholder Management] }
+  Product Owner: { names: [Agile Product Owner, Technical Product Owner, Digital Product Owner, Scrum Product Owner, Platform Product Owner], related: [Product Manager, Business Analyst, Scrum Master], skills: [Backlog Management, User Stories, Scrum, Jira, Stakeholder Management] }
+  Scrum Master: { names: [Agile Coach, Agile Delivery Manager, Release Train Engineer, Iteration Manager, Agile Project Manager], related: [IT Project Manager, Product Owner, Project Manager], skills: [Scrum, Agile, Facilitation, Kanban, Jira] }
+  IT Project Manager: { names: [Technical Project Manager, Technical Program Manager, TPM, Software Project Manager, Digital Project Manager, Delivery Manager], related: [Project Manager, Scrum Master, Program Manager], skills: [Project Management, Agile, Stakeholder Management, Risk Management, Jira] }

@@ -1,0 +1,112 @@
+Ledgers:
+  Bookkeeping: []
+  Accounts Payable: [purchase ledger]
+  Accounts Receivable: [sales ledger]
+  Account Reconciliation: [bank reconciliation, reconciliations]
+  General Ledger: []
+  Invoicing: []
+  Journal Entries: []
+  Credit Control: []
+  Debt Collection: []
+
+Reporting:
+  Accounting: []
+  Financial Reporting: []
+  Month-End Close: []
+  GAAP: [US GAAP]
+  IFRS: []
+  Management Accounting: [management accounts]
+  Cost Accounting: []
+  Financial Consolidation: []
+  Fund Accounting: []
+  Revenue Recognition: []
+
+Audit:
+  Auditing: [external audit]
+  Internal Audit: []
+  Internal Controls: []
+  SOX: [Sarbanes-Oxley]
+  Forensic Accounting: []
+
+Tax:
+  Tax Preparation: [tax returns]
+  Corporate Tax: [corporation tax]
+  Tax Planning: []
+  VAT: []
+  Transfer Pricing: []
+
+Finance credentials:
+  CPA: [Certified Public Accountant]
+  ACCA: []
+  CIMA: []
+  AAT: []
+  CFA: [Chartered Financial Analyst]
+  CFP: [Certified Financial Planner]
+  Series 7: []
+  FRM: []
+
+Accounting software:
+  QuickBooks: []
+  Xero: []
+  Sage: [Sage 50]
+  Sage Intacct: []
+  NetSuite: []
+  SAP FICO: []
+  Hyperion: []
+  Anaplan: []
+
+Financial planning:
+  Financial Analysis: []
+  Financial Modeling: [financial modelling]
+  Budgeting: [budget management]
+  Forecasting: []
+  FP&A: []
+  Variance Analysis: []
+  Cash Flow Management: []
+  Treasury Management: []
+
+Investing:
+  Valuation: []
+  Mergers and Acquisitions: [M&A]
+  Due Diligence: []
+  Equity Research: []
+  Portfolio Management: []
+  Securities Trading: []
+  Derivatives: []
+  Fixed Income: []
+  Bloomberg Terminal: []
+  Private Equity: []
+  Investor Relations: []
+  Trade Settlement: []
+
+Banking:
+  Retail Banking: []
+  Commercial Lending: []
+  Credit Analysis: []
+  Loan Processing: []
+  Mortgage Lending: [mortgage origination]
+  NMLS: []
+  CeMAP: []
+  Wealth Management: []
+  Retirement Planning: []
+
+Risk:
+  Risk Management: []
+  Regulatory Compliance: []
+  Anti-Money Laundering: [AML]
+  KYC: [know your customer]
+  Fraud Detection: [fraud prevention]
+  Credit Risk: []
+  Market Risk: []
+  Operational Risk: []
+
+Insurance:
+  Underwriting: []
+  Claims Handling: [claims processing]
+  Loss Adjusting: []
+  Actuarial Modeling: [actuarial modelling]
+  Insurance Sales: []
+  Property and Casualty: [P&C]
+  Life Insurance: []
+  Reinsurance: []
+  Policy Administration: []

@@ -1,0 +1,21 @@
+Assisting:
+  Administrative Support: []
+  Calendar Management: [diary management]
+  Travel Arrangements: []
+  Minute Taking: []
+  Expense Reporting: []
+  Office Management: []
+  Appointment Scheduling: []
+  Reception Duties: []
+  Switchboard: []
+
+Clerical work:
+  Data Entry: []
+  Typing: [touch typing]
+  Filing: []
+  Records Management: [record keeping]
+  Document Control: []
+  Transcription: [audio typing]
+  Mail Handling: []
+  Shorthand: []
+  Stenography: []

@@ -1,0 +1,73 @@
+Life science methods:
+  Molecular Biology: []
+  PCR: [polymerase chain reaction]
+  qPCR: []
+  Cell Culture: [tissue culture]
+  ELISA: []
+  Western Blot: []
+  Flow Cytometry: []
+  CRISPR: []
+  DNA Sequencing: []
+  Next-Generation Sequencing: [NGS]
+  Microscopy: []
+  Protein Purification: []
+
+Life science fields:
+  Microbiology: []
+  Biochemistry: []
+  Immunology: []
+  Genetics: []
+  Genomics: []
+  Bioinformatics: []
+  Toxicology: []
+  Neuroscience: []
+  Food Science: []
+
+Chemistry:
+  Analytical Chemistry: []
+  Organic Chemistry: [organic synthesis]
+  HPLC: []
+  Gas Chromatography: []
+  Mass Spectrometry: []
+  LC-MS: []
+  Spectroscopy: []
+  Formulation Development: []
+  Method Validation: []
+
+Laboratory practice:
+  Laboratory Techniques: []
+  Sample Preparation: []
+  Laboratory Safety: [lab safety]
+  LIMS: []
+  Good Laboratory Practice: []
+  Experimental Design: [design of experiments]
+  Scientific Writing: []
+
+Trials:
+  Clinical Trials: [clinical research]
+  Good Clinical Practice: [ICH-GCP]
+  Clinical Monitoring: []
+  Clinical Data Management: []
+  Regulatory Affairs: [regulatory submissions]
+  Pharmacovigilance: []
+  Medical Writing: []
+  CDISC: []
+
+Physical sciences:
+  Physics: []
+  Mathematics: [maths]
+  Geology: []
+  Geophysics: []
+  Meteorology: []
+  Oceanography: []
+  Mathematical Modeling: [mathematical modelling]
+
+Social research:
+  Qualitative Research: []
+  Quantitative Research: []
+  Survey Design: []
+  Econometrics: []
+  Economic Analysis: []
+  Fieldwork: []
+  Literature Review: []
+  Archaeology: []
