@@ -1,3 +1,4 @@
 export * from './applications';
 export * from './routes';
+export * from './snapshot';
 export * from './statuses';

@@ -1,0 +1,2 @@
+#!/usr/bin/env node
+import '../services/api/dist/cli.js';

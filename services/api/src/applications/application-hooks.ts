@@ -1,0 +1,17 @@
+import { Injectable } from '@nestjs/common';
+import type { ApplicationStatus } from '@rung/shared/applications';
+import { Hook } from '../platform/hook';
+import type { VacancyRecord } from '../vacancies/vacancies.queries';
+import type { ApplicationRow } from './applications.tables';
+
+export interface ApplicationChange {
+  application: ApplicationRow;
+  vacancy: VacancyRecord;
+}
+
+@Injectable()
+export class ApplicationHooks {
+  readonly submitted = new Hook<ApplicationChange>();
+  /** `steps` are the statuses passed through, ending with the one that the application now has. */
+  readonly moved = new Hook<ApplicationChange & { steps: ApplicationStatus[]; actorId: string }>();
+}

@@ -1,0 +1,63 @@
+import { Injectable } from '@nestjs/common';
+import type { ApplicationStatus } from '@rung/shared/applications';
+import { appLinks } from '@rung/shared/links';
+import { NotificationService } from '../notifications/notifications.service';
+import { OrganizationService } from '../organizations/organizations.service';
+import { LiveEvents } from '../platform/live-events';
+import { MemberService } from '../profiles/members.service';
+import { type ApplicationChange, ApplicationHooks } from './application-hooks';
+
+type Wording = (name: string, title: string) => string;
+
+const TO_APPLICANT: Partial<Record<ApplicationStatus, Wording>> = {
+  viewed: (employer, title) => `${employer} viewed your application for ${title}.`,
+  shortlisted: (employer, title) => `${employer} shortlisted you for ${title}.`,
+  rejected: (employer, title) => `${employer} is not taking your application for ${title} further.`,
+  hired: (employer, title) => `${employer} hired you as ${title}. Congratulations!`,
+  withdrawn: (employer, title) => `You withdrew your application for ${title} at ${employer}.`,
+};
+
+const TO_ADMINS: Partial<Record<ApplicationStatus, Wording>> = {
+  submitted: (applicant, title) => `${applicant} applied for ${title}.`,
+  withdrawn: (applicant, title) => `${applicant} withdrew their application for ${title}.`,
+};
+
+/** Tells both sides when an application arrives or moves. */
+@Injectable()
+export class ApplicationNotices {
+  constructor(
+    private readonly notifications: NotificationService,
+    private readonly live: LiveEvents,
+    private readonly members: MemberService,
+    private readonly organizations: OrganizationService,
+    hooks: ApplicationHooks,
+  ) {
+    hooks.submitted.listen((change) => this.announce(change));
+    hooks.moved.listen((change) => this.announce(change));
+  }
+
+  private async announce({ application, vacancy }: ApplicationChange): Promise<void> {
+    const { id, status, userId } = application;
+    const { adminIds, name } = await this.organizations.get(vacancy.orgId);
+
+    const toApplicant = TO_APPLICANT[status];
+    if (toApplicant) {
+      await this.notifications.notify([userId], {
+        type: `application.${status}`,
+        text: toApplicant(name, vacancy.title),
+        targetPath: appLinks.application(id),
+      });
+    }
+    const toAdmins = TO_ADMINS[status];
+    if (toAdmins) {
+      await this.notifications.notify(adminIds, {
+        type: `applicant.${status}`,
+        text: toAdmins((await this.members.get(userId)).displayName, vacancy.title),
+        targetPath: appLinks.review(vacancy.id, id),
+        actorId: userId,
+      });
+    }
+    const paths = ['/applications', '/opportunities', `/vacancies/${vacancy.id}`, '/vacancies/mine'];
+    this.live.publish([userId, ...adminIds], 'stale', { paths });
+  }
+}

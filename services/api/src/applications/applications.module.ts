@@ -1,0 +1,26 @@
+import { Module } from '@nestjs/common';
+import { MediaModule } from '../media/media.module';
+import { NotificationsModule } from '../notifications/notifications.module';
+import { OrganizationsModule } from '../organizations/organizations.module';
+import { ProfilesModule } from '../profiles/profiles.module';
+import { VacanciesModule } from '../vacancies/vacancies.module';
+import { ApplicationHooks } from './application-hooks';
+import { ApplicationNotices } from './application-notices';
+import { ApplicationsController } from './applications.controller';
+import { ApplicationQueries } from './applications.queries';
+import { ApplicationService } from './applications.service';
+import { SubmissionService } from './submission.service';
+
+@Module({
+  imports: [MediaModule, ProfilesModule, NotificationsModule, OrganizationsModule, VacanciesModule],
+  controllers: [ApplicationsController],
+  providers: [
+    ApplicationQueries,
+    ApplicationService,
+    ApplicationHooks,
+    ApplicationNotices,
+    SubmissionService,
+  ],
+  exports: [ApplicationService, ApplicationHooks, SubmissionService],
+})
+export class ApplicationsModule {}

@@ -1,0 +1,129 @@
+import { Injectable } from '@nestjs/common';
+import type { ApplicationStatus } from '@rung/shared/applications';
+import type { Page, PageQuery } from '@rung/shared/core';
+import type { MemberSummary } from '@rung/shared/profiles';
+import { and, eq, getTableColumns } from 'drizzle-orm';
+import { administeredBy } from '../organizations/organizations.tables';
+import { now } from '../platform/clock';
+import { Database } from '../platform/database/database';
+import { onlyRow } from '../platform/database/only-row';
+import { creationOf, cutPage, TimeOrder } from '../platform/database/paging';
+import { members, memberSummaryColumns } from '../profiles/profiles.tables';
+import {
+  applicationFiles,
+  type ApplicationMoveRow,
+  applicationMoves,
+  type ApplicationRow,
+  applications,
+  applicationSnapshots,
+  type Snapshots,
+} from './applications.tables';
+
+export type OwnApplicationsQuery = PageQuery & { status?: ApplicationStatus };
+
+const newestFirst = new TimeOrder(applications.createdAt, applications.id);
+
+@Injectable()
+export class ApplicationQueries {
+  constructor(private readonly db: Database) {}
+
+  /** Gives nothing when the member already has a live application for the vacancy. */
+  async insert(application: typeof applications.$inferInsert): Promise<ApplicationRow | undefined> {
+    const [row] = await this.db.orm
+      .insert(applications)
+      .values(application)
+      .onConflictDoNothing()
+      .returning();
+    return row;
+  }
+
+  async keepWhatWasSent(applicationId: string, snapshots: Snapshots, fileUrls: string[]): Promise<void> {
+    await this.db.orm.insert(applicationSnapshots).values({ applicationId, ...snapshots });
+    if (fileUrls.length === 0) return;
+    await this.db.orm
+      .insert(applicationFiles)
+      .values(fileUrls.map((fileUrl) => ({ applicationId, fileUrl })))
+      .onConflictDoNothing();
+  }
+
+  /** With `lock`, moves of the same application take turns. */
+  async byId(
+    id: string,
+    viewerId: string,
+    lock = false,
+  ): Promise<(ApplicationRow & { viewerIsAdmin: boolean }) | undefined> {
+    const query = this.db.orm
+      .select({
+        ...getTableColumns(applications),
+        viewerIsAdmin: administeredBy(viewerId, applications.orgId),
+      })
+      .from(applications)
+      .where(eq(applications.id, id));
+    const [row] = await (lock ? query.for('no key update') : query);
+    return row;
+  }
+
+  async whatWasSent({ id, userId }: ApplicationRow): Promise<Snapshots & { applicant: MemberSummary }> {
+    const rows = await this.db.orm
+      .select({ ...getTableColumns(applicationSnapshots), applicant: memberSummaryColumns })
+      .from(applicationSnapshots)
+      .innerJoin(members, eq(members.id, userId))
+      .where(eq(applicationSnapshots.applicationId, id));
+    return onlyRow(rows);
+  }
+
+  history(id: string): Promise<ApplicationMoveRow[]> {
+    return this.db.orm
+      .select()
+      .from(applicationMoves)
+      .where(eq(applicationMoves.applicationId, id))
+      .orderBy(applicationMoves.createdAt, applicationMoves.id);
+  }
+
+  recordSteps(
+    applicationId: string,
+    steps: ApplicationStatus[],
+    actorId: string,
+  ): Promise<ApplicationMoveRow[]> {
+    return this.db.orm
+      .insert(applicationMoves)
+      .values(steps.map((status) => ({ applicationId, status, actorId })))
+      .returning();
+  }
+
+  async setStatus(id: string, status: ApplicationStatus): Promise<ApplicationRow> {
+    return onlyRow(
+      await this.db.orm
+        .update(applications)
+        .set({ status, updatedAt: now() })
+        .where(eq(applications.id, id))
+        .returning(),
+    );
+  }
+
+  async ofMember(userId: string, query: OwnApplicationsQuery): Promise<Page<ApplicationRow>> {
+    const rows = await this.db.orm
+      .select()
+      .from(applications)
+      .where(
+        and(
+          eq(applications.userId, userId),
+          query.status && eq(applications.status, query.status),
+          newestFirst.after(query),
+        ),
+      )
+      .orderBy(...newestFirst.columns)
+      .limit(query.limit + 1);
+    return cutPage(rows, query, creationOf);
+  }
+
+  async wasFileSentTo(fileUrl: string, adminId: string): Promise<boolean> {
+    const rows = await this.db.orm
+      .select({ id: applications.id })
+      .from(applicationFiles)
+      .innerJoin(applications, eq(applications.id, applicationFiles.applicationId))
+      .where(and(eq(applicationFiles.fileUrl, fileUrl), administeredBy(adminId, applications.orgId)))
+      .limit(1);
+    return rows.length > 0;
+  }
+}

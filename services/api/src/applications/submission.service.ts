@@ -1,0 +1,55 @@
+import { Injectable } from '@nestjs/common';
+import { adSnapshot, type ApplicationInput, snapshotOf } from '@rung/shared/applications';
+import { MediaService } from '../media/media.service';
+import { againstRule, invalid } from '../platform/http/refusals';
+import { EntryService } from '../profiles/entries.service';
+import { MemberService } from '../profiles/members.service';
+import { VacancyService } from '../vacancies/vacancies.service';
+import { ApplicationHooks } from './application-hooks';
+import { ApplicationQueries } from './applications.queries';
+import type { FullApplication } from './applications.service';
+
+@Injectable()
+export class SubmissionService {
+  constructor(
+    private readonly queries: ApplicationQueries,
+    private readonly hooks: ApplicationHooks,
+    private readonly members: MemberService,
+    private readonly entries: EntryService,
+    private readonly vacancies: VacancyService,
+    private readonly media: MediaService,
+  ) {
+    media.allowReading((url, userId) => queries.wasFileSentTo(url, userId));
+  }
+
+  async submit(userId: string, input: ApplicationInput): Promise<FullApplication> {
+    const vacancy = await this.vacancies.visibleTo(userId, input.vacancyId);
+    const applicant = await this.members.withFields(userId);
+    const field = applicant.fields.find(({ id }) => id === input.fieldId);
+    if (!field) throw invalid('fieldId', 'Choose one of your professional fields.');
+    const cv = input.cvUrl
+      ? await this.media.owned({ url: input.cvUrl, ownerId: userId, field: 'cvUrl', types: ['document'] })
+      : undefined;
+
+    const application = await this.queries.insert({
+      ...input,
+      userId,
+      orgId: vacancy.orgId,
+      fieldName: field.name,
+      cvName: cv?.name,
+    });
+    if (!application) throw againstRule('already_applied', 'Already applied');
+
+    const entries = await this.entries.ofField(field.id);
+    const snapshots = { snapshot: snapshotOf(applicant, field.name, entries), ad: adSnapshot.parse(vacancy) };
+    const fileUrls = [cv?.url, ...entries.map((entry) => entry.fileUrl)].flatMap((url) => url ?? []);
+    await this.queries.keepWhatWasSent(application.id, snapshots, fileUrls);
+    const history = await this.queries.recordSteps(application.id, ['submitted'], userId);
+    // Late, because it locks the vacancy's row against other applicants until the commit.
+    await this.vacancies.admitApplicant(vacancy.id);
+
+    const counted = { ...vacancy, applicantCount: vacancy.applicantCount + 1 };
+    await this.hooks.submitted.run({ application, vacancy: counted });
+    return { ...application, ...snapshots, vacancy: counted, applicant, history };
+  }
+}

@@ -1,0 +1,19 @@
+import type { INestApplicationContext } from '@nestjs/common';
+import { verifyOrganizationCommand } from '../organizations/verify-organization.command';
+import { OperatorError } from '../platform/operator-error';
+import type { Invocation, OperatorCommand, Output } from './operator-command';
+
+export const OPERATOR_COMMANDS: OperatorCommand[] = [
+  // One line a command, in the order of `rung --help`.
+  verifyOrganizationCommand,
+];
+
+export function carryOut(
+  invocation: Invocation,
+  services: INestApplicationContext,
+  output: Output,
+): Promise<void> {
+  const command = OPERATOR_COMMANDS.find(({ name }) => name === invocation.name);
+  if (!command) throw new OperatorError(`The running server has no command ${invocation.name}. Restart it.`);
+  return command.run(invocation, services, output);
+}

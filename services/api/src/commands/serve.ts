@@ -1,0 +1,57 @@
+import type { AddressInfo } from 'node:net';
+import type { NestExpressApplication } from '@nestjs/platform-express';
+import { createServer } from '../create-server';
+import { asRefusal } from '../platform/http/refusal.filter';
+import { Log } from '../platform/log';
+import { OperatorError } from '../platform/operator-error';
+import { Scheduler } from '../platform/scheduler';
+import { type ServeFlags, Settings } from '../platform/settings';
+import { plantSampleWorld } from '../sample/plant-sample-world';
+import { acceptCommands } from './control-channel';
+import { lockDataFolder } from './data-lock';
+import { isExplained } from './operator-command';
+import { carryOut } from './operator-commands';
+
+async function listen(app: NestExpressApplication, { env: { PORT, HOST } }: Settings): Promise<string> {
+  const server = await app.listen(PORT, HOST).catch((error: NodeJS.ErrnoException) => {
+    throw new OperatorError(
+      error.code === 'EADDRINUSE'
+        ? `Port ${PORT} is in use. Stop what is using it, or set PORT to another.`
+        : `Cannot listen on ${HOST}:${PORT} (${error.code}). Check HOST and PORT.`,
+    );
+  });
+  const host = ['0.0.0.0', '::'].includes(HOST) ? 'localhost' : HOST;
+  return `http://${host.includes(':') ? `[${host}]` : host}:${(server.address() as AddressInfo).port}`;
+}
+
+function takeCommands(app: NestExpressApplication, dataDir: string): Promise<void> {
+  return acceptCommands(dataDir, async (invocation, output) => {
+    try {
+      await carryOut(invocation, app, output);
+    } catch (error) {
+      if (isExplained(error)) throw error;
+      app.get(Log).failure(`rung ${invocation.name}`, error);
+      throw asRefusal(error);
+    }
+  });
+}
+
+export async function serve(flags: ServeFlags): Promise<void> {
+  const settings = new Settings(process.env, flags);
+  const embedded = !settings.databaseUrl;
+  if (embedded && !lockDataFolder(settings.dataDir)) {
+    throw new OperatorError(`The data folder ${settings.dataDir} is in use by another Rung process.`);
+  }
+  const app = await createServer(settings);
+  try {
+    if (settings.sample) await plantSampleWorld(app);
+    if (embedded) await takeCommands(app, settings.dataDir);
+    const address = await listen(app, settings);
+    app.get(Scheduler).start();
+    for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void app.close());
+    console.log(`Rung is running at ${address}${settings.sample ? ' with sample data' : ''}`);
+  } catch (error) {
+    await app.close();
+    throw error;
+  }
+}

@@ -1,0 +1,87 @@
+import { randomUUID } from 'node:crypto';
+import { Injectable } from '@nestjs/common';
+import type { MediaType } from '@rung/shared/media';
+import type { ReceivedFile } from '../platform/http/endpoint';
+import { found, invalid, notFound, notSignedIn } from '../platform/http/refusals';
+import { type RateLimit, RateLimits } from '../platform/rate-limits';
+import { FileStore } from '../platform/storage/file-store';
+import { MediaQueries } from './media.queries';
+import { fileIdOf, fileUrlOf, type StoredFile } from './media.tables';
+import { prepareUpload } from './prepare-upload';
+
+const UPLOADS: RateLimit = { name: 'uploads', times: 600, perSeconds: 3600 };
+
+const TYPE_NAMES: Record<MediaType, string> = {
+  photo: 'a photo',
+  video: 'a video',
+  document: 'a PDF or DOCX',
+};
+
+export interface FileUse {
+  url: string;
+  ownerId: string;
+  /** The input that the file was given in, for the refusal. */
+  field: string;
+  types: MediaType[];
+}
+
+type ReadRule = (url: string, userId: string) => Promise<boolean>;
+
+export function storageKey(url: string, thumbnail = false): string {
+  return fileIdOf(url) + (thumbnail ? '.thumbnail' : '');
+}
+
+@Injectable()
+export class MediaService {
+  private readonly readRules: ReadRule[] = [];
+
+  constructor(
+    private readonly queries: MediaQueries,
+    private readonly store: FileStore,
+    private readonly limits: RateLimits,
+  ) {}
+
+  /** Lets a domain open the private files that it refers to, such as a CV to the admins it was sent to. */
+  allowReading(rule: ReadRule): void {
+    this.readRules.push(rule);
+  }
+
+  async save(ownerId: string, received: ReceivedFile): Promise<StoredFile> {
+    await this.limits.spend(UPLOADS, ownerId);
+    const { path, thumbnailPath, ...details } = await prepareUpload(received);
+    // Wholly random, because a public file's address is all that is needed to read it.
+    const url = fileUrlOf(randomUUID());
+    await this.store.put(storageKey(url), path);
+    if (thumbnailPath) await this.store.put(storageKey(url, true), thumbnailPath);
+    return this.queries.insert({ ...details, url, ownerId });
+  }
+
+  /** Checks that a member is attaching a file of their own, and of the right kind. */
+  async owned({ url, ownerId, field, types }: FileUse): Promise<StoredFile> {
+    const file = await this.queries.byUrl(url);
+    if (file?.ownerId !== ownerId) throw invalid(field, 'This file is not one of yours. Upload it again.');
+    if (!types.includes(file.type)) {
+      throw invalid(field, `Use ${types.map((type) => TYPE_NAMES[type]).join(' or ')}.`);
+    }
+    return file;
+  }
+
+  /** As `owned`, and the file then opens for anyone who has its address. */
+  async publish(use: FileUse): Promise<StoredFile> {
+    const file = await this.owned(use);
+    await this.queries.makePublic(file.url);
+    return file;
+  }
+
+  async get(url: string): Promise<StoredFile> {
+    return found(await this.queries.byUrl(url), 'file');
+  }
+
+  async readableBy(userId: string | undefined, url: string): Promise<StoredFile> {
+    const file = await this.get(url);
+    if (file.isPublic || file.ownerId === userId) return file;
+    if (!userId) throw notSignedIn();
+    for (const allows of this.readRules) if (await allows(url, userId)) return file;
+    throw notFound('file');
+  }
+}

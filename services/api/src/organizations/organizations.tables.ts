@@ -1,0 +1,44 @@
+import { type AnyColumn, type SQL, sql } from 'drizzle-orm';
+import { boolean, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { fileColumn, files } from '../media/media.tables';
+import { idColumn, stampColumn } from '../platform/database/columns';
+import { members } from '../profiles/profiles.tables';
+
+export const organizations = pgTable('organizations', {
+  id: idColumn(),
+  name: text().notNull(),
+  description: text().notNull().default(''),
+  logoUrl: fileColumn('logo_id').references(() => files.url, { onDelete: 'set null' }),
+  location: text(),
+  website: text(),
+  verified: boolean().notNull().default(false),
+  createdAt: stampColumn(),
+});
+export type OrganizationRow = typeof organizations.$inferSelect;
+
+/** Selects an `OrganizationSummary`. */
+export const organizationSummaryColumns = {
+  id: organizations.id,
+  name: organizations.name,
+  logoUrl: organizations.logoUrl,
+  verified: organizations.verified,
+};
+
+export const organizationAdmins = pgTable(
+  'organization_admins',
+  {
+    orgId: uuid()
+      .notNull()
+      .references(() => organizations.id, { onDelete: 'cascade' }),
+    userId: uuid()
+      .notNull()
+      .references(() => members.id, { onDelete: 'cascade' }),
+    createdAt: stampColumn(),
+  },
+  (table) => [primaryKey({ columns: [table.orgId, table.userId] }), index().on(table.userId, table.orgId)],
+);
+
+/** The condition that a member administers the organization in `orgId`. */
+export function administeredBy(userId: string, orgId: AnyColumn): SQL<boolean> {
+  return sql`${orgId} in (select own.org_id from ${organizationAdmins} own where own.user_id = ${userId})`;
+}

@@ -1,0 +1,31 @@
+import { Controller } from '@nestjs/common';
+import { memberRoutes as routes } from '@rung/shared/profiles';
+import { FollowService } from '../follows/follows.service';
+import { type Answer, type Call, Endpoint } from '../platform/http/endpoint';
+import { EntryService } from '../profiles/entries.service';
+import { MemberService } from '../profiles/members.service';
+
+/** A profile as others see it, gathered from the domains that each hold a part. */
+@Controller()
+export class MemberPageController {
+  constructor(
+    private readonly members: MemberService,
+    private readonly entries: EntryService,
+    private readonly follows: FollowService,
+  ) {}
+
+  @Endpoint(routes.profile)
+  async profile({ userId, params }: Call<typeof routes.profile>): Promise<Answer<typeof routes.profile>> {
+    const [member, entries, standing] = await Promise.all([
+      this.members.withFields(params.id),
+      this.entries.ofMember(params.id),
+      this.follows.standing(userId, params.id),
+    ]);
+    const fields = member.fields.map((field) => ({
+      ...field,
+      entries: entries.filter(({ fieldId }) => fieldId === field.id),
+      recommendations: [],
+    }));
+    return { ...member, ...standing, fields };
+  }
+}

@@ -1,0 +1,75 @@
+import { randomUUID } from 'node:crypto';
+import type { NestExpressApplication } from '@nestjs/platform-express';
+import { SwaggerModule } from '@nestjs/swagger';
+import { API_PREFIX, recordId, type Route } from '@rung/shared/core';
+import compression from 'compression';
+import cookieParser from 'cookie-parser';
+import type { Express, Request, RequestHandler, Response } from 'express';
+import helmet from 'helmet';
+import { pinoHttp } from 'pino-http';
+import { Log } from '../log';
+import { Settings } from '../settings';
+import { describeApi } from './openapi';
+import { paramNames, RouteCatalog } from './route-catalog';
+import { serveWebApp } from './web-app';
+
+function securityHeaders(): RequestHandler {
+  return helmet({
+    contentSecurityPolicy: {
+      directives: {
+        // Picked files are shown and read through blob: and data: addresses before they are uploaded.
+        'img-src': ["'self'", 'blob:', 'data:'],
+        'media-src': ["'self'", 'blob:'],
+        'connect-src': ["'self'", 'blob:', 'data:'],
+        'font-src': ["'self'"],
+        'style-src': ["'self'", "'unsafe-inline'"],
+        // It would break plain HTTP on a local network.
+        'upgrade-insecure-requests': null,
+      },
+    },
+  });
+}
+
+function requestLog({ logger }: Log): RequestHandler {
+  return pinoHttp<Request, Response>({
+    logger,
+    genReqId: (_request, response) => {
+      const id = randomUUID();
+      response.setHeader('X-Request-Id', id);
+      return id;
+    },
+    autoLogging: logger.isLevelEnabled('info'),
+    // The route's pattern stands in for the address, which can hold a search or a signed link.
+    customSuccessObject: (request, _response, entry: object) => ({
+      ...entry,
+      route: (request.route as { path?: string } | undefined)?.path,
+    }),
+    serializers: {
+      req: ({ id, method }: Request) => ({ id, method }),
+      res: ({ statusCode }: Response) => ({ statusCode }),
+    },
+  });
+}
+
+/** Lets an id match only a UUID, so `/vacancies/:id` never shadows `/vacancies/mine` and a bad id is a 404. */
+function matchIdsStrictly(express: Express, routes: Route[]): void {
+  for (const name of new Set(routes.flatMap(paramNames).filter((param) => /^id$|Id$/.test(param)))) {
+    express.param(name, (request, _response, next, value: string) => {
+      const id = recordId.safeParse(value);
+      if (!id.success) return next('route');
+      request.params[name] = id.data;
+      next();
+    });
+  }
+}
+
+export function configureHttp(app: NestExpressApplication): void {
+  const routes = app.get(RouteCatalog).all();
+  app.set('trust proxy', app.get(Settings).env.TRUSTED_PROXIES);
+  app.set('etag', false);
+  app.use(requestLog(app.get(Log)), securityHeaders(), serveWebApp(), compression({ threshold: '4kb' }));
+  app.use(`${API_PREFIX}/auth`, cookieParser());
+  app.useBodyParser('json', { limit: '1mb' });
+  matchIdsStrictly(app.getHttpAdapter().getInstance(), routes);
+  SwaggerModule.setup('api/docs', app, () => describeApi(routes));
+}

@@ -1,0 +1,41 @@
+import { Injectable } from '@nestjs/common';
+import { type RateLimiterAbstract, RateLimiterMemory } from 'rate-limiter-flexible';
+import { tooOften } from './http/refusals';
+import { Settings } from './settings';
+
+export interface RateLimit {
+  name: string;
+  times: number;
+  perSeconds: number;
+}
+
+@Injectable()
+export class RateLimits {
+  private readonly limiters = new Map<string, RateLimiterAbstract>();
+  /** Off for benchmarks. A daily quota that is counted in the database checks this too. */
+  readonly enforced: boolean;
+
+  constructor(settings: Settings) {
+    this.enforced = settings.env.RATE_LIMITS === 'on';
+  }
+
+  /** Counts one use by `key`, and refuses the request once there are too many. */
+  async spend(limit: RateLimit, key: string): Promise<void> {
+    if (!this.enforced) return;
+    const { consumedPoints, msBeforeNext } = await this.limiter(limit).penalty(key);
+    if (consumedPoints > limit.times) throw tooOften(Math.ceil(msBeforeNext / 1000));
+  }
+
+  /** Gives back a use that turned out to be harmless, such as a sign-in that succeeded. */
+  async refund(limit: RateLimit, key: string): Promise<void> {
+    if (this.enforced) await this.limiter(limit).reward(key);
+  }
+
+  private limiter({ name, times, perSeconds }: RateLimit): RateLimiterAbstract {
+    const limiter =
+      this.limiters.get(name) ??
+      new RateLimiterMemory({ keyPrefix: name, points: times, duration: perSeconds });
+    this.limiters.set(name, limiter);
+    return limiter;
+  }
+}

@@ -1,0 +1,37 @@
+import { Injectable } from '@nestjs/common';
+import { eq } from 'drizzle-orm';
+import { Database } from '../platform/database/database';
+import { type MemberRow, members } from './profiles.tables';
+
+@Injectable()
+export class MemberQueries {
+  constructor(private readonly db: Database) {}
+
+  /** Gives nothing when the address already has an account. */
+  async insert(email: string): Promise<MemberRow | undefined> {
+    const [member] = await this.db.orm.insert(members).values({ email }).onConflictDoNothing().returning();
+    return member;
+  }
+
+  async byId(id: string): Promise<MemberRow | undefined> {
+    const [member] = await this.db.orm.select().from(members).where(eq(members.id, id));
+    return member;
+  }
+
+  async byEmail(email: string): Promise<MemberRow | undefined> {
+    const [member] = await this.db.orm.select().from(members).where(eq(members.email, email));
+    return member;
+  }
+
+  async update(id: string, changes: Partial<MemberRow>): Promise<void> {
+    await this.db.orm
+      .update(members)
+      .set({ ...changes, id })
+      .where(eq(members.id, id));
+  }
+
+  /** Makes one member's edits take turns, so that counts and names can be checked before writing. */
+  async lock(id: string): Promise<void> {
+    await this.db.orm.select({ id: members.id }).from(members).where(eq(members.id, id)).for('no key update');
+  }
+}

@@ -1,0 +1,36 @@
+import { type DynamicModule, Module } from '@nestjs/common';
+import { AccountsModule } from './accounts/accounts.module';
+import { ApplicationsModule } from './applications/applications.module';
+import { FollowsModule } from './follows/follows.module';
+import { InstanceModule } from './instance/instance.module';
+import { MediaModule } from './media/media.module';
+import { NotificationsModule } from './notifications/notifications.module';
+import { OrganizationsModule } from './organizations/organizations.module';
+import { PagesModule } from './pages/pages.module';
+import { PlatformModule } from './platform/platform.module';
+import type { Settings } from './platform/settings';
+import { ProfilesModule } from './profiles/profiles.module';
+import { SampleModule } from './sample/sample.module';
+import { VacanciesModule } from './vacancies/vacancies.module';
+
+/** The domains, lowest first: each may depend only on those before it. */
+@Module({
+  imports: [
+    InstanceModule,
+    MediaModule,
+    ProfilesModule,
+    AccountsModule,
+    NotificationsModule,
+    OrganizationsModule,
+    VacanciesModule,
+    FollowsModule,
+    ApplicationsModule,
+    PagesModule,
+    SampleModule,
+  ],
+})
+export class RungModule {
+  static forSettings(settings: Settings): DynamicModule {
+    return { module: RungModule, imports: [PlatformModule.forSettings(settings)] };
+  }
+}

@@ -1,0 +1,35 @@
+import type { INestApplicationContext } from '@nestjs/common';
+import { Database } from '../platform/database/database';
+import { OperatorError } from '../platform/operator-error';
+import { MemberService } from '../profiles/members.service';
+import { members } from '../profiles/profiles.tables';
+import { plantApplications } from './plant-applications';
+import { plantEmployers } from './plant-employers';
+import { plantMembers } from './plant-members';
+import { SAMPLE_ACCOUNTS } from './sample-accounts';
+import type { Planter, SampleWorld } from './sample-world';
+
+const PLANTERS: Planter[] = [
+  // One line a feature; each may build on those before it.
+  plantEmployers,
+  plantApplications,
+];
+
+/** Fills an empty database, all or nothing. One that already has the sample world is left as it is. */
+export async function plantSampleWorld(services: INestApplicationContext): Promise<void> {
+  const db = services.get(Database);
+  const planted = await Promise.all(
+    Object.values(SAMPLE_ACCOUNTS).map(({ email }) => services.get(MemberService).byEmail(email)),
+  );
+  if (planted.some(Boolean)) return;
+  if ((await db.orm.$count(members)) > 0) {
+    throw new OperatorError(
+      'This database has real members, and sample accounts would let anyone in. Drop --sample.',
+    );
+  }
+  await db.transaction(async () => {
+    const people = await plantMembers(services);
+    const world: SampleWorld = { services, ...people, organizations: [], vacancies: [], applications: [] };
+    for (const plant of PLANTERS) await plant(world);
+  });
+}

@@ -1,0 +1,113 @@
+import { Injectable } from '@nestjs/common';
+import type { Page, PageQuery } from '@rung/shared/core';
+import type { OrganizationSummary } from '@rung/shared/organizations';
+import type { VacancyStatus } from '@rung/shared/vacancies';
+import { and, eq, gt, inArray, isNull, lte, or, sql } from 'drizzle-orm';
+import { administeredBy, organizations } from '../organizations/organizations.tables';
+import { now } from '../platform/clock';
+import { Database } from '../platform/database/database';
+import { creationOf, cutPage, TimeOrder } from '../platform/database/paging';
+import { vacancies, vacancyColumns, type VacancyRow, vacancySummaryColumns } from './vacancies.tables';
+
+export type VacancyRecord = VacancyRow & { organization: OrganizationSummary };
+export type VacancyBrief = Omit<VacancyRecord, 'description' | 'requirements'>;
+export type OwnVacanciesQuery = PageQuery & { orgId?: string; status?: VacancyStatus };
+
+const ofItsOrganization = eq(organizations.id, vacancies.orgId);
+const newestFirst = new TimeOrder(vacancies.createdAt, vacancies.id);
+
+@Injectable()
+export class VacancyQueries {
+  // Prepared, because Job Detail and Apply both start here.
+  private readonly oneById;
+
+  constructor(private readonly db: Database) {
+    this.oneById = db.orm
+      .select(vacancyColumns)
+      .from(vacancies)
+      .innerJoin(organizations, ofItsOrganization)
+      .where(eq(vacancies.id, sql.placeholder('id')))
+      .prepare('vacancy_by_id');
+  }
+
+  insert(rows: (typeof vacancies.$inferInsert)[]): Promise<VacancyRow[]> {
+    return this.db.orm.insert(vacancies).values(rows).returning();
+  }
+
+  async byId(id: string): Promise<VacancyRecord | undefined> {
+    const [vacancy] = await this.oneById.execute({ id });
+    return vacancy;
+  }
+
+  briefs(ids: string[]): Promise<VacancyBrief[]> {
+    return this.db.orm
+      .select(vacancySummaryColumns)
+      .from(vacancies)
+      .innerJoin(organizations, ofItsOrganization)
+      .where(inArray(vacancies.id, ids));
+  }
+
+  async administeredBy(userId: string, query: OwnVacanciesQuery): Promise<Page<VacancyBrief>> {
+    const rows = await this.db.orm
+      .select(vacancySummaryColumns)
+      .from(vacancies)
+      .innerJoin(organizations, ofItsOrganization)
+      .where(
+        and(
+          administeredBy(userId, vacancies.orgId),
+          query.orgId ? eq(vacancies.orgId, query.orgId) : undefined,
+          query.status && eq(vacancies.status, query.status),
+          newestFirst.after(query),
+        ),
+      )
+      .orderBy(...newestFirst.columns)
+      .limit(query.limit + 1);
+    return cutPage(rows, query, creationOf);
+  }
+
+  /** Gives nothing when the vacancy is no longer in the expected status. */
+  async update(
+    id: string,
+    expected: VacancyStatus,
+    changes: Partial<VacancyRow>,
+  ): Promise<VacancyRow | undefined> {
+    const [vacancy] = await this.db.orm
+      .update(vacancies)
+      .set({ ...changes, id })
+      .where(and(eq(vacancies.id, id), eq(vacancies.status, expected)))
+      .returning();
+    return vacancy;
+  }
+
+  async removeDraft(id: string): Promise<boolean> {
+    const { rowCount } = await this.db.orm
+      .delete(vacancies)
+      .where(and(eq(vacancies.id, id), eq(vacancies.status, 'draft')));
+    return rowCount === 1;
+  }
+
+  closeDue(): Promise<VacancyRow[]> {
+    return this.db.orm
+      .update(vacancies)
+      .set({ status: 'closed' })
+      .where(and(eq(vacancies.status, 'open'), lte(vacancies.closesAt, now())))
+      .returning();
+  }
+
+  /** Counts one more applicant if the vacancy is open; the row's lock orders this against a close. */
+  async admitApplicant(id: string): Promise<boolean> {
+    const inTime = or(isNull(vacancies.closesAt), gt(vacancies.closesAt, now()));
+    const { rowCount } = await this.db.orm
+      .update(vacancies)
+      .set({ applicantCount: sql`${vacancies.applicantCount} + 1` })
+      .where(and(eq(vacancies.id, id), eq(vacancies.status, 'open'), inTime));
+    return rowCount === 1;
+  }
+
+  async releaseApplicant(id: string): Promise<void> {
+    await this.db.orm
+      .update(vacancies)
+      .set({ applicantCount: sql`${vacancies.applicantCount} - 1` })
+      .where(eq(vacancies.id, id));
+  }
+}

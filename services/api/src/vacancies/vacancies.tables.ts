@@ -1,0 +1,51 @@
+import { DEFAULT_REPLY_DAYS, EMPLOYMENT_TYPES, PAY_PERIODS, VACANCY_STATUSES } from '@rung/shared/vacancies';
+import { getTableColumns, sql } from 'drizzle-orm';
+import { boolean, doublePrecision, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { organizations, organizationSummaryColumns } from '../organizations/organizations.tables';
+import { idColumn, instantColumn, stampColumn } from '../platform/database/columns';
+
+export const vacancies = pgTable(
+  'vacancies',
+  {
+    id: idColumn(),
+    orgId: uuid()
+      .notNull()
+      .references(() => organizations.id),
+    title: text().notNull(),
+    description: text().notNull().default(''),
+    requirements: text().notNull().default(''),
+    fieldTags: text().array().notNull().default([]),
+    location: text().notNull().default(''),
+    remote: boolean().notNull().default(false),
+    type: text({ enum: EMPLOYMENT_TYPES }).notNull().default('full'),
+    salaryMin: doublePrecision(),
+    salaryMax: doublePrecision(),
+    currency: text(),
+    salaryPeriod: text({ enum: PAY_PERIODS }).notNull().default('year'),
+    mustHave: text().array().notNull().default([]),
+    niceToHave: text().array().notNull().default([]),
+    minYears: doublePrecision(),
+    replyDays: integer().notNull().default(DEFAULT_REPLY_DAYS),
+    status: text({ enum: VACANCY_STATUSES }).notNull().default('draft'),
+    publishedAt: instantColumn(),
+    closesAt: instantColumn(),
+    /** Applications that have not been withdrawn. */
+    applicantCount: integer().notNull().default(0),
+    createdAt: stampColumn(),
+  },
+  (table) => [
+    index().on(table.orgId, table.createdAt, table.id),
+    index('vacancies_closing_index')
+      .on(table.closesAt)
+      .where(sql`${table.status} = 'open' and ${table.closesAt} is not null`),
+  ],
+);
+export type VacancyRow = typeof vacancies.$inferSelect;
+
+/** Selects a `Vacancy`, from `vacancies` joined with `organizations`. */
+export const vacancyColumns = { ...getTableColumns(vacancies), organization: organizationSummaryColumns };
+
+const { description, requirements, ...shortColumns } = vacancyColumns;
+
+/** Selects a `VacancySummary` from the same join, leaving the long texts unread. */
+export const vacancySummaryColumns = shortColumns;
