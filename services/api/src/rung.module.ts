@@ -1,8 +1,11 @@
 import { type DynamicModule, Module } from '@nestjs/common';
 import { AccountsModule } from './accounts/accounts.module';
 import { ApplicationsModule } from './applications/applications.module';
+import { BlocksModule } from './blocks/blocks.module';
+import { ChatModule } from './chat/chat.module';
 import { FollowsModule } from './follows/follows.module';
 import { InstanceModule } from './instance/instance.module';
+import { MailModule } from './mail/mail.module';
 import { MediaModule } from './media/media.module';
 import { NotificationsModule } from './notifications/notifications.module';
 import { OrganizationsModule } from './organizations/organizations.module';
@@ -11,6 +14,7 @@ import { PlatformModule } from './platform/platform.module';
 import type { Settings } from './platform/settings';
 import { ProfilesModule } from './profiles/profiles.module';
 import { SampleModule } from './sample/sample.module';
+import { SocketModule } from './socket/socket.module';
 import { VacanciesModule } from './vacancies/vacancies.module';
 
 /** The domains, lowest first: each may depend only on those before it. */
@@ -21,6 +25,10 @@ import { VacanciesModule } from './vacancies/vacancies.module';
     ProfilesModule,
     AccountsModule,
     NotificationsModule,
+    MailModule,
+    BlocksModule,
+    SocketModule,
+    ChatModule,
     OrganizationsModule,
     VacanciesModule,
     FollowsModule,

@@ -20,4 +20,8 @@ export const appLinks = {
   recommendations: '/recommendations',
   thread: (threadId: string): string => `/messages/${threadId}`,
   settings: '/settings',
+  mailSettings: '/settings/email',
+  confirmAddress: (token: string): string => `/confirm-address?token=${token}`,
+  resetPassword: (token: string): string => `/reset-password?token=${token}`,
+  moderation: '/moderation',
 };

@@ -22,6 +22,6 @@ import { Tokens } from './tokens';
     Tokens,
     { provide: APP_GUARD, useClass: AccessGuard },
   ],
-  exports: [PasswordService, SessionService, Tokens],
+  exports: [AccountService, PasswordService, SessionService],
 })
 export class AccountsModule {}

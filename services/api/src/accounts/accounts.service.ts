@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { Database } from '../platform/database/database';
+import { Hook } from '../platform/hook';
 import { Refusal } from '../platform/http/refusals';
 import { type RateLimit, RateLimits } from '../platform/rate-limits';
 import { MemberService } from '../profiles/members.service';
@@ -18,6 +19,8 @@ interface Credentials {
 
 @Injectable()
 export class AccountService {
+  readonly signedUp = new Hook<{ userId: string }>();
+
   constructor(
     private readonly db: Database,
     private readonly limits: RateLimits,
@@ -32,6 +35,7 @@ export class AccountService {
     return this.db.transaction(async () => {
       const member = await this.members.create(email);
       await this.passwords.store(member.id, hash);
+      await this.signedUp.run({ userId: member.id });
       return this.sessions.start(member.id);
     });
   }

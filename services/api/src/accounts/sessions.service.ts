@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { addDays } from 'date-fns';
 import { now } from '../platform/clock';
 import { Hook } from '../platform/hook';
+import type { Caller } from '../platform/http/endpoint';
 import { notSignedIn } from '../platform/http/refusals';
 import { Scheduler } from '../platform/scheduler';
 import type { SessionRow } from './accounts.tables';
@@ -19,6 +20,8 @@ export interface SessionTokens {
 
 @Injectable()
 export class SessionService {
+  /** A listener that throws keeps the member out. */
+  readonly starting = new Hook<{ userId: string }>();
   readonly ended = new Hook<SessionRow>();
 
   constructor(
@@ -32,6 +35,7 @@ export class SessionService {
   }
 
   async start(userId: string): Promise<SessionTokens> {
+    await this.starting.run({ userId });
     return this.issue(await this.queries.insert(userId, addDays(now(), SESSION_DAYS)));
   }
 
@@ -47,6 +51,11 @@ export class SessionService {
 
   isLive(sessionId: string): Promise<boolean> {
     return this.queries.exists(sessionId);
+  }
+
+  async callerOf(accessToken: string): Promise<Caller | undefined> {
+    const caller = await this.tokens.readAccess(accessToken);
+    return caller && (await this.isLive(caller.sessionId)) ? caller : undefined;
   }
 
   async end(sessionId: string): Promise<void> {

@@ -3,9 +3,9 @@
  * Listeners run one after another in the transaction of the change, so what they write commits with it.
  */
 export class Hook<Change> {
-  private readonly listeners: ((change: Change) => Promise<unknown>)[] = [];
+  private readonly listeners: ((change: Change) => unknown)[] = [];
 
-  listen(listener: (change: Change) => Promise<unknown>): void {
+  listen(listener: (change: Change) => unknown): void {
     this.listeners.push(listener);
   }
 

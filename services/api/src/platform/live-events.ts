@@ -1,14 +1,14 @@
 import { EventEmitter } from 'node:events';
 import { Injectable } from '@nestjs/common';
-import type { NoticeEvents } from '@rung/shared/notifications';
+import type { ServerEvents } from '@rung/shared/chat';
 import { Database } from './database/database';
 
-export interface LiveFrame {
-  event: string;
-  data: unknown;
+interface Events extends ServerEvents {
+  /** Never sent on: it closes the sockets of that session. */
+  'session.ended': { sessionId: string };
 }
 
-type Events = NoticeEvents;
+export type LiveFrame = { [Event in keyof Events]: { event: Event; data: Events[Event] } }[keyof Events];
 
 /** Carries events to members' open apps, once the change that they tell of has committed. */
 @Injectable()
@@ -19,7 +19,7 @@ export class LiveEvents {
 
   publish<Event extends keyof Events>(userIds: readonly string[], event: Event, data: Events[Event]): void {
     this.db.afterCommit(() => {
-      for (const userId of userIds) this.emitter.emit(userId, { event, data });
+      for (const userId of new Set(userIds)) this.emitter.emit(userId, { event, data });
     });
   }
 
@@ -27,5 +27,10 @@ export class LiveEvents {
   subscribe(userId: string, listener: (frame: LiveFrame) => void): () => void {
     this.emitter.on(userId, listener);
     return () => this.emitter.off(userId, listener);
+  }
+
+  /** Whether the member has the app open. */
+  isListening(userId: string): boolean {
+    return this.emitter.listenerCount(userId) > 0;
   }
 }

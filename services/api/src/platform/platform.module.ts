@@ -10,6 +10,7 @@ import { Idempotency } from './http/idempotency';
 import { RefusalFilter } from './http/refusal.filter';
 import { RouteCatalog } from './http/route-catalog';
 import { UploadReceiver } from './http/upload-receiver';
+import { LinkTokens } from './link-tokens';
 import { LiveEvents } from './live-events';
 import { Log } from './log';
 import { RateLimits } from './rate-limits';
@@ -32,6 +33,7 @@ export class PlatformModule implements OnApplicationShutdown {
       { provide: Settings, useValue: settings },
       { provide: Database, useFactory: openDatabase, inject: [Settings, Log, Scheduler] },
       { provide: FileStore, useClass: FolderStore },
+      LinkTokens,
       LiveEvents,
       Log,
       RateLimits,

@@ -5,12 +5,14 @@ import { MemberService } from '../profiles/members.service';
 import { members } from '../profiles/profiles.tables';
 import { plantApplications } from './plant-applications';
 import { plantEmployers } from './plant-employers';
+import { plantMailChoices } from './plant-mail-choices';
 import { plantMembers } from './plant-members';
 import { SAMPLE_ACCOUNTS } from './sample-accounts';
 import type { Planter, SampleWorld } from './sample-world';
 
 const PLANTERS: Planter[] = [
   // One line a feature; each may build on those before it.
+  plantMailChoices,
   plantEmployers,
   plantApplications,
 ];

@@ -1,0 +1,34 @@
+import { type AnyColumn, type SQL, sql } from 'drizzle-orm';
+import { index, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
+import { stampColumn } from '../platform/database/columns';
+import { members } from '../profiles/profiles.tables';
+
+export const blocks = pgTable(
+  'blocks',
+  {
+    blockerId: uuid()
+      .notNull()
+      .references(() => members.id, { onDelete: 'cascade' }),
+    blockedId: uuid()
+      .notNull()
+      .references(() => members.id, { onDelete: 'cascade' }),
+    createdAt: stampColumn(),
+  },
+  (table) => [primaryKey({ columns: [table.blockerId, table.blockedId] }), index().on(table.blockedId)],
+);
+
+/** A moderator's block, which holds for everyone. */
+export const suspensions = pgTable('suspensions', {
+  userId: uuid()
+    .primaryKey()
+    .references(() => members.id, { onDelete: 'cascade' }),
+  createdAt: stampColumn(),
+});
+
+/** The condition that the member in `otherId` is not suspended, and that neither has blocked the other. */
+export function notBlocked(userId: string | SQL, otherId: AnyColumn | SQL): SQL<boolean> {
+  return sql`${otherId} not in (
+    select blocked_id from ${blocks} where blocker_id = ${userId}
+    union all select blocker_id from ${blocks} where blocked_id = ${userId}
+    union all select user_id from ${suspensions})`;
+}
