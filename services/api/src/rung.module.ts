@@ -4,6 +4,7 @@ import { ApplicationsModule } from './applications/applications.module';
 import { BlocksModule } from './blocks/blocks.module';
 import { ChatModule } from './chat/chat.module';
 import { FollowsModule } from './follows/follows.module';
+import { GroupsModule } from './groups/groups.module';
 import { InstanceModule } from './instance/instance.module';
 import { MailModule } from './mail/mail.module';
 import { MediaModule } from './media/media.module';
@@ -12,7 +13,9 @@ import { OrganizationsModule } from './organizations/organizations.module';
 import { PagesModule } from './pages/pages.module';
 import { PlatformModule } from './platform/platform.module';
 import type { Settings } from './platform/settings';
+import { PostsModule } from './posts/posts.module';
 import { ProfilesModule } from './profiles/profiles.module';
+import { RecommendationsModule } from './recommendations/recommendations.module';
 import { SampleModule } from './sample/sample.module';
 import { SocketModule } from './socket/socket.module';
 import { VacanciesModule } from './vacancies/vacancies.module';
@@ -32,6 +35,9 @@ import { VacanciesModule } from './vacancies/vacancies.module';
     OrganizationsModule,
     VacanciesModule,
     FollowsModule,
+    GroupsModule,
+    PostsModule,
+    RecommendationsModule,
     ApplicationsModule,
     PagesModule,
     SampleModule,

@@ -1,4 +1,5 @@
 export * from './calendar-date';
+export * from './counted';
 export * from './lists';
 export * from './messages';
 export * from './refusal';

@@ -1,11 +1,9 @@
-import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { index, integer, pgTable, text } from 'drizzle-orm/pg-core';
 import { idColumn, instantColumn, stampColumn } from '../platform/database/columns';
-import { members } from '../profiles/profiles.tables';
+import { memberColumn } from '../profiles/profiles.tables';
 
 export const passwords = pgTable('passwords', {
-  userId: uuid()
-    .primaryKey()
-    .references(() => members.id, { onDelete: 'cascade' }),
+  userId: memberColumn().primaryKey(),
   hash: text().notNull(),
 });
 
@@ -13,9 +11,7 @@ export const sessions = pgTable(
   'sessions',
   {
     id: idColumn(),
-    userId: uuid()
-      .notNull()
-      .references(() => members.id, { onDelete: 'cascade' }),
+    userId: memberColumn(),
     /** That of the newest refresh token that has been used. */
     generation: integer().notNull().default(0),
     expiresAt: instantColumn().notNull(),

@@ -4,7 +4,7 @@ import { index, jsonb, pgTable, primaryKey, text, uniqueIndex, uuid } from 'driz
 import { fileColumn, files } from '../media/media.tables';
 import { organizations } from '../organizations/organizations.tables';
 import { idColumn, stampColumn } from '../platform/database/columns';
-import { fields, members } from '../profiles/profiles.tables';
+import { fields, memberColumn, members } from '../profiles/profiles.tables';
 import { vacancies } from '../vacancies/vacancies.tables';
 
 export const applications = pgTable(
@@ -17,9 +17,7 @@ export const applications = pgTable(
     orgId: uuid()
       .notNull()
       .references(() => organizations.id),
-    userId: uuid()
-      .notNull()
-      .references(() => members.id, { onDelete: 'cascade' }),
+    userId: memberColumn(),
     fieldId: uuid().references(() => fields.id, { onDelete: 'set null' }),
     fieldName: text().notNull(),
     coverNote: text(),

@@ -1,17 +1,13 @@
 import { type AnyColumn, type SQL, sql } from 'drizzle-orm';
-import { index, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
+import { index, pgTable, primaryKey } from 'drizzle-orm/pg-core';
 import { stampColumn } from '../platform/database/columns';
-import { members } from '../profiles/profiles.tables';
+import { memberColumn } from '../profiles/profiles.tables';
 
 export const blocks = pgTable(
   'blocks',
   {
-    blockerId: uuid()
-      .notNull()
-      .references(() => members.id, { onDelete: 'cascade' }),
-    blockedId: uuid()
-      .notNull()
-      .references(() => members.id, { onDelete: 'cascade' }),
+    blockerId: memberColumn(),
+    blockedId: memberColumn(),
     createdAt: stampColumn(),
   },
   (table) => [primaryKey({ columns: [table.blockerId, table.blockedId] }), index().on(table.blockedId)],
@@ -19,9 +15,7 @@ export const blocks = pgTable(
 
 /** A moderator's block, which holds for everyone. */
 export const suspensions = pgTable('suspensions', {
-  userId: uuid()
-    .primaryKey()
-    .references(() => members.id, { onDelete: 'cascade' }),
+  userId: memberColumn().primaryKey(),
   createdAt: stampColumn(),
 });
 

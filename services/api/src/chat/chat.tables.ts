@@ -2,19 +2,15 @@ import { sql } from 'drizzle-orm';
 import { boolean, check, index, integer, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { fileColumn, files } from '../media/media.tables';
 import { idColumn, stampColumn } from '../platform/database/columns';
-import { members } from '../profiles/profiles.tables';
+import { memberColumn } from '../profiles/profiles.tables';
 
 export const threads = pgTable(
   'threads',
   {
     id: idColumn(),
     /** The two members, lower id first, so that a pair has one thread. */
-    firstId: uuid()
-      .notNull()
-      .references(() => members.id, { onDelete: 'cascade' }),
-    secondId: uuid()
-      .notNull()
-      .references(() => members.id, { onDelete: 'cascade' }),
+    firstId: memberColumn(),
+    secondId: memberColumn(),
     lastSeq: integer().notNull().default(0),
   },
   (table) => [

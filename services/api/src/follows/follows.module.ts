@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { BlocksModule } from '../blocks/blocks.module';
 import { NotificationsModule } from '../notifications/notifications.module';
 import { OrganizationsModule } from '../organizations/organizations.module';
 import { ProfilesModule } from '../profiles/profiles.module';
@@ -8,9 +9,9 @@ import { FollowQueries } from './follows.queries';
 import { FollowService } from './follows.service';
 
 @Module({
-  imports: [ProfilesModule, NotificationsModule, OrganizationsModule],
+  imports: [ProfilesModule, NotificationsModule, BlocksModule, OrganizationsModule],
   controllers: [FollowsController],
   providers: [FollowQueries, FollowService, FollowSuggestions],
-  exports: [FollowService],
+  exports: [FollowService, FollowSuggestions],
 })
 export class FollowsModule {}

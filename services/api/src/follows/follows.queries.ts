@@ -25,6 +25,10 @@ export class FollowQueries {
     await this.db.orm.delete(follows).where(between(followerId, targetId));
   }
 
+  async removeFollowersOf(targetId: string): Promise<void> {
+    await this.db.orm.delete(follows).where(eq(follows.targetId, targetId));
+  }
+
   async exists(followerId: string, targetId: string): Promise<boolean> {
     return (await this.db.orm.$count(follows, between(followerId, targetId))) > 0;
   }

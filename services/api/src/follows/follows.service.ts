@@ -1,10 +1,12 @@
 import { Injectable } from '@nestjs/common';
 import type { FollowTarget } from '@rung/shared/follows';
 import { appLinks } from '@rung/shared/links';
+import { BlockService } from '../blocks/blocks.service';
 import { NotificationService } from '../notifications/notifications.service';
 import { OrganizationService } from '../organizations/organizations.service';
 import { againstRule } from '../platform/http/refusals';
 import { MemberService } from '../profiles/members.service';
+import { ProfileHooks } from '../profiles/profile-hooks';
 import { FollowQueries } from './follows.queries';
 
 @Injectable()
@@ -14,12 +16,21 @@ export class FollowService {
     private readonly members: MemberService,
     private readonly organizations: OrganizationService,
     private readonly notifications: NotificationService,
-  ) {}
+    private readonly blocks: BlockService,
+    profiles: ProfileHooks,
+  ) {
+    profiles.leaving.listen(({ userId }) => queries.removeFollowersOf(userId));
+    blocks.blocked.listen(async ({ blockerId, blockedId }) => {
+      await queries.remove(blockerId, blockedId);
+      await queries.remove(blockedId, blockerId);
+    });
+  }
 
   async follow(followerId: string, target: FollowTarget): Promise<void> {
     const { targetType, targetId } = target;
     if (targetId === followerId) throw againstRule('self_follow', 'You cannot follow yourself.');
     await (targetType === 'user' ? this.members.get(targetId) : this.organizations.get(targetId));
+    await this.blocks.refuseIfBlocked(followerId, targetId);
     const isNew = await this.queries.insert(followerId, target);
     if (!isNew || targetType === 'org') return;
     const follower = await this.members.get(followerId);
@@ -33,6 +44,10 @@ export class FollowService {
 
   unfollow(followerId: string, targetId: string): Promise<void> {
     return this.queries.remove(followerId, targetId);
+  }
+
+  async isMutual(oneId: string, otherId: string): Promise<boolean> {
+    return (await this.queries.exists(oneId, otherId)) && this.queries.exists(otherId, oneId);
   }
 
   /** What a member's or an organization's page shows of its followers. */

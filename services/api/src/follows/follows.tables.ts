@@ -2,14 +2,12 @@ import { FOLLOW_TARGETS } from '@rung/shared/follows';
 import { sql } from 'drizzle-orm';
 import { check, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { stampColumn } from '../platform/database/columns';
-import { members } from '../profiles/profiles.tables';
+import { memberColumn } from '../profiles/profiles.tables';
 
 export const follows = pgTable(
   'follows',
   {
-    followerId: uuid()
-      .notNull()
-      .references(() => members.id, { onDelete: 'cascade' }),
+    followerId: memberColumn(),
     targetType: text({ enum: FOLLOW_TARGETS }).notNull(),
     /** A member or an organization; ids never collide. */
     targetId: uuid().notNull(),

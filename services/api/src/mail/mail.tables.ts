@@ -1,12 +1,10 @@
 import { MAIL_KINDS } from '@rung/shared/mail';
-import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { index, integer, pgTable, text } from 'drizzle-orm/pg-core';
 import { idColumn, instantColumn, stampColumn } from '../platform/database/columns';
-import { members } from '../profiles/profiles.tables';
+import { memberColumn } from '../profiles/profiles.tables';
 
 export const mailChoices = pgTable('mail_choices', {
-  userId: uuid()
-    .primaryKey()
-    .references(() => members.id, { onDelete: 'cascade' }),
+  userId: memberColumn().primaryKey(),
   confirmedAt: instantColumn(),
   muted: text({ enum: MAIL_KINDS }).array().notNull().default([]),
 });
@@ -17,9 +15,7 @@ export const waitingMail = pgTable(
   'waiting_mail',
   {
     id: idColumn(),
-    userId: uuid()
-      .notNull()
-      .references(() => members.id, { onDelete: 'cascade' }),
+    userId: memberColumn(),
     /** Null for mail about the account itself, which cannot be turned off. */
     kind: text({ enum: MAIL_KINDS }),
     subject: text().notNull(),

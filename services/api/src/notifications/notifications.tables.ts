@@ -3,15 +3,13 @@ import { sql } from 'drizzle-orm';
 import { boolean, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { sessions } from '../accounts/accounts.tables';
 import { idColumn, stampColumn } from '../platform/database/columns';
-import { members } from '../profiles/profiles.tables';
+import { memberColumn, members } from '../profiles/profiles.tables';
 
 export const notifications = pgTable(
   'notifications',
   {
     id: idColumn(),
-    userId: uuid()
-      .notNull()
-      .references(() => members.id, { onDelete: 'cascade' }),
+    userId: memberColumn(),
     /** The member whom the text names, if any. The notification goes when their account does. */
     actorId: uuid().references(() => members.id, { onDelete: 'cascade' }),
     type: text().$type<NotificationType>().notNull(),
@@ -34,9 +32,7 @@ export const deviceTokens = pgTable(
   'device_tokens',
   {
     token: text().primaryKey(),
-    userId: uuid()
-      .notNull()
-      .references(() => members.id, { onDelete: 'cascade' }),
+    userId: memberColumn(),
     /** A device that signs out is no longer the member's. */
     sessionId: uuid()
       .notNull()

@@ -2,7 +2,7 @@ import { type AnyColumn, type SQL, sql } from 'drizzle-orm';
 import { boolean, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { fileColumn, files } from '../media/media.tables';
 import { idColumn, stampColumn } from '../platform/database/columns';
-import { members } from '../profiles/profiles.tables';
+import { memberColumn } from '../profiles/profiles.tables';
 
 export const organizations = pgTable('organizations', {
   id: idColumn(),
@@ -30,9 +30,7 @@ export const organizationAdmins = pgTable(
     orgId: uuid()
       .notNull()
       .references(() => organizations.id, { onDelete: 'cascade' }),
-    userId: uuid()
-      .notNull()
-      .references(() => members.id, { onDelete: 'cascade' }),
+    userId: memberColumn(),
     createdAt: stampColumn(),
   },
   (table) => [primaryKey({ columns: [table.orgId, table.userId] }), index().on(table.userId, table.orgId)],

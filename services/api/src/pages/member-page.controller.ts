@@ -4,6 +4,7 @@ import { FollowService } from '../follows/follows.service';
 import { type Answer, type Call, Endpoint } from '../platform/http/endpoint';
 import { EntryService } from '../profiles/entries.service';
 import { MemberService } from '../profiles/members.service';
+import { RecommendationService } from '../recommendations/recommendations.service';
 
 /** A profile as others see it, gathered from the domains that each hold a part. */
 @Controller()
@@ -12,19 +13,21 @@ export class MemberPageController {
     private readonly members: MemberService,
     private readonly entries: EntryService,
     private readonly follows: FollowService,
+    private readonly recommendations: RecommendationService,
   ) {}
 
   @Endpoint(routes.profile)
   async profile({ userId, params }: Call<typeof routes.profile>): Promise<Answer<typeof routes.profile>> {
-    const [member, entries, standing] = await Promise.all([
+    const [member, entries, recommendations, standing] = await Promise.all([
       this.members.withFields(params.id),
       this.entries.ofMember(params.id),
+      this.recommendations.shown(params.id),
       this.follows.standing(userId, params.id),
     ]);
     const fields = member.fields.map((field) => ({
       ...field,
       entries: entries.filter(({ fieldId }) => fieldId === field.id),
-      recommendations: [],
+      recommendations: recommendations.filter(({ fieldId }) => fieldId === field.id),
     }));
     return { ...member, ...standing, fields };
   }

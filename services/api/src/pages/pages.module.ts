@@ -2,11 +2,12 @@ import { Module } from '@nestjs/common';
 import { FollowsModule } from '../follows/follows.module';
 import { OrganizationsModule } from '../organizations/organizations.module';
 import { ProfilesModule } from '../profiles/profiles.module';
+import { RecommendationsModule } from '../recommendations/recommendations.module';
 import { MemberPageController } from './member-page.controller';
 import { OrganizationPageController } from './organization-page.controller';
 
 @Module({
-  imports: [ProfilesModule, OrganizationsModule, FollowsModule],
+  imports: [ProfilesModule, OrganizationsModule, FollowsModule, RecommendationsModule],
   controllers: [MemberPageController, OrganizationPageController],
 })
 export class PagesModule {}

@@ -1,6 +1,14 @@
 import { AUDIENCES, ENTRY_KINDS } from '@rung/shared/profiles';
-import { sql } from 'drizzle-orm';
-import { index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { type NotNull, sql } from 'drizzle-orm';
+import {
+  index,
+  integer,
+  pgTable,
+  type PgUUIDBuilderInitial,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { fileColumn, files } from '../media/media.tables';
 import { idColumn, instantColumn, stampColumn } from '../platform/database/columns';
 
@@ -22,6 +30,13 @@ export const members = pgTable('members', {
   createdAt: stampColumn(),
 });
 export type MemberRow = typeof members.$inferSelect;
+
+/** A member whose row this is; it goes when their account does. */
+export function memberColumn(): NotNull<PgUUIDBuilderInitial<''>> {
+  return uuid()
+    .notNull()
+    .references(() => members.id, { onDelete: 'cascade' });
+}
 
 /** Selects a `MemberSummary`. */
 export const memberSummaryColumns = {

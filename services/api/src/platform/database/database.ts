@@ -1,5 +1,5 @@
 import { AsyncLocalStorage } from 'node:async_hooks';
-import type { SQL } from 'drizzle-orm';
+import { type SQL, sql } from 'drizzle-orm';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import type pg from 'pg';
 import type { Log } from '../log';
@@ -43,6 +43,11 @@ export class Database {
     await unit.commit();
     await Promise.all(unit.afterCommit.map((effect) => this.attempt(effect)));
     return result;
+  }
+
+  /** Makes transactions that name the same thing take turns, from here until they end. */
+  async lock(name: string): Promise<void> {
+    await this.rows(sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`);
   }
 
   /** Delays an effect outside the database until the transaction commits, and drops it if that never happens. */
