@@ -1,0 +1,3 @@
+export * from './full-text';
+export * from './stem';
+export * from './words';
