@@ -8,6 +8,7 @@ import { GroupsModule } from './groups/groups.module';
 import { InstanceModule } from './instance/instance.module';
 import { MailModule } from './mail/mail.module';
 import { MediaModule } from './media/media.module';
+import { ModerationModule } from './moderation/moderation.module';
 import { NotificationsModule } from './notifications/notifications.module';
 import { OrganizationsModule } from './organizations/organizations.module';
 import { PagesModule } from './pages/pages.module';
@@ -17,6 +18,7 @@ import { PostsModule } from './posts/posts.module';
 import { ProfilesModule } from './profiles/profiles.module';
 import { RecommendationsModule } from './recommendations/recommendations.module';
 import { SampleModule } from './sample/sample.module';
+import { SelfServiceModule } from './self-service/self-service.module';
 import { SocketModule } from './socket/socket.module';
 import { VacanciesModule } from './vacancies/vacancies.module';
 
@@ -40,6 +42,8 @@ import { VacanciesModule } from './vacancies/vacancies.module';
     RecommendationsModule,
     ApplicationsModule,
     PagesModule,
+    ModerationModule,
+    SelfServiceModule,
     SampleModule,
   ],
 })

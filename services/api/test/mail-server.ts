@@ -8,7 +8,7 @@ import { afterAll, beforeAll } from 'vitest';
 export function useMailServer() {
   const mails = [];
   const mailbox = {
-    env: { SMTP_URL: '', PUBLIC_URL: 'https://rung.example' },
+    env: { SMTP_URL: '', PUBLIC_URL: 'https://rung.example', LOG_LEVEL: 'silent' },
     refusing: false,
     to: (member) => mails.filter((mail) => mail.to[0].address === member.credentials.email),
   };

@@ -9,4 +9,16 @@ export const instanceRoutes = {
     access: 'anyone',
     response: z.object({ status: z.literal('ok') }),
   }),
+  about: route({
+    method: 'GET',
+    path: '/instance',
+    summary: "Whether this server sends e-mail, and its operator's own pages",
+    access: 'anyone',
+    response: z.object({
+      sendsMail: z.boolean(),
+      termsUrl: z.string().optional(),
+      privacyUrl: z.string().optional(),
+      contactUrl: z.string().optional(),
+    }),
+  }),
 };

@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import type { ApplicationStatus } from '@rung/shared/applications';
 import type { Page, PageQuery } from '@rung/shared/core';
 import type { MemberSummary } from '@rung/shared/profiles';
-import { and, eq, getTableColumns } from 'drizzle-orm';
+import { and, eq, getTableColumns, ne } from 'drizzle-orm';
 import { administeredBy } from '../organizations/organizations.tables';
 import { now } from '../platform/clock';
 import { Database } from '../platform/database/database';
@@ -115,6 +115,16 @@ export class ApplicationQueries {
       .orderBy(...newestFirst.columns)
       .limit(query.limit + 1);
     return cutPage(rows, query, creationOf);
+  }
+
+  /** The vacancies whose `applicantCount` includes the member. */
+  async vacanciesCounting(userId: string): Promise<string[]> {
+    const rows = await this.db.orm
+      .select({ vacancyId: applications.vacancyId })
+      .from(applications)
+      .where(and(eq(applications.userId, userId), ne(applications.status, 'withdrawn')))
+      .orderBy(applications.vacancyId);
+    return rows.map(({ vacancyId }) => vacancyId);
   }
 
   async wasFileSentTo(fileUrl: string, adminId: string): Promise<boolean> {

@@ -3,6 +3,7 @@ import { type ApplicationStatus, canMove, type Side } from '@rung/shared/applica
 import type { Page } from '@rung/shared/core';
 import type { MemberSummary } from '@rung/shared/profiles';
 import { againstRule, forbidden, notFound, type Refusal } from '../platform/http/refusals';
+import { ProfileHooks } from '../profiles/profile-hooks';
 import type { VacancyBrief } from '../vacancies/vacancies.queries';
 import { VacancyService } from '../vacancies/vacancies.service';
 import { ApplicationHooks } from './application-hooks';
@@ -35,7 +36,13 @@ export class ApplicationService {
     private readonly queries: ApplicationQueries,
     private readonly hooks: ApplicationHooks,
     private readonly vacancies: VacancyService,
-  ) {}
+    profiles: ProfileHooks,
+  ) {
+    profiles.leaving.listen(async ({ userId }) => {
+      for (const vacancyId of await queries.vacanciesCounting(userId))
+        await vacancies.releaseApplicant(vacancyId);
+    });
+  }
 
   async ofMember(userId: string, query: OwnApplicationsQuery): Promise<Page<ApplicationWithVacancy>> {
     const page = await this.queries.ofMember(userId, query);

@@ -9,6 +9,7 @@ import { members, memberSummaryColumns } from '../profiles/profiles.tables';
 import { blocks, notBlocked, suspensions } from './blocks.tables';
 
 const newestFirst = new TimeOrder(blocks.createdAt, blocks.blockedId);
+const latestSuspended = new TimeOrder(suspensions.createdAt, suspensions.userId);
 
 @Injectable()
 export class BlockQueries {
@@ -36,6 +37,17 @@ export class BlockQueries {
       .innerJoin(members, eq(members.id, blocks.blockedId))
       .where(and(eq(blocks.blockerId, userId), newestFirst.after(query)))
       .orderBy(...newestFirst.columns)
+      .limit(query.limit + 1);
+    return cutPage(rows, query, creationOf);
+  }
+
+  async suspended(query: PageQuery): Promise<Page<MemberSummary>> {
+    const rows = await this.db.orm
+      .select({ ...memberSummaryColumns, createdAt: suspensions.createdAt })
+      .from(suspensions)
+      .innerJoin(members, eq(members.id, suspensions.userId))
+      .where(latestSuspended.after(query))
+      .orderBy(...latestSuspended.columns)
       .limit(query.limit + 1);
     return cutPage(rows, query, creationOf);
   }

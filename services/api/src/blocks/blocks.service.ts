@@ -45,6 +45,10 @@ export class BlockService {
     if (!(await this.mayReach(userId, otherId))) throw forbidden('You cannot contact this member.');
   }
 
+  suspended(query: PageQuery): Promise<Page<MemberSummary>> {
+    return this.queries.suspended(query);
+  }
+
   async suspend(userId: string): Promise<void> {
     await this.queries.suspend(userId);
     await this.sessions.endAllOf(userId);

@@ -1,11 +1,15 @@
 import type { INestApplicationContext } from '@nestjs/common';
+import { moderatorCommand } from '../moderation/moderator.command';
 import { verifyOrganizationCommand } from '../organizations/verify-organization.command';
 import { OperatorError } from '../platform/operator-error';
+import { resetLinkCommand } from '../self-service/reset-link.command';
 import type { Invocation, OperatorCommand, Output } from './operator-command';
 
 export const OPERATOR_COMMANDS: OperatorCommand[] = [
   // One line a command, in the order of `rung --help`.
   verifyOrganizationCommand,
+  moderatorCommand,
+  resetLinkCommand,
 ];
 
 export function carryOut(

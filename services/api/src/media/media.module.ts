@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { FileCleanup } from './file-cleanup';
 import { MediaController } from './media.controller';
 import { MediaQueries } from './media.queries';
 import { MediaService } from './media.service';
@@ -6,7 +7,7 @@ import { SignedLinks } from './signed-links';
 
 @Module({
   controllers: [MediaController],
-  providers: [MediaQueries, MediaService, SignedLinks],
-  exports: [MediaService],
+  providers: [FileCleanup, MediaQueries, MediaService, SignedLinks],
+  exports: [FileCleanup, MediaService],
 })
 export class MediaModule {}

@@ -56,6 +56,12 @@ export class OrganizationService {
     return this.get(id);
   }
 
+  /** A moderator's removal: the name stays, for the sake of applicants' records, and nothing else. */
+  async strip(id: string): Promise<void> {
+    await this.queries.update(id, { description: '', logoUrl: null, website: null, verified: false });
+    await this.changed.run({ orgId: id, renamed: false });
+  }
+
   private async publishLogo(ownerId: string, url: string): Promise<void> {
     await this.media.publish({ url, ownerId, field: 'logoUrl', types: ['photo'] });
   }

@@ -40,3 +40,9 @@ export const organizationAdmins = pgTable(
 export function administeredBy(userId: string, orgId: AnyColumn): SQL<boolean> {
   return sql`${orgId} in (select own.org_id from ${organizationAdmins} own where own.user_id = ${userId})`;
 }
+
+/** The condition that a member is the last admin of the organization in `orgId`. */
+export function administeredOnlyBy(userId: string, orgId: AnyColumn): SQL<boolean> {
+  return sql`${administeredBy(userId, orgId)} and not exists (
+    select from ${organizationAdmins} other where other.org_id = ${orgId} and other.user_id <> ${userId})`;
+}

@@ -33,6 +33,7 @@ export class PlatformModule implements OnApplicationShutdown {
       { provide: Settings, useValue: settings },
       { provide: Database, useFactory: openDatabase, inject: [Settings, Log, Scheduler] },
       { provide: FileStore, useClass: FolderStore },
+      Idempotency,
       LinkTokens,
       LiveEvents,
       Log,
@@ -46,7 +47,6 @@ export class PlatformModule implements OnApplicationShutdown {
       imports: [DiscoveryModule, JwtModule.register({ global: true, secretOrKeyProvider: () => secretKey })],
       providers: [
         ...shared,
-        Idempotency,
         UploadReceiver,
         { provide: APP_INTERCEPTOR, useClass: EndpointInterceptor },
         { provide: APP_FILTER, useClass: RefusalFilter },

@@ -30,6 +30,10 @@ export class MemberQueries {
       .where(eq(members.id, id));
   }
 
+  async remove(id: string): Promise<void> {
+    await this.db.orm.delete(members).where(eq(members.id, id));
+  }
+
   /** Makes one member's edits take turns, so that counts and names can be checked before writing. */
   async lock(id: string): Promise<void> {
     await this.db.orm.select({ id: members.id }).from(members).where(eq(members.id, id)).for('no key update');

@@ -44,6 +44,11 @@ export class MemberService {
     return this.withFields(id);
   }
 
+  async remove(id: string): Promise<void> {
+    await this.hooks.leaving.run({ userId: id });
+    await this.queries.remove(id);
+  }
+
   async update(id: string, changes: MemberChanges): Promise<MemberWithFields> {
     if (changes.photoUrl) {
       await this.media.publish({ url: changes.photoUrl, ownerId: id, field: 'photoUrl', types: ['photo'] });

@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import type { Page, PageQuery } from '@rung/shared/core';
 import type { OrganizationSummary } from '@rung/shared/organizations';
 import type { VacancyStatus } from '@rung/shared/vacancies';
-import { and, eq, gt, inArray, isNull, lte, or, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNull, or, type SQL, sql } from 'drizzle-orm';
 import { administeredBy, organizations } from '../organizations/organizations.tables';
 import { now } from '../platform/clock';
 import { Database } from '../platform/database/database';
@@ -86,11 +86,11 @@ export class VacancyQueries {
     return rowCount === 1;
   }
 
-  closeDue(): Promise<VacancyRow[]> {
+  closeWhere(condition: SQL): Promise<VacancyRow[]> {
     return this.db.orm
       .update(vacancies)
       .set({ status: 'closed' })
-      .where(and(eq(vacancies.status, 'open'), lte(vacancies.closesAt, now())))
+      .where(and(eq(vacancies.status, 'open'), condition))
       .returning();
   }
 

@@ -1,3 +1,4 @@
+import { eq, lte, type SQL } from 'drizzle-orm';
 import { Injectable } from '@nestjs/common';
 import type { Page } from '@rung/shared/core';
 import {
@@ -8,20 +9,23 @@ import {
   type VacancyMove,
 } from '@rung/shared/vacancies';
 import { z } from 'zod';
+import { AddressConfirmation } from '../mail/address-confirmation';
 import { OrganizationService } from '../organizations/organizations.service';
+import { administeredOnlyBy } from '../organizations/organizations.tables';
 import { now } from '../platform/clock';
 import { Database } from '../platform/database/database';
 import { onlyRow } from '../platform/database/only-row';
 import { Hook } from '../platform/hook';
 import { againstRule, checked, found, invalid, notFound } from '../platform/http/refusals';
 import { Scheduler } from '../platform/scheduler';
+import { ProfileHooks } from '../profiles/profile-hooks';
 import {
   type OwnVacanciesQuery,
   type VacancyBrief,
   VacancyQueries,
   type VacancyRecord,
 } from './vacancies.queries';
-import type { VacancyRow } from './vacancies.tables';
+import { vacancies, type VacancyRow } from './vacancies.tables';
 
 const MOVE_REFUSALS: Record<VacancyMove, string> = {
   publish: 'Only a draft can be published.',
@@ -52,7 +56,10 @@ export class VacancyService {
     private readonly queries: VacancyQueries,
     private readonly organizations: OrganizationService,
     scheduler: Scheduler,
+    profiles: ProfileHooks,
+    private readonly confirmation: AddressConfirmation,
   ) {
+    profiles.leaving.listen(({ userId }) => this.closeWhere(administeredOnlyBy(userId, vacancies.orgId)));
     scheduler.every(5, 'Closing vacancies', () => this.closeDue());
   }
 
@@ -117,6 +124,7 @@ export class VacancyService {
     await this.closeDue();
     const { organization, closesAt } = await this.administered(adminId, id);
     const { from, to } = VACANCY_MOVES[move];
+    if (to === 'open') await this.confirmation.refuseIfUnconfirmed(adminId);
     const vacancy = await this.queries.update(id, from, {
       status: to,
       ...(move === 'publish' && { publishedAt: now() }),
@@ -146,9 +154,18 @@ export class VacancyService {
     return this.queries.releaseApplicant(id);
   }
 
+  /** Closes one vacancy, or all of an organization's, without an admin's say. */
+  closeUnattended(which: { id: string } | { orgId: string }): Promise<void> {
+    return this.closeWhere('id' in which ? eq(vacancies.id, which.id) : eq(vacancies.orgId, which.orgId));
+  }
+
   private closeDue(): Promise<void> {
+    return this.closeWhere(lte(vacancies.closesAt, now()));
+  }
+
+  private closeWhere(condition: SQL): Promise<void> {
     return this.db.transaction(async () => {
-      const closed = await this.queries.closeDue();
+      const closed = await this.queries.closeWhere(condition);
       if (closed.length > 0) await this.changed.run(closed);
       for (const vacancy of closed) await this.moved.run({ vacancy, move: 'close', adminId: null });
     });

@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { subDays } from 'date-fns';
-import { and, eq, lt } from 'drizzle-orm';
+import { and, eq, lt, or, sql } from 'drizzle-orm';
 import { now } from '../clock';
 import { Database } from '../database/database';
 import { Scheduler } from '../scheduler';
@@ -55,6 +55,12 @@ export class Idempotency {
       if (twin) return twin.answer ?? undefined;
       throw error;
     }
+  }
+
+  /** Drops a former member's keys, and the answers that others were given about them. */
+  async forget(userId: string): Promise<void> {
+    const mentions = sql`strpos(${idempotencyKeys.target} || coalesce(${idempotencyKeys.answer}::text, ''), ${userId}) > 0`;
+    await this.db.orm.delete(idempotencyKeys).where(or(eq(idempotencyKeys.userId, userId), mentions));
   }
 
   private async stored({ userId, key, target }: WriteKey): Promise<{ answer: unknown } | undefined> {
