@@ -45,11 +45,12 @@ export function mayBeUnfinished(word: string): boolean {
   return /^\p{L}[\p{L}\p{M}]+$/u.test(word) && !WHOLE_NAMES.has(word);
 }
 
-function startingWith(word: string): string {
+/** The query for any word that starts this way. `tag` is what the vector puts before each term, if anything. */
+export function startingWith(word: string, tag = ''): string {
   // "engineeri" has outgrown the stem of "engineering", so the endings that stemming drops are tried too.
   const stems = new Set(['', 'g', 'ng', 's', 'es'].map((ending) => stem(word + ending)));
   const shorter = [...stems].filter((term) => !term.startsWith(word));
-  return `(${[`'${word}':*`, ...shorter.map((term) => `'${term}'`)].join(' | ')})`;
+  return `(${[`'${tag}${word}':*`, ...shorter.map((term) => `'${tag}${term}'`)].join(' | ')})`;
 }
 
 /** A query for all the keywords in any order, or null when there are none. `asYouType` makes the last a prefix. */

@@ -1,0 +1,4 @@
+export * from './job-search';
+export * from './jobs';
+export * from './routes';
+export * from './saved-searches';

@@ -1,0 +1,21 @@
+import { Injectable } from '@nestjs/common';
+import { found } from '../platform/http/refusals';
+import type { VacancyRecord } from '../vacancies/vacancies.queries';
+import { VacancyService } from '../vacancies/vacancies.service';
+import { JobQueries, type Standing } from './jobs.queries';
+
+@Injectable()
+export class JobDetailService {
+  constructor(
+    private readonly vacancies: VacancyService,
+    private readonly queries: JobQueries,
+  ) {}
+
+  async read(userId: string, id: string): Promise<VacancyRecord & Standing> {
+    const [vacancy, standing] = await Promise.all([
+      this.vacancies.visibleTo(userId, id),
+      this.queries.standing(userId, id),
+    ]);
+    return { ...vacancy, ...found(standing, 'vacancy') };
+  }
+}

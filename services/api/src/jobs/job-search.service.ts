@@ -1,0 +1,56 @@
+import { Injectable } from '@nestjs/common';
+import type { Page } from '@rung/shared/core';
+import { activeFilters, type JobFilter, type JobQuery, type TypedFilter } from '@rung/shared/jobs';
+import { SearchIndexes } from '../search-index/search-indexes';
+import { keywords, stem, words } from '../text';
+import { completionSearch, jobSearch } from './job-facets';
+import { JobQueries, type ListedJobRecord } from './jobs.queries';
+
+const SAMPLED_VACANCIES = 200;
+const MAX_FILTER_VALUES = 8;
+
+export interface FoundJobs extends Page<ListedJobRecord> {
+  correctedQuery: string | null;
+  filtersToDrop: JobFilter[];
+}
+
+function completes(value: string, typed: string[]): boolean {
+  const own = words(value);
+  return typed.every((start) => own.some((word) => word.startsWith(start) || stem(word) === stem(start)));
+}
+
+@Injectable()
+export class JobSearchService {
+  constructor(
+    private readonly indexes: SearchIndexes,
+    private readonly queries: JobQueries,
+  ) {}
+
+  async search(userId: string, query: JobQuery): Promise<FoundJobs> {
+    const search = { ...jobSearch(query), newestFirst: query.sort === 'newest', asTyped: query.asTyped };
+    const found = await this.indexes.job.page(search, query);
+    if (found.items.length > 0 || query.cursor) {
+      return { ...found, items: await this.queries.listed(userId, found.items), filtersToDrop: [] };
+    }
+    const filtersToDrop = await this.filtersToDrop({ ...query, q: found.correctedQuery ?? query.q });
+    return { ...found, items: [], filtersToDrop };
+  }
+
+  /** Drawn from the newest vacancies that the typed text would find, so every value leads to a result. */
+  async filterValues(filter: TypedFilter, typed: string): Promise<string[]> {
+    const wanted = keywords(typed);
+    const ids = await this.indexes.job.newest(completionSearch(filter, wanted), SAMPLED_VACANCIES);
+    const values = await this.queries.commonestValues(filter, ids);
+    return values.filter((value) => completes(value, wanted)).slice(0, MAX_FILTER_VALUES);
+  }
+
+  private async filtersToDrop(query: JobQuery): Promise<JobFilter[]> {
+    const helpful = await Promise.all(
+      activeFilters(query).map(async ({ filter }) => {
+        const found = await this.indexes.job.newest(jobSearch({ ...query, [filter]: undefined }), 1);
+        return found.length > 0 ? [filter] : [];
+      }),
+    );
+    return helpful.flat();
+  }
+}

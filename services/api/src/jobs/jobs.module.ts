@@ -1,0 +1,16 @@
+import { Module } from '@nestjs/common';
+import { OrganizationsModule } from '../organizations/organizations.module';
+import { SearchIndexModule } from '../search-index/search-index.module';
+import { VacanciesModule } from '../vacancies/vacancies.module';
+import { JobDetailService } from './job-detail.service';
+import { JobIndexer } from './job-indexer';
+import { JobSearchService } from './job-search.service';
+import { JobsController } from './jobs.controller';
+import { JobQueries } from './jobs.queries';
+
+@Module({
+  imports: [OrganizationsModule, VacanciesModule, SearchIndexModule],
+  controllers: [JobsController],
+  providers: [JobQueries, JobIndexer, JobSearchService, JobDetailService],
+})
+export class JobsModule {}

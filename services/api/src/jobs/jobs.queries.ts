@@ -1,0 +1,89 @@
+import { Injectable } from '@nestjs/common';
+import type { ApplicationStatus } from '@rung/shared/applications';
+import type { TypedFilter } from '@rung/shared/jobs';
+import { and, eq, inArray, sql } from 'drizzle-orm';
+import { applications } from '../applications/applications.tables';
+import { organizations } from '../organizations/organizations.tables';
+import { Database } from '../platform/database/database';
+import { inOrderOf } from '../search-index/in-order';
+import type { VacancyBrief } from '../vacancies/vacancies.queries';
+import { vacancies, type VacancyRow, vacancySummaryColumns } from '../vacancies/vacancies.tables';
+
+/** Where one member stands with a vacancy. */
+export interface Standing {
+  saved: boolean;
+  myApplication: { id: string; status: ApplicationStatus; createdAt: Date } | null;
+}
+export type ListedJobRecord = VacancyBrief & Standing;
+
+const reader = sql.placeholder('userId');
+
+const readersLiveApplication = and(
+  eq(applications.userId, reader),
+  eq(applications.vacancyId, vacancies.id),
+  sql`${applications.status} <> 'withdrawn'`,
+);
+
+const standingColumns = {
+  saved: sql<boolean>`false`,
+  myApplication: { id: applications.id, status: applications.status, createdAt: applications.createdAt },
+};
+
+const FILTER_VALUES = { field: sql`unnest(${vacancies.fieldTags})`, location: vacancies.location };
+
+@Injectable()
+export class JobQueries {
+  private readonly listedByIds;
+  private readonly standingById;
+
+  constructor(private readonly db: Database) {
+    this.listedByIds = db.orm
+      .select({ ...vacancySummaryColumns, ...standingColumns })
+      .from(vacancies)
+      .innerJoin(organizations, eq(organizations.id, vacancies.orgId))
+      .leftJoin(applications, readersLiveApplication)
+      .where(sql`${vacancies.id} = any(array(select unnest(${sql.placeholder('ids')}::uuid[])))`)
+      .prepare('listed_jobs');
+    this.standingById = db.orm
+      .select(standingColumns)
+      .from(vacancies)
+      .leftJoin(applications, readersLiveApplication)
+      .where(eq(vacancies.id, sql.placeholder('id')))
+      .prepare('job_standing');
+  }
+
+  /** The vacancies as a member's list shows them, in the order of `ids`. */
+  async listed(userId: string, ids: string[]): Promise<ListedJobRecord[]> {
+    return inOrderOf(ids, await this.listedByIds.execute({ userId, ids }));
+  }
+
+  async standing(userId: string, id: string): Promise<Standing | undefined> {
+    const [standing] = await this.standingById.execute({ userId, id });
+    return standing;
+  }
+
+  openOf(orgId: string): Promise<VacancyRow[]> {
+    return this.db.orm
+      .select()
+      .from(vacancies)
+      .where(and(eq(vacancies.orgId, orgId), eq(vacancies.status, 'open')));
+  }
+
+  async organizationNames(ids: string[]): Promise<Map<string, string>> {
+    const rows = await this.db.orm
+      .select({ id: organizations.id, name: organizations.name })
+      .from(organizations)
+      .where(inArray(organizations.id, ids));
+    return new Map(rows.map(({ id, name }) => [id, name]));
+  }
+
+  async commonestValues(filter: TypedFilter, ids: string[]): Promise<string[]> {
+    const rows = await this.db.rows<{ value: string }>(sql`
+      select mode() within group (order by value) as value
+      from (select ${FILTER_VALUES[filter]} as value from ${vacancies} where id = any(${sql.param(ids)})) used
+      where value <> ''
+      group by lower(value)
+      order by count(*) desc, lower(value)`);
+    return rows.map(({ value }) => value);
+  }
+}

@@ -1,0 +1,51 @@
+import { Injectable } from '@nestjs/common';
+import { sql } from 'drizzle-orm';
+import { Database } from '../platform/database/database';
+import { knownWords } from './search-index.tables';
+
+const ALPHABETS = ['abcdefghijklmnopqrstuvwxyz', 'абвгдежзиклмнопрстуфхцчшщъыьэюяіє', 'αβγδεζηθικλμνξοπρστυφχψω'];
+
+/** In a shorter word, one wrong letter usually makes another word. */
+const CORRECTABLE = /^\p{L}{4,24}$/u;
+
+/** Every string that is one dropped, added, wrong or swapped letter away. */
+function oneSlipFrom(word: string): string[] {
+  const letters = Array.from(ALPHABETS.find((alphabet) => alphabet.includes(word.charAt(0))) ?? word);
+  const slips = Array.from({ length: word.length + 1 }, (_, at) => {
+    const [before, after] = [word.slice(0, at), word.slice(at + 1)];
+    return [
+      before + after,
+      before + after.charAt(0) + word.charAt(at) + after.slice(1),
+      ...letters.flatMap((letter) => [before + letter + after, before + letter + word.slice(at)]),
+    ];
+  });
+  return [...new Set(slips.flat())].filter((slip) => slip !== word);
+}
+
+@Injectable()
+export class Spelling {
+  private readonly knownAmong;
+
+  constructor(private readonly db: Database) {
+    this.knownAmong = db.orm
+      .select()
+      .from(knownWords)
+      .where(sql`${knownWords.word} = any(${sql.placeholder('words')})`)
+      .orderBy(knownWords.word)
+      .prepare('known_words_among');
+  }
+
+  async learn(words: Iterable<string>): Promise<void> {
+    // Sorted, so that two writers cannot deadlock.
+    const learnt = [...new Set(words)].filter((word) => CORRECTABLE.test(word)).sort();
+    await this.db.rows(
+      sql`insert into ${knownWords} select unnest(${sql.param(learnt)}::text[]) on conflict do nothing`,
+    );
+  }
+
+  /** The known words that this one could be a slip for. */
+  async nearWords(word: string): Promise<string[]> {
+    if (!CORRECTABLE.test(word)) return [];
+    return (await this.knownAmong.execute({ words: oneSlipFrom(word) })).map((known) => known.word);
+  }
+}
