@@ -316,6 +316,55 @@ CREATE TABLE "recommendations" (
 	CONSTRAINT "recommendations_not_self" CHECK ("recommendations"."author_id" <> "recommendations"."subject_id")
 );
 --> statement-breakpoint
+CREATE TABLE "alerted_vacancies" (
+	"user_id" uuid NOT NULL,
+	"vacancy_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "alerted_vacancies_user_id_vacancy_id_pk" PRIMARY KEY("user_id","vacancy_id")
+);
+--> statement-breakpoint
+CREATE TABLE "saved_searches" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"criteria" jsonb NOT NULL,
+	"alerts" boolean DEFAULT true NOT NULL,
+	"new_since" timestamp (3) with time zone NOT NULL,
+	"next_check_at" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "group_search_entries" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"listed_at" timestamp (3) with time zone NOT NULL,
+	"amount" double precision NOT NULL,
+	"lexemes" "tsvector" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "known_words" (
+	"word" text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "member_search_entries" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"listed_at" timestamp (3) with time zone NOT NULL,
+	"amount" double precision NOT NULL,
+	"lexemes" "tsvector" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "organization_search_entries" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"listed_at" timestamp (3) with time zone NOT NULL,
+	"amount" double precision NOT NULL,
+	"lexemes" "tsvector" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "vacancy_search_entries" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"listed_at" timestamp (3) with time zone NOT NULL,
+	"amount" double precision NOT NULL,
+	"lexemes" "tsvector" NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "vacancies" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"org_id" uuid NOT NULL,
@@ -401,6 +450,13 @@ ALTER TABLE "recommendation_requests" ADD CONSTRAINT "recommendation_requests_fi
 ALTER TABLE "recommendations" ADD CONSTRAINT "recommendations_author_id_members_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "recommendations" ADD CONSTRAINT "recommendations_subject_id_members_id_fk" FOREIGN KEY ("subject_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "recommendations" ADD CONSTRAINT "recommendations_field_id_fields_id_fk" FOREIGN KEY ("field_id") REFERENCES "public"."fields"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alerted_vacancies" ADD CONSTRAINT "alerted_vacancies_user_id_members_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alerted_vacancies" ADD CONSTRAINT "alerted_vacancies_vacancy_id_vacancies_id_fk" FOREIGN KEY ("vacancy_id") REFERENCES "public"."vacancies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saved_searches" ADD CONSTRAINT "saved_searches_user_id_members_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "group_search_entries" ADD CONSTRAINT "group_search_entries_id_groups_id_fk" FOREIGN KEY ("id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "member_search_entries" ADD CONSTRAINT "member_search_entries_id_members_id_fk" FOREIGN KEY ("id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "organization_search_entries" ADD CONSTRAINT "organization_search_entries_id_organizations_id_fk" FOREIGN KEY ("id") REFERENCES "public"."organizations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "vacancy_search_entries" ADD CONSTRAINT "vacancy_search_entries_id_vacancies_id_fk" FOREIGN KEY ("id") REFERENCES "public"."vacancies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vacancies" ADD CONSTRAINT "vacancies_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
@@ -449,5 +505,16 @@ CREATE INDEX "recommendation_requests_field_id_index" ON "recommendation_request
 CREATE INDEX "recommendations_subject_id_created_at_id_index" ON "recommendations" USING btree ("subject_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "recommendations_author_id_index" ON "recommendations" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "recommendations_field_id_index" ON "recommendations" USING btree ("field_id");--> statement-breakpoint
+CREATE INDEX "alerted_vacancies_created_at_index" ON "alerted_vacancies" USING btree ("created_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "saved_searches_distinct_index" ON "saved_searches" USING btree ("user_id","criteria");--> statement-breakpoint
+CREATE INDEX "saved_searches_due_index" ON "saved_searches" USING btree ("next_check_at") WHERE "saved_searches"."alerts";--> statement-breakpoint
+CREATE INDEX "group_search_entries_listed_at_id_index" ON "group_search_entries" USING btree ("listed_at","id");--> statement-breakpoint
+CREATE INDEX "group_search_entries_lexemes_index" ON "group_search_entries" USING gin ("lexemes") WITH (gin_pending_list_limit=256);--> statement-breakpoint
+CREATE INDEX "member_search_entries_listed_at_id_index" ON "member_search_entries" USING btree ("listed_at","id");--> statement-breakpoint
+CREATE INDEX "member_search_entries_lexemes_index" ON "member_search_entries" USING gin ("lexemes") WITH (gin_pending_list_limit=256);--> statement-breakpoint
+CREATE INDEX "organization_search_entries_listed_at_id_index" ON "organization_search_entries" USING btree ("listed_at","id");--> statement-breakpoint
+CREATE INDEX "organization_search_entries_lexemes_index" ON "organization_search_entries" USING gin ("lexemes") WITH (gin_pending_list_limit=256);--> statement-breakpoint
+CREATE INDEX "vacancy_search_entries_listed_at_id_index" ON "vacancy_search_entries" USING btree ("listed_at","id");--> statement-breakpoint
+CREATE INDEX "vacancy_search_entries_lexemes_index" ON "vacancy_search_entries" USING gin ("lexemes") WITH (gin_pending_list_limit=256);--> statement-breakpoint
 CREATE INDEX "vacancies_org_id_created_at_id_index" ON "vacancies" USING btree ("org_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "vacancies_closing_index" ON "vacancies" USING btree ("closes_at") WHERE "vacancies"."status" = 'open' and "vacancies"."closes_at" is not null;

@@ -6,6 +6,7 @@ import { ChatModule } from './chat/chat.module';
 import { FollowsModule } from './follows/follows.module';
 import { GroupsModule } from './groups/groups.module';
 import { InstanceModule } from './instance/instance.module';
+import { JobsModule } from './jobs/jobs.module';
 import { MailModule } from './mail/mail.module';
 import { MediaModule } from './media/media.module';
 import { ModerationModule } from './moderation/moderation.module';
@@ -19,6 +20,9 @@ import { ProfilesModule } from './profiles/profiles.module';
 import { RecommendationsModule } from './recommendations/recommendations.module';
 import { SampleModule } from './sample/sample.module';
 import { SelfServiceModule } from './self-service/self-service.module';
+import { SavedSearchesModule } from './saved-searches/saved-searches.module';
+import { SearchIndexModule } from './search-index/search-index.module';
+import { SearchModule } from './search/search.module';
 import { SocketModule } from './socket/socket.module';
 import { VacanciesModule } from './vacancies/vacancies.module';
 
@@ -41,6 +45,10 @@ import { VacanciesModule } from './vacancies/vacancies.module';
     PostsModule,
     RecommendationsModule,
     ApplicationsModule,
+    SearchIndexModule,
+    JobsModule,
+    SavedSearchesModule,
+    SearchModule,
     PagesModule,
     ModerationModule,
     SelfServiceModule,

@@ -53,7 +53,14 @@ describe('words', () => {
 
   it('takes words in any order, half typed or mistyped', async () => {
     const { titles, search } = await board(['Senior Software Engineer', 'Engine Fitter']);
-    const typed = ['enginer', 'engineer software', 'senior engineer', 'softw', 'engineerin', 'sofwtare enginer'];
+    const typed = [
+      'enginer',
+      'engineer software',
+      'senior engineer',
+      'softw',
+      'engineerin',
+      'sofwtare enginer',
+    ];
     for (const q of typed) expect(await titles({ q }), q).toEqual(['Senior Software Engineer']);
     expect((await search({ q: 'Senior enginer' })).correctedQuery).toBe('senior engineer');
     expect((await search({ q: 'softw' })).correctedQuery).toBeNull();
@@ -61,8 +68,14 @@ describe('words', () => {
   });
 
   it('leaves a rare word alone when it is found', async () => {
-    const { search } = await board(['Scale Technician', { title: 'Programmer', description: 'We write Scala.' }]);
-    expect(await search({ q: 'scala' })).toMatchObject({ items: [{ title: 'Programmer' }], correctedQuery: null });
+    const { search } = await board([
+      'Scale Technician',
+      { title: 'Programmer', description: 'We write Scala.' },
+    ]);
+    expect(await search({ q: 'scala' })).toMatchObject({
+      items: [{ title: 'Programmer' }],
+      correctedQuery: null,
+    });
   });
 
   it('folds accents both ways, and reads other scripts', async () => {
@@ -124,7 +137,12 @@ describe('order', () => {
     await server.app.get(VacancyService).changed.run(rows);
     const [first, ...rest] = await seeker.all(path({ q: 'welder', limit: 100 }));
     expect(first.title).toBe('Welder');
-    expect(rest.map((job) => job.id)).toEqual(rows.map((row) => row.id).sort().reverse());
+    expect(rest.map((job) => job.id)).toEqual(
+      rows
+        .map((row) => row.id)
+        .sort()
+        .reverse(),
+    );
   });
 });
 
@@ -132,7 +150,13 @@ describe('filters', () => {
   const ads = [
     { title: 'Nurse', fieldTags: ['Nursing'], location: 'Leeds', salaryMin: 30, salaryPeriod: 'hour' },
     { title: 'Editor', fieldTags: ['Publishing'], location: 'New York, NY', remote: true, type: 'part' },
-    { title: 'Printer', fieldTags: ['Publishing', 'Print'], location: 'York', salaryMin: 1, salaryMax: 61_999 },
+    {
+      title: 'Printer',
+      fieldTags: ['Publishing', 'Print'],
+      location: 'York',
+      salaryMin: 1,
+      salaryMax: 61_999,
+    },
   ];
 
   it('applies each one', async () => {

@@ -17,7 +17,9 @@ export class JobsController {
   }
 
   @Endpoint(routes.filterValues)
-  async filterValues({ query }: Call<typeof routes.filterValues>): Promise<Answer<typeof routes.filterValues>> {
+  async filterValues({
+    query,
+  }: Call<typeof routes.filterValues>): Promise<Answer<typeof routes.filterValues>> {
     return { values: await this.searches.filterValues(query.filter, query.q) };
   }
 

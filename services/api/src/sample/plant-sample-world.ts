@@ -7,6 +7,7 @@ import { plantApplications } from './plant-applications';
 import { plantEmployers } from './plant-employers';
 import { plantMailChoices } from './plant-mail-choices';
 import { plantMembers } from './plant-members';
+import { plantSavedSearches } from './plant-saved-searches';
 import { SAMPLE_ACCOUNTS } from './sample-accounts';
 import type { Planter, SampleWorld } from './sample-world';
 
@@ -15,6 +16,7 @@ const PLANTERS: Planter[] = [
   plantMailChoices,
   plantEmployers,
   plantApplications,
+  plantSavedSearches,
 ];
 
 /** Fills an empty database, all or nothing. One that already has the sample world is left as it is. */

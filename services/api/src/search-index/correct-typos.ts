@@ -1,5 +1,5 @@
 import type { EntryQueries } from './entries.queries';
-import { anywhere, inTitle } from './lexemes';
+import { anywhere, wholeInTitle } from './lexemes';
 import type { Spelling } from './spelling';
 
 const MAX_TYPOS = 3;
@@ -16,7 +16,7 @@ interface Reading {
 async function commonest(readings: string[][], entries: EntryQueries): Promise<Reading | undefined> {
   if (readings.length === 0) return undefined;
   const tried = readings.slice(0, MAX_READINGS);
-  const counts = await entries.counts(tried.flatMap((wanted) => [inTitle(wanted), anywhere(wanted)]));
+  const counts = await entries.counts(tried.flatMap((wanted) => [wholeInTitle(wanted), anywhere(wanted)]));
   return tried
     .map((wanted, at) => ({ wanted, inTitles: counts[2 * at] ?? 0, inAll: counts[2 * at + 1] ?? 0 }))
     .filter(({ inAll }) => inAll > 0)

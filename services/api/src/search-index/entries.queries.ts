@@ -93,7 +93,11 @@ export class EntryQueries {
       .values(entries)
       .onConflictDoUpdate({
         target: this.table.id,
-        set: { listedAt: sql`excluded.listed_at`, amount: sql`excluded.amount`, lexemes: sql`excluded.lexemes` },
+        set: {
+          listedAt: sql`excluded.listed_at`,
+          amount: sql`excluded.amount`,
+          lexemes: sql`excluded.lexemes`,
+        },
       });
   }
 

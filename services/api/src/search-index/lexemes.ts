@@ -65,8 +65,8 @@ export function asTypedIn(tag: string, wanted: string[]): string[] {
   });
 }
 
-export function inTitle(wanted: string[]): string {
-  return allOf(asTypedIn(TITLE, wanted));
+export function wholeInTitle(wanted: string[]): string {
+  return allOf(wanted.map((word) => `'${TITLE}${stem(word)}'`));
 }
 
 export function anywhere(wanted: string[]): string {
@@ -75,15 +75,13 @@ export function anywhere(wanted: string[]): string {
 
 /** Queries that share out the matches of the keywords, best first. No entry is in two. */
 export function tiersOf(wanted: string[]): string[] {
-  const stems = wanted.map(stem);
-  const titleWords = allOf(stems.map((term) => `'${TITLE}${term}'`));
   const headings = allOf(asTypedIn(HEADING, wanted));
   const partlyInTitle = allOf([anywhere(wanted), anyOf(asTypedIn(TITLE, wanted))]);
   // Each holds all of the one before it.
   const widening = new Set([
-    allOf([titleWords, `'${wholeTitle(stems)}'`]),
-    titleWords,
-    inTitle(wanted),
+    allOf([wholeInTitle(wanted), `'${wholeTitle(wanted.map(stem))}'`]),
+    wholeInTitle(wanted),
+    allOf(asTypedIn(TITLE, wanted)),
     headings,
     wanted.length > 1 ? anyOf([headings, partlyInTitle]) : headings,
     anywhere(wanted),

@@ -80,9 +80,10 @@ export class SearchIndex {
 
     let matches = after?.corrected ? [] : await read();
     const looksMistyped = !search.asTyped && matches.length <= Math.min(FEW_MATCHES, query.limit);
-    const correctedQuery = (after?.corrected ?? looksMistyped)
-      ? await correctTypos(wantedIn(search.q), this.entries, this.spelling)
-      : null;
+    const correctedQuery =
+      (after?.corrected ?? looksMistyped)
+        ? await correctTypos(wantedIn(search.q), this.entries, this.spelling)
+        : null;
     if (correctedQuery) matches = await read(correctedQuery);
 
     const page = cutPage(matches, query, (last) => ({ ...last, corrected: correctedQuery !== null }));

@@ -3,7 +3,11 @@ import { sql } from 'drizzle-orm';
 import { Database } from '../platform/database/database';
 import { knownWords } from './search-index.tables';
 
-const ALPHABETS = ['abcdefghijklmnopqrstuvwxyz', 'абвгдежзиклмнопрстуфхцчшщъыьэюяіє', 'αβγδεζηθικλμνξοπρστυφχψω'];
+const ALPHABETS = [
+  'abcdefghijklmnopqrstuvwxyz',
+  'абвгдежзиклмнопрстуфхцчшщъыьэюяіє',
+  'αβγδεζηθικλμνξοπρστυφχψω',
+];
 
 /** In a shorter word, one wrong letter usually makes another word. */
 const CORRECTABLE = /^\p{L}{4,24}$/u;
@@ -31,7 +35,7 @@ export class Spelling {
       .select()
       .from(knownWords)
       .where(sql`${knownWords.word} = any(${sql.placeholder('words')})`)
-      .orderBy(knownWords.word)
+      .orderBy(sql`length(${knownWords.word}) desc`, knownWords.word)
       .prepare('known_words_among');
   }
 
@@ -43,7 +47,7 @@ export class Spelling {
     );
   }
 
-  /** The known words that this one could be a slip for. */
+  /** The known words that this one could be a slip for. Longer ones come first: most slips drop a letter. */
   async nearWords(word: string): Promise<string[]> {
     if (!CORRECTABLE.test(word)) return [];
     return (await this.knownAmong.execute({ words: oneSlipFrom(word) })).map((known) => known.word);
