@@ -4,10 +4,12 @@ import { OperatorError } from '../platform/operator-error';
 import { MemberService } from '../profiles/members.service';
 import { members } from '../profiles/profiles.tables';
 import { plantApplications } from './plant-applications';
+import { plantCorrespondence } from './plant-correspondence';
 import { plantEmployers } from './plant-employers';
 import { plantMailChoices } from './plant-mail-choices';
 import { plantMembers } from './plant-members';
 import { plantSavedSearches } from './plant-saved-searches';
+import { plantPosts } from './plant-posts';
 import { SAMPLE_ACCOUNTS } from './sample-accounts';
 import type { Planter, SampleWorld } from './sample-world';
 
@@ -15,6 +17,8 @@ const PLANTERS: Planter[] = [
   // One line a feature; each may build on those before it.
   plantMailChoices,
   plantEmployers,
+  plantPosts,
+  plantCorrespondence,
   plantApplications,
   plantSavedSearches,
 ];
