@@ -192,6 +192,102 @@ CREATE TABLE "notifications" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "interviews" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"opportunity_id" uuid NOT NULL,
+	"application_id" uuid,
+	"org_id" uuid,
+	"status" text NOT NULL,
+	"slots" text[] DEFAULT '{}' NOT NULL,
+	"starts_at" timestamp (3) with time zone,
+	"minutes" integer NOT NULL,
+	"place" text,
+	"note" text,
+	"revision" integer DEFAULT 0 NOT NULL,
+	"remind_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "offers" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"opportunity_id" uuid NOT NULL,
+	"application_id" uuid,
+	"org_id" uuid,
+	"status" text DEFAULT 'open' NOT NULL,
+	"amount" double precision NOT NULL,
+	"currency" text NOT NULL,
+	"period" text NOT NULL,
+	"start_date" text,
+	"deadline" timestamp (3) with time zone,
+	"note" text,
+	"revision" integer DEFAULT 0 NOT NULL,
+	"remind_at" timestamp (3) with time zone,
+	"closed_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "opportunities" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"vacancy_id" uuid,
+	"application_id" uuid,
+	"status" text DEFAULT 'saved' NOT NULL,
+	"saved" boolean DEFAULT false NOT NULL,
+	"invited_at" timestamp (3) with time zone,
+	"title" text NOT NULL,
+	"organization" text NOT NULL,
+	"location" text,
+	"url" text,
+	"source" text,
+	"field_name" text,
+	"salary_min" double precision,
+	"salary_max" double precision,
+	"currency" text,
+	"salary_period" text DEFAULT 'year' NOT NULL,
+	"description" text,
+	"notes" text,
+	"tags" text[] DEFAULT '{}' NOT NULL,
+	"starred" boolean DEFAULT false NOT NULL,
+	"archived" boolean DEFAULT false NOT NULL,
+	"imported_reply" boolean DEFAULT false NOT NULL,
+	"imported_interview" boolean DEFAULT false NOT NULL,
+	"imported_offer" boolean DEFAULT false NOT NULL,
+	"applied_at" timestamp (3) with time zone,
+	"followed_up_at" timestamp (3) with time zone,
+	"moved_at" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "opportunities_userId_vacancyId_unique" UNIQUE("user_id","vacancy_id")
+);
+--> statement-breakpoint
+CREATE TABLE "opportunity_contacts" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"opportunity_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"role" text,
+	"email" text,
+	"phone" text,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "opportunity_moves" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"opportunity_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"interview_id" uuid,
+	"offer_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "opportunity_tasks" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"opportunity_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"due_at" timestamp (3) with time zone,
+	"done" boolean DEFAULT false NOT NULL,
+	"remind_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "organization_admins" (
 	"org_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -426,6 +522,20 @@ ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_user_id_members_id_fk"
 ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_members_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_actor_id_members_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "interviews" ADD CONSTRAINT "interviews_opportunity_id_opportunities_id_fk" FOREIGN KEY ("opportunity_id") REFERENCES "public"."opportunities"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "interviews" ADD CONSTRAINT "interviews_application_id_applications_id_fk" FOREIGN KEY ("application_id") REFERENCES "public"."applications"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "interviews" ADD CONSTRAINT "interviews_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "offers" ADD CONSTRAINT "offers_opportunity_id_opportunities_id_fk" FOREIGN KEY ("opportunity_id") REFERENCES "public"."opportunities"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "offers" ADD CONSTRAINT "offers_application_id_applications_id_fk" FOREIGN KEY ("application_id") REFERENCES "public"."applications"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "offers" ADD CONSTRAINT "offers_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "opportunities" ADD CONSTRAINT "opportunities_user_id_members_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "opportunities" ADD CONSTRAINT "opportunities_vacancy_id_vacancies_id_fk" FOREIGN KEY ("vacancy_id") REFERENCES "public"."vacancies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "opportunities" ADD CONSTRAINT "opportunities_application_id_applications_id_fk" FOREIGN KEY ("application_id") REFERENCES "public"."applications"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "opportunity_contacts" ADD CONSTRAINT "opportunity_contacts_opportunity_id_opportunities_id_fk" FOREIGN KEY ("opportunity_id") REFERENCES "public"."opportunities"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "opportunity_moves" ADD CONSTRAINT "opportunity_moves_opportunity_id_opportunities_id_fk" FOREIGN KEY ("opportunity_id") REFERENCES "public"."opportunities"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "opportunity_moves" ADD CONSTRAINT "opportunity_moves_interview_id_interviews_id_fk" FOREIGN KEY ("interview_id") REFERENCES "public"."interviews"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "opportunity_moves" ADD CONSTRAINT "opportunity_moves_offer_id_offers_id_fk" FOREIGN KEY ("offer_id") REFERENCES "public"."offers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "opportunity_tasks" ADD CONSTRAINT "opportunity_tasks_opportunity_id_opportunities_id_fk" FOREIGN KEY ("opportunity_id") REFERENCES "public"."opportunities"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "organization_admins" ADD CONSTRAINT "organization_admins_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "organization_admins" ADD CONSTRAINT "organization_admins_user_id_members_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "organizations" ADD CONSTRAINT "organizations_logo_id_files_id_fk" FOREIGN KEY ("logo_id") REFERENCES "public"."files"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -484,6 +594,24 @@ CREATE INDEX "device_tokens_session_id_index" ON "device_tokens" USING btree ("s
 CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("user_id","target_path") WHERE not "notifications"."read";--> statement-breakpoint
 CREATE INDEX "notifications_actor_id_index" ON "notifications" USING btree ("actor_id");--> statement-breakpoint
+CREATE INDEX "interviews_opportunity_id_index" ON "interviews" USING btree ("opportunity_id");--> statement-breakpoint
+CREATE INDEX "interviews_application_id_index" ON "interviews" USING btree ("application_id");--> statement-breakpoint
+CREATE INDEX "interviews_org_id_starts_at_index" ON "interviews" USING btree ("org_id","starts_at");--> statement-breakpoint
+CREATE INDEX "interviews_remind_at_index" ON "interviews" USING btree ("remind_at") WHERE "interviews"."remind_at" is not null;--> statement-breakpoint
+CREATE INDEX "offers_opportunity_id_index" ON "offers" USING btree ("opportunity_id");--> statement-breakpoint
+CREATE INDEX "offers_application_id_index" ON "offers" USING btree ("application_id");--> statement-breakpoint
+CREATE INDEX "offers_org_id_status_index" ON "offers" USING btree ("org_id","status");--> statement-breakpoint
+CREATE UNIQUE INDEX "offers_one_standing_index" ON "offers" USING btree ("application_id") WHERE "offers"."status" in ('open', 'accepted');--> statement-breakpoint
+CREATE INDEX "offers_remind_at_index" ON "offers" USING btree ("remind_at") WHERE "offers"."remind_at" is not null;--> statement-breakpoint
+CREATE INDEX "opportunities_user_id_moved_at_id_index" ON "opportunities" USING btree ("user_id","moved_at","id");--> statement-breakpoint
+CREATE INDEX "opportunities_vacancy_id_index" ON "opportunities" USING btree ("vacancy_id");--> statement-breakpoint
+CREATE INDEX "opportunities_application_id_index" ON "opportunities" USING btree ("application_id");--> statement-breakpoint
+CREATE INDEX "opportunity_contacts_opportunity_id_index" ON "opportunity_contacts" USING btree ("opportunity_id");--> statement-breakpoint
+CREATE INDEX "opportunity_moves_opportunity_id_created_at_index" ON "opportunity_moves" USING btree ("opportunity_id","created_at");--> statement-breakpoint
+CREATE INDEX "opportunity_moves_interview_id_index" ON "opportunity_moves" USING btree ("interview_id");--> statement-breakpoint
+CREATE INDEX "opportunity_moves_offer_id_index" ON "opportunity_moves" USING btree ("offer_id");--> statement-breakpoint
+CREATE INDEX "opportunity_tasks_opportunity_id_index" ON "opportunity_tasks" USING btree ("opportunity_id");--> statement-breakpoint
+CREATE INDEX "opportunity_tasks_remind_at_index" ON "opportunity_tasks" USING btree ("remind_at") WHERE "opportunity_tasks"."remind_at" is not null;--> statement-breakpoint
 CREATE INDEX "organization_admins_user_id_org_id_index" ON "organization_admins" USING btree ("user_id","org_id");--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "comments_thread_index" ON "comments" USING btree ("post_id",coalesce("parent_id", "id"),"id");--> statement-breakpoint

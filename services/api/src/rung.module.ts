@@ -11,6 +11,7 @@ import { MailModule } from './mail/mail.module';
 import { MediaModule } from './media/media.module';
 import { ModerationModule } from './moderation/moderation.module';
 import { NotificationsModule } from './notifications/notifications.module';
+import { OpportunitiesModule } from './opportunities/opportunities.module';
 import { OrganizationsModule } from './organizations/organizations.module';
 import { PagesModule } from './pages/pages.module';
 import { PlatformModule } from './platform/platform.module';
@@ -45,6 +46,7 @@ import { VacanciesModule } from './vacancies/vacancies.module';
     PostsModule,
     RecommendationsModule,
     ApplicationsModule,
+    OpportunitiesModule,
     SearchIndexModule,
     JobsModule,
     SavedSearchesModule,

@@ -1,0 +1,72 @@
+import { Injectable } from '@nestjs/common';
+import { and, eq, isNull, type SQL, sql } from 'drizzle-orm';
+import { Database } from '../platform/database/database';
+import { onlyRow } from '../platform/database/only-row';
+import {
+  type NewOpportunity,
+  opportunities,
+  opportunityContacts,
+  opportunityMoves,
+  type OpportunityRow,
+  opportunityTasks,
+} from './opportunities.tables';
+
+const forVacancy = (userId: string, vacancyId: string): SQL | undefined =>
+  and(eq(opportunities.userId, userId), eq(opportunities.vacancyId, vacancyId));
+
+const holdsOwnWork = sql`(${opportunities.notes} is not null or ${opportunities.tags} <> '{}'
+  or exists (select from ${opportunityTasks} t where t.opportunity_id = ${opportunities.id})
+  or exists (select from ${opportunityContacts} c where c.opportunity_id = ${opportunities.id}))`;
+
+@Injectable()
+export class TrackingQueries {
+  constructor(private readonly db: Database) {}
+
+  /** A member has one opportunity for a vacancy, however it came to them. */
+  async upsert(fresh: NewOpportunity, changes: Partial<NewOpportunity>): Promise<OpportunityRow> {
+    return onlyRow(
+      await this.db.orm
+        .insert(opportunities)
+        .values({ ...fresh, ...changes })
+        .onConflictDoUpdate({ target: [opportunities.userId, opportunities.vacancyId], set: changes })
+        .returning(),
+    );
+  }
+
+  async change(
+    userId: string,
+    vacancyId: string,
+    changes: Partial<NewOpportunity>,
+  ): Promise<OpportunityRow | undefined> {
+    const [row] = await this.db.orm
+      .update(opportunities)
+      .set(changes)
+      .where(forVacancy(userId, vacancyId))
+      .returning();
+    return row;
+  }
+
+  async recordMoves(moves: (typeof opportunityMoves.$inferInsert)[]): Promise<void> {
+    await this.db.orm.insert(opportunityMoves).values(moves);
+  }
+
+  /** Takes a vacancy off the list once nothing holds it there, archiving it if the member wrote on it. */
+  async release(userId: string, vacancyId: string): Promise<void> {
+    const loose = and(
+      forVacancy(userId, vacancyId),
+      eq(opportunities.saved, false),
+      isNull(opportunities.applicationId),
+      isNull(opportunities.invitedAt),
+    );
+    await this.db.orm.delete(opportunities).where(and(loose, sql`not ${holdsOwnWork}`));
+    await this.db.orm.update(opportunities).set({ archived: true }).where(loose);
+  }
+
+  /** Those not yet applied for follow the vacancy; the rest keep the words that were applied to. */
+  async followVacancies(vacancyIds: string[]): Promise<void> {
+    await this.db.rows(sql`
+      update opportunities o set title = v.title from vacancies v
+      where v.id = o.vacancy_id and v.id = any(${sql.param(vacancyIds)}::uuid[])
+        and o.application_id is null and o.title <> v.title`);
+  }
+}
