@@ -3,6 +3,7 @@ import type { ApplicationStatus } from '@rung/shared/applications';
 import type { TypedFilter } from '@rung/shared/jobs';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import { applications } from '../applications/applications.tables';
+import { opportunities } from '../opportunities/opportunities.tables';
 import { organizations } from '../organizations/organizations.tables';
 import { Database } from '../platform/database/database';
 import { inOrderOf } from '../search-index/in-order';
@@ -25,7 +26,8 @@ const readersLiveApplication = and(
 );
 
 const standingColumns = {
-  saved: sql<boolean>`false`,
+  saved: sql<boolean>`exists (select from ${opportunities} own
+    where own.user_id = ${reader} and own.vacancy_id = ${vacancies.id} and own.saved)`,
   myApplication: { id: applications.id, status: applications.status, createdAt: applications.createdAt },
 };
 
