@@ -41,7 +41,7 @@ export const jobResults = pageOf(listedJob).extend({
 });
 export type JobResults = z.output<typeof jobResults>;
 
-export const POSTED_WITHIN_LABELS: Record<number, string> = {
+export const POSTED_WITHIN_LABELS: Record<number, string> & Record<1 | 7 | 30, string> = {
   1: 'Past 24 hours',
   7: 'Past week',
   30: 'Past month',

@@ -78,6 +78,11 @@ describe('words', () => {
     });
   });
 
+  it("is not misled by a typo in someone's ad", async () => {
+    const { search } = await board([{ title: 'Caretaker', description: 'Call the plumbr.' }, ...Array(10).fill('Plumber')]);
+    expect(await search({ q: 'plumbr' })).toMatchObject({ items: { length: 10 }, correctedQuery: 'plumber' });
+  });
+
   it('folds accents both ways, and reads other scripts', async () => {
     const { search, titles } = await board([
       { title: 'Cook', location: 'Zürich' },

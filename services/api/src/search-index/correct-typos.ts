@@ -1,26 +1,25 @@
+import { mayBeUnfinished } from '../text';
 import type { EntryQueries } from './entries.queries';
 import { anywhere, wholeInTitle } from './lexemes';
 import type { Spelling } from './spelling';
 
 const MAX_TYPOS = 3;
 const MAX_READINGS = 24;
-/** Words that are found as typed give way only to a reading that is in this many times more titles. */
-const OVERRULING_RATIO = 10;
+/** Ads hold typos too, so a word that is found gives way if it is long and its correction this much commoner. */
+const OVERRULING = { minLength: 6, ratio: 10 };
 
-interface Reading {
-  wanted: string[];
-  inTitles: number;
-  inAll: number;
-}
+type Query = (wanted: string[]) => string;
 
-async function commonest(readings: string[][], entries: EntryQueries): Promise<Reading | undefined> {
-  if (readings.length === 0) return undefined;
+async function commonest(
+  readings: string[][],
+  query: Query,
+  entries: EntryQueries,
+): Promise<{ wanted: string[]; count: number } | undefined> {
   const tried = readings.slice(0, MAX_READINGS);
-  const counts = await entries.counts(tried.flatMap((wanted) => [wholeInTitle(wanted), anywhere(wanted)]));
-  return tried
-    .map((wanted, at) => ({ wanted, inTitles: counts[2 * at] ?? 0, inAll: counts[2 * at + 1] ?? 0 }))
-    .filter(({ inAll }) => inAll > 0)
-    .sort((a, b) => b.inTitles - a.inTitles || b.inAll - a.inAll)[0];
+  const counts = await entries.counts(tried.map(query));
+  const count = Math.max(0, ...counts);
+  const wanted = tried[counts.indexOf(count)];
+  return wanted && count > 0 ? { wanted, count } : undefined;
 }
 
 /** What the keywords were probably meant to be, or null when they stand as typed. Filters play no part. */
@@ -29,27 +28,30 @@ export async function correctTypos(
   entries: EntryQueries,
   spelling: Spelling,
 ): Promise<string | null> {
-  const near = await Promise.all(wanted.map((word) => spelling.nearWords(word)));
-  if (near.flat().length === 0) return null;
-  const replacing = (words: string[], at: number): string[][] =>
-    (near[at] ?? []).map((word) => words.with(at, word));
+  // Titles are asked first, here and below: they are better evidence, and far quicker to count.
+  const inTitles = await entries.counts(wanted.map((word) => wholeInTitle([word])));
+  const doubtful = wanted.filter((word, at) => mayBeUnfinished(word) && (inTitles[at] ?? 0) < OVERRULING.ratio);
+  const inAll = await entries.counts(doubtful.map((word) => anywhere([word])));
+  const replacing = async (readings: string[][], typo: string): Promise<string[][]> =>
+    (await spelling.nearWords(typo)).flatMap((near) =>
+      readings.map((reading) => reading.map((word) => (word === typo ? near : word))),
+    );
 
-  const [asTyped = 0, ...ofEachWord] = await entries.counts([
-    anywhere(wanted),
-    ...wanted.map((word) => anywhere([word])),
-  ]);
-  const unknown = ofEachWord.flatMap((count, at) => (count === 0 ? at : []));
+  const unknown = doubtful.filter((_, at) => inAll[at] === 0);
   if (unknown.length > MAX_TYPOS) return null;
   if (unknown.length > 0) {
-    const readings = unknown.reduce((sofar, at) => sofar.flatMap((words) => replacing(words, at)), [wanted]);
-    return (await commonest(readings, entries))?.wanted.join(' ') ?? null;
+    let readings = [wanted];
+    for (const typo of unknown) readings = await replacing(readings, typo);
+    const best =
+      (await commonest(readings, wholeInTitle, entries)) ?? (await commonest(readings, anywhere, entries));
+    return best?.wanted.join(' ') ?? null;
   }
 
-  // Ads hold typos too, so a word that is found may still be one.
-  const isRare = (at: number): boolean => (ofEachWord[at] ?? 0) < OVERRULING_RATIO;
-  const best = await commonest(
-    wanted.flatMap((_, at) => (isRare(at) ? replacing(wanted, at) : [])),
-    entries,
-  );
-  return best && best.inTitles > asTyped * OVERRULING_RATIO ? best.wanted.join(' ') : null;
+  for (const [at, word] of doubtful.entries()) {
+    const count = inAll[at] ?? 0;
+    if (word.length < OVERRULING.minLength || count >= OVERRULING.ratio) continue;
+    const best = await commonest(await replacing([wanted], word), wholeInTitle, entries);
+    if (best && best.count >= count * OVERRULING.ratio) return best.wanted.join(' ');
+  }
+  return null;
 }

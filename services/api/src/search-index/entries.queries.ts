@@ -84,6 +84,7 @@ export class EntryQueries {
 
   /** How many entries match each tsquery, counted only far enough to tell rare from common. */
   async counts(queries: string[]): Promise<number[]> {
+    if (queries.length === 0) return [];
     return (await this.countsOfMatches.execute({ queries })).map(({ count }) => count);
   }
 
