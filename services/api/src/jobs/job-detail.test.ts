@@ -20,6 +20,17 @@ describe('Job Detail', () => {
     expect((await seeker.get(path)).myApplication).toBeNull();
   });
 
+  it('says whether the reader has saved it, as the list does', async () => {
+    const [admin, seeker] = await Promise.all([server.employer(), server.member()]);
+    const path = `/vacancies/${(await admin.publish()).id}`;
+    await seeker.ok('PUT', `${path}/save`);
+    expect((await seeker.get(path)).saved).toBe(true);
+    expect(await seeker.all(`/vacancies?orgId=${admin.orgId}`)).toMatchObject([{ saved: true }]);
+    expect((await admin.get(path)).saved).toBe(false);
+    await seeker.ok('DELETE', `${path}/save`);
+    expect((await seeker.get(path)).saved).toBe(false);
+  });
+
   it('shows a draft only to its admins, and nothing to a visitor', async () => {
     const [admin, seeker] = await Promise.all([server.employer(), server.member()]);
     const path = `/vacancies/${(await admin.draft()).id}`;

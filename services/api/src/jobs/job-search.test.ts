@@ -79,7 +79,10 @@ describe('words', () => {
   });
 
   it("is not misled by a typo in someone's ad", async () => {
-    const { search } = await board([{ title: 'Caretaker', description: 'Call the plumbr.' }, ...Array(10).fill('Plumber')]);
+    const { search } = await board([
+      { title: 'Caretaker', description: 'Call the plumbr.' },
+      ...Array(10).fill('Plumber'),
+    ]);
     expect(await search({ q: 'plumbr' })).toMatchObject({ items: { length: 10 }, correctedQuery: 'plumber' });
   });
 

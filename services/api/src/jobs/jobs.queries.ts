@@ -39,6 +39,7 @@ export class JobQueries {
   private readonly standingById;
 
   constructor(private readonly db: Database) {
+    // The ids pass through a sub-select so that one plan serves every call.
     this.listedByIds = db.orm
       .select({ ...vacancySummaryColumns, ...standingColumns })
       .from(vacancies)

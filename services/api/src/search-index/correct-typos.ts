@@ -30,7 +30,9 @@ export async function correctTypos(
 ): Promise<string | null> {
   // Titles are asked first, here and below: they are better evidence, and far quicker to count.
   const inTitles = await entries.counts(wanted.map((word) => wholeInTitle([word])));
-  const doubtful = wanted.filter((word, at) => mayBeUnfinished(word) && (inTitles[at] ?? 0) < OVERRULING.ratio);
+  const doubtful = wanted.filter(
+    (word, at) => mayBeUnfinished(word) && (inTitles[at] ?? 0) < OVERRULING.ratio,
+  );
   const inAll = await entries.counts(doubtful.map((word) => anywhere([word])));
   const replacing = async (readings: string[][], typo: string): Promise<string[][]> =>
     (await spelling.nearWords(typo)).flatMap((near) =>
