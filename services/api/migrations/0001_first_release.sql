@@ -41,7 +41,13 @@ CREATE TABLE "applications" (
 	"cover_note" text,
 	"cv_id" uuid,
 	"cv_name" text,
+	"answers" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"status" text DEFAULT 'submitted' NOT NULL,
+	"reply_due_at" timestamp (3) with time zone NOT NULL,
+	"replied_at" timestamp (3) with time zone,
+	"remind_at" timestamp (3) with time zone,
+	"reply_tallied" boolean DEFAULT false NOT NULL,
+	"told_of_closing" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"updated_at" timestamp (3) with time zone NOT NULL
 );
@@ -479,6 +485,8 @@ CREATE TABLE "vacancies" (
 	"nice_to_have" text[] DEFAULT '{}' NOT NULL,
 	"min_years" double precision,
 	"reply_days" integer DEFAULT 14 NOT NULL,
+	"questions" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"questions_locked" boolean DEFAULT false NOT NULL,
 	"status" text DEFAULT 'draft' NOT NULL,
 	"published_at" timestamp (3) with time zone,
 	"closes_at" timestamp (3) with time zone,
@@ -576,7 +584,11 @@ CREATE INDEX "application_moves_actor_id_index" ON "application_moves" USING btr
 CREATE UNIQUE INDEX "applications_one_live_index" ON "applications" USING btree ("user_id","vacancy_id") WHERE "applications"."status" <> 'withdrawn';--> statement-breakpoint
 CREATE INDEX "applications_user_id_created_at_id_index" ON "applications" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "applications_vacancy_id_created_at_id_index" ON "applications" USING btree ("vacancy_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "applications_vacancy_id_status_index" ON "applications" USING btree ("vacancy_id","status");--> statement-breakpoint
+CREATE INDEX "applications_org_id_status_index" ON "applications" USING btree ("org_id","status");--> statement-breakpoint
 CREATE INDEX "applications_field_id_index" ON "applications" USING btree ("field_id");--> statement-breakpoint
+CREATE INDEX "applications_remind_at_index" ON "applications" USING btree ("remind_at") WHERE "applications"."remind_at" is not null;--> statement-breakpoint
+CREATE INDEX "applications_reply_due_at_index" ON "applications" USING btree ("reply_due_at") WHERE not "applications"."reply_tallied";--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
 CREATE INDEX "messages_image_id_index" ON "messages" USING btree ("image_id") WHERE "messages"."image_id" is not null;--> statement-breakpoint
 CREATE INDEX "thread_sides_user_id_updated_at_thread_id_index" ON "thread_sides" USING btree ("user_id","updated_at","thread_id");--> statement-breakpoint

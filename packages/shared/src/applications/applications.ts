@@ -3,6 +3,7 @@ import { clearable, instant, prose, recordId } from '../core';
 import { mediaUrl } from '../media';
 import { entry, memberSummary } from '../profiles';
 import { vacancy, vacancySummary } from '../vacancies';
+import { answersInput, screeningAnswer } from './answers';
 import { APPLICATION_STATUSES } from './statuses';
 
 export const MAX_COVER_NOTE = 2000;
@@ -12,6 +13,7 @@ export const applicationInput = z.object({
   fieldId: recordId,
   coverNote: clearable(prose(1, MAX_COVER_NOTE)),
   cvUrl: clearable(mediaUrl),
+  answers: answersInput.optional(),
 });
 export type ApplicationInput = z.output<typeof applicationInput>;
 
@@ -52,7 +54,11 @@ export const application = z.object({
   coverNote: z.string().nullable(),
   cvUrl: z.string().nullable(),
   cvName: z.string().nullable(),
+  answers: z.array(screeningAnswer),
   status: z.enum(APPLICATION_STATUSES),
+  replyDueAt: instant,
+  /** The first decision, or the first message from an admin. Being viewed is not a reply. */
+  repliedAt: instant.nullable(),
   createdAt: instant,
   updatedAt: instant,
 });

@@ -20,6 +20,10 @@ export const APPLICATION_STATUS_LABELS: Record<ApplicationStatus, string> = {
 export const DECISIONS = ['shortlisted', 'rejected', 'hired'] as const;
 export type Decision = (typeof DECISIONS)[number];
 
+export function isDecision(status: ApplicationStatus): status is Decision {
+  return DECISIONS.some((decision) => decision === status);
+}
+
 export type Side = 'applicant' | 'admin';
 
 const MOVES: Record<Side, Partial<Record<ApplicationStatus, readonly ApplicationStatus[]>>> = {
@@ -33,6 +37,15 @@ const MOVES: Record<Side, Partial<Record<ApplicationStatus, readonly Application
 
 export function canMove(side: Side, from: ApplicationStatus, to: ApplicationStatus): boolean {
   return MOVES[side][from]?.includes(to) ?? false;
+}
+
+/** The steps to a decision. Confirming one on an unopened application counts as opening it. */
+export function stepsToDecide(from: ApplicationStatus, decision: Decision): ApplicationStatus[] {
+  return from === 'submitted' ? ['viewed', decision] : [decision];
+}
+
+export function canDecide(from: ApplicationStatus, decision: Decision): boolean {
+  return canMove('admin', from === 'submitted' ? 'viewed' : from, decision);
 }
 
 export function canWithdraw(status: ApplicationStatus): boolean {

@@ -1,3 +1,4 @@
 export * from './pay';
+export * from './questions';
 export * from './routes';
 export * from './vacancies';

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { clearable, instant, instantInput, line, nameList, prose, recordId } from '../core';
 import { organizationSummary } from '../organizations';
 import { currencyCode, PAY_PERIODS, payAmount } from './pay';
+import { question, questionsInput } from './questions';
 
 export const EMPLOYMENT_TYPES = ['full', 'part', 'contract', 'internship'] as const;
 export type EmploymentType = (typeof EMPLOYMENT_TYPES)[number];
@@ -53,6 +54,7 @@ const vacancyContent = z
     minYears: clearable(z.number().min(0).max(50)),
     closesAt: clearable(instantInput),
     replyDays: z.int().min(1).max(90),
+    questions: questionsInput,
   })
   .partial();
 
@@ -97,6 +99,9 @@ export const vacancy = vacancySummary.extend({
   niceToHave: z.array(z.string()),
   minYears: z.number().nullable(),
   replyDays: z.int(),
+  questions: z.array(question),
+  /** From the first application on, the questions cannot change. */
+  questionsLocked: z.boolean(),
 });
 export type Vacancy = z.output<typeof vacancy>;
 

@@ -57,7 +57,13 @@ export class ApplicationNotices {
         actorId: userId,
       });
     }
-    const paths = ['/applications', '/opportunities', `/vacancies/${vacancy.id}`, '/vacancies/mine'];
+    const paths = [
+      '/applications',
+      '/opportunities',
+      '/hiring',
+      `/vacancies/${vacancy.id}`,
+      '/vacancies/mine',
+    ];
     this.live.publish([userId, ...adminIds], 'stale', { paths });
   }
 }

@@ -1,8 +1,8 @@
 import { Injectable } from '@nestjs/common';
-import type { ApplicationStatus } from '@rung/shared/applications';
+import { type ApplicationStatus, isDecision } from '@rung/shared/applications';
 import type { Page, PageQuery } from '@rung/shared/core';
 import type { MemberSummary } from '@rung/shared/profiles';
-import { and, eq, getTableColumns, ne } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray, isNull, ne, sql } from 'drizzle-orm';
 import { administeredBy } from '../organizations/organizations.tables';
 import { now } from '../platform/clock';
 import { Database } from '../platform/database/database';
@@ -92,13 +92,35 @@ export class ApplicationQueries {
   }
 
   async setStatus(id: string, status: ApplicationStatus): Promise<ApplicationRow> {
+    const updatedAt = now();
     return onlyRow(
       await this.db.orm
         .update(applications)
-        .set({ status, updatedAt: now() })
+        .set({
+          status,
+          updatedAt,
+          ...(status !== 'viewed' && { remindAt: null }),
+          ...(isDecision(status) && { repliedAt: sql`coalesce(${applications.repliedAt}, ${updatedAt})` }),
+        })
         .where(eq(applications.id, id))
         .returning(),
     );
+  }
+
+  /** Marks as replied what the member is still waiting to hear about from the admin's organizations. */
+  markReplied(userId: string, adminId: string): Promise<ApplicationRow[]> {
+    return this.db.orm
+      .update(applications)
+      .set({ repliedAt: now(), remindAt: null })
+      .where(
+        and(
+          eq(applications.userId, userId),
+          inArray(applications.status, ['submitted', 'viewed']),
+          isNull(applications.repliedAt),
+          administeredBy(adminId, applications.orgId),
+        ),
+      )
+      .returning();
   }
 
   async ofMember(userId: string, query: OwnApplicationsQuery): Promise<Page<ApplicationRow>> {

@@ -1,9 +1,14 @@
-import { type AdSnapshot, APPLICATION_STATUSES, type ProfileSnapshot } from '@rung/shared/applications';
+import {
+  type AdSnapshot,
+  APPLICATION_STATUSES,
+  type ProfileSnapshot,
+  type ScreeningAnswer,
+} from '@rung/shared/applications';
 import { sql } from 'drizzle-orm';
-import { index, jsonb, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, jsonb, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { fileColumn, files } from '../media/media.tables';
 import { organizations } from '../organizations/organizations.tables';
-import { idColumn, stampColumn } from '../platform/database/columns';
+import { idColumn, instantColumn, stampColumn } from '../platform/database/columns';
 import { fields, memberColumn, members } from '../profiles/profiles.tables';
 import { vacancies } from '../vacancies/vacancies.tables';
 
@@ -23,7 +28,15 @@ export const applications = pgTable(
     coverNote: text(),
     cvUrl: fileColumn('cv_id').references(() => files.url),
     cvName: text(),
+    answers: jsonb().$type<ScreeningAnswer[]>().notNull().default([]),
     status: text({ enum: APPLICATION_STATUSES }).notNull().default('submitted'),
+    replyDueAt: instantColumn().notNull(),
+    repliedAt: instantColumn(),
+    /** When the admins are to be reminded to reply. Null once they have been, or need not be. */
+    remindAt: instantColumn(),
+    /** Whether the reply has fallen due and gone into the organization's record. */
+    replyTallied: boolean().notNull().default(false),
+    toldOfClosing: boolean().notNull().default(false),
     createdAt: stampColumn(),
     /** The applicant can read this, so only a change of status may touch it. */
     updatedAt: stampColumn(),
@@ -34,7 +47,15 @@ export const applications = pgTable(
       .where(sql`${table.status} <> 'withdrawn'`),
     index().on(table.userId, table.createdAt, table.id),
     index().on(table.vacancyId, table.createdAt, table.id),
+    index().on(table.vacancyId, table.status),
+    index().on(table.orgId, table.status),
     index().on(table.fieldId),
+    index()
+      .on(table.remindAt)
+      .where(sql`${table.remindAt} is not null`),
+    index()
+      .on(table.replyDueAt)
+      .where(sql`not ${table.replyTallied}`),
   ],
 );
 export type ApplicationRow = typeof applications.$inferSelect;

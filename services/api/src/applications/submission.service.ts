@@ -1,13 +1,24 @@
 import { Injectable } from '@nestjs/common';
-import { adSnapshot, type ApplicationInput, snapshotOf } from '@rung/shared/applications';
+import { adSnapshot, type ApplicationInput, checkAnswers, snapshotOf } from '@rung/shared/applications';
+import { addHours } from 'date-fns';
 import { MediaService } from '../media/media.service';
-import { againstRule, invalid } from '../platform/http/refusals';
+import { now } from '../platform/clock';
+import { againstRule, invalid, Refusal } from '../platform/http/refusals';
 import { EntryService } from '../profiles/entries.service';
 import { MemberService } from '../profiles/members.service';
 import { VacancyService } from '../vacancies/vacancies.service';
 import { ApplicationHooks } from './application-hooks';
 import { ApplicationQueries } from './applications.queries';
 import type { FullApplication } from './applications.service';
+
+const REMINDER_HOURS_AHEAD = 48;
+
+function replyPromise(replyDays: number): { createdAt: Date; replyDueAt: Date; remindAt: Date } {
+  const createdAt = now();
+  const hours = replyDays * 24;
+  const remindAt = addHours(createdAt, Math.max(hours - REMINDER_HOURS_AHEAD, hours / 2));
+  return { createdAt, replyDueAt: addHours(createdAt, hours), remindAt };
+}
 
 @Injectable()
 export class SubmissionService {
@@ -31,8 +42,11 @@ export class SubmissionService {
       ? await this.media.owned({ url: input.cvUrl, ownerId: userId, field: 'cvUrl', types: ['document'] })
       : undefined;
 
+    const { answers, problems } = checkAnswers(vacancy.questions, input.answers ?? []);
     const application = await this.queries.insert({
       ...input,
+      ...replyPromise(vacancy.replyDays),
+      answers,
       userId,
       orgId: vacancy.orgId,
       fieldName: field.name,
@@ -46,7 +60,12 @@ export class SubmissionService {
     await this.queries.keepWhatWasSent(application.id, snapshots, fileUrls);
     const history = await this.queries.recordSteps(application.id, ['submitted'], userId);
     // Late, because it locks the vacancy's row against other applicants until the commit.
-    await this.vacancies.admitApplicant(vacancy.id);
+    await this.vacancies.admitApplicant(vacancy);
+    // Last, so that nobody corrects their answers only to learn that they cannot apply.
+    if (Object.keys(problems).length > 0) {
+      const message = "Your answers to the employer's questions need another look.";
+      throw new Refusal(400, { code: 'invalid', message, fields: problems });
+    }
 
     const counted = { ...vacancy, applicantCount: vacancy.applicantCount + 1 };
     await this.hooks.submitted.run({ application, vacancy: counted });

@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import type { Page, PageQuery } from '@rung/shared/core';
 import type { OrganizationSummary } from '@rung/shared/organizations';
-import type { VacancyStatus } from '@rung/shared/vacancies';
+import type { Question, VacancyStatus } from '@rung/shared/vacancies';
 import { and, eq, gt, inArray, isNull, or, type SQL, sql } from 'drizzle-orm';
 import { administeredBy, organizations } from '../organizations/organizations.tables';
 import { now } from '../platform/clock';
@@ -94,14 +94,15 @@ export class VacancyQueries {
       .returning();
   }
 
-  /** Counts one more applicant if the vacancy is open; the row's lock orders this against a close. */
-  async admitApplicant(id: string): Promise<boolean> {
+  /** Counts one more applicant if the vacancy is open; the row's lock orders this against a close or an edit. */
+  async admitApplicant(id: string): Promise<{ questions: Question[] } | undefined> {
     const inTime = or(isNull(vacancies.closesAt), gt(vacancies.closesAt, now()));
-    const { rowCount } = await this.db.orm
+    const [admitted] = await this.db.orm
       .update(vacancies)
-      .set({ applicantCount: sql`${vacancies.applicantCount} + 1` })
-      .where(and(eq(vacancies.id, id), eq(vacancies.status, 'open'), inTime));
-    return rowCount === 1;
+      .set({ applicantCount: sql`${vacancies.applicantCount} + 1`, questionsLocked: true })
+      .where(and(eq(vacancies.id, id), eq(vacancies.status, 'open'), inTime))
+      .returning({ questions: vacancies.questions });
+    return admitted;
   }
 
   async releaseApplicant(id: string): Promise<void> {

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { eq, lte, type SQL } from 'drizzle-orm';
 import { Injectable } from '@nestjs/common';
 import type { Page } from '@rung/shared/core';
@@ -116,6 +117,13 @@ export class VacancyService {
     if (changes.closesAt?.getTime() !== before.closesAt?.getTime()) refusePastClosing(changes.closesAt);
     const vacancy = await this.queries.update(id, before.status, changes);
     if (!vacancy) throw againstRule('vacancy_moved', 'This vacancy has just changed status. Save again.');
+    if (vacancy.questionsLocked && !isDeepStrictEqual(vacancy.questions, before.questions)) {
+      throw againstRule(
+        'questions_locked',
+        'The questions cannot change once someone has applied.',
+        'questions',
+      );
+    }
     await this.changed.run([vacancy]);
     return { ...vacancy, organization: before.organization };
   }
@@ -144,9 +152,11 @@ export class VacancyService {
     }
   }
 
-  async admitApplicant(id: string): Promise<void> {
-    if (!(await this.queries.admitApplicant(id))) {
-      throw againstRule('vacancy_closed', 'Closed. This vacancy no longer takes applications.');
+  async admitApplicant({ id, questions }: VacancyRow): Promise<void> {
+    const admitted = await this.queries.admitApplicant(id);
+    if (!admitted) throw againstRule('vacancy_closed', 'Closed. This vacancy no longer takes applications.');
+    if (!isDeepStrictEqual(admitted.questions, questions)) {
+      throw againstRule('questions_changed', 'The questions have just changed. Read them and apply again.');
     }
   }
 

@@ -1,6 +1,12 @@
-import { DEFAULT_REPLY_DAYS, EMPLOYMENT_TYPES, PAY_PERIODS, VACANCY_STATUSES } from '@rung/shared/vacancies';
+import {
+  DEFAULT_REPLY_DAYS,
+  EMPLOYMENT_TYPES,
+  PAY_PERIODS,
+  type Question,
+  VACANCY_STATUSES,
+} from '@rung/shared/vacancies';
 import { getTableColumns, sql } from 'drizzle-orm';
-import { boolean, doublePrecision, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, doublePrecision, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { organizations, organizationSummaryColumns } from '../organizations/organizations.tables';
 import { idColumn, instantColumn, stampColumn } from '../platform/database/columns';
 
@@ -26,6 +32,8 @@ export const vacancies = pgTable(
     niceToHave: text().array().notNull().default([]),
     minYears: doublePrecision(),
     replyDays: integer().notNull().default(DEFAULT_REPLY_DAYS),
+    questions: jsonb().$type<Question[]>().notNull().default([]),
+    questionsLocked: boolean().notNull().default(false),
     status: text({ enum: VACANCY_STATUSES }).notNull().default('draft'),
     publishedAt: instantColumn(),
     closesAt: instantColumn(),
