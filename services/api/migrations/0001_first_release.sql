@@ -358,6 +358,19 @@ CREATE TABLE "posts" (
 	CONSTRAINT "posts_one_author" CHECK (("posts"."user_id" is null) <> ("posts"."org_id" is null))
 );
 --> statement-breakpoint
+CREATE TABLE "preferences" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"open_to_work" boolean DEFAULT false NOT NULL,
+	"discoverable" boolean DEFAULT true NOT NULL,
+	"places" text[] DEFAULT '{}' NOT NULL,
+	"remote" boolean DEFAULT false NOT NULL,
+	"types" text[] DEFAULT '{}' NOT NULL,
+	"min_pay" double precision,
+	"hidden_from_org_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"hidden_field_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"workplaces" text[] DEFAULT '{}' NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "entries" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -365,6 +378,7 @@ CREATE TABLE "entries" (
 	"kind" text NOT NULL,
 	"title" text NOT NULL,
 	"organization" text,
+	"org_id" uuid,
 	"start_date" text,
 	"end_date" text,
 	"description" text,
@@ -557,6 +571,7 @@ ALTER TABLE "post_files" ADD CONSTRAINT "post_files_file_id_files_id_fk" FOREIGN
 ALTER TABLE "posts" ADD CONSTRAINT "posts_user_id_members_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "posts" ADD CONSTRAINT "posts_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "posts" ADD CONSTRAINT "posts_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "preferences" ADD CONSTRAINT "preferences_user_id_members_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entries" ADD CONSTRAINT "entries_user_id_members_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entries" ADD CONSTRAINT "entries_field_id_fields_id_fk" FOREIGN KEY ("field_id") REFERENCES "public"."fields"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entries" ADD CONSTRAINT "entries_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -634,6 +649,8 @@ CREATE INDEX "post_files_file_id_index" ON "post_files" USING btree ("file_id");
 CREATE INDEX "posts_author_id_created_at_id_index" ON "posts" USING btree ("author_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "posts_group_id_created_at_id_index" ON "posts" USING btree ("group_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "posts_user_id_index" ON "posts" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "preferences_open_index" ON "preferences" USING btree ("user_id") WHERE "preferences"."open_to_work";--> statement-breakpoint
+CREATE INDEX "preferences_withheld_index" ON "preferences" USING btree ("user_id") WHERE not "preferences"."discoverable" or "preferences"."hidden_field_ids" <> '{}';--> statement-breakpoint
 CREATE INDEX "entries_field_id_order_index" ON "entries" USING btree ("field_id","order");--> statement-breakpoint
 CREATE INDEX "entries_user_id_index" ON "entries" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "entries_file_id_index" ON "entries" USING btree ("file_id") WHERE "entries"."file_id" is not null;--> statement-breakpoint

@@ -17,6 +17,7 @@ import { PagesModule } from './pages/pages.module';
 import { PlatformModule } from './platform/platform.module';
 import type { Settings } from './platform/settings';
 import { PostsModule } from './posts/posts.module';
+import { PreferencesModule } from './preferences/preferences.module';
 import { ProfilesModule } from './profiles/profiles.module';
 import { RecommendationsModule } from './recommendations/recommendations.module';
 import { SampleModule } from './sample/sample.module';
@@ -41,6 +42,7 @@ import { VacanciesModule } from './vacancies/vacancies.module';
     ChatModule,
     OrganizationsModule,
     VacanciesModule,
+    PreferencesModule,
     FollowsModule,
     GroupsModule,
     PostsModule,

@@ -7,7 +7,14 @@ import { FieldService } from './fields.service';
 import type { EntryRow } from './profiles.tables';
 import { nextPlace } from './reordering';
 
-const BLANK_ENTRY = { organization: null, startDate: null, endDate: null, description: null, fileUrl: null };
+const BLANK_ENTRY = {
+  organization: null,
+  orgId: null,
+  startDate: null,
+  endDate: null,
+  description: null,
+  fileUrl: null,
+};
 
 @Injectable()
 export class EntryService {

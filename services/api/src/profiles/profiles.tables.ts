@@ -76,6 +76,8 @@ export const entries = pgTable(
     kind: text({ enum: ENTRY_KINDS }).notNull(),
     title: text().notNull(),
     organization: text(),
+    /** Set when the member picked an organization that is here. */
+    orgId: uuid(),
     startDate: text(),
     endDate: text(),
     description: text(),

@@ -12,6 +12,7 @@ export function ownRecords(userId: string): Record<string, SQL> {
     profile: by('members', 'id'),
     fields: by('fields'),
     entries: by('entries'),
+    preferences: by('preferences'),
     applications: sql`
       select a.id, a.vacancy_id, a.cover_note, a.cv_id, a.status, a.created_at, s.snapshot, s.ad,
         array(select json_build_object('status', status, 'at', created_at) from application_moves
