@@ -28,7 +28,8 @@ CREATE TABLE "application_moves" (
 CREATE TABLE "application_snapshots" (
 	"application_id" uuid PRIMARY KEY NOT NULL,
 	"snapshot" jsonb NOT NULL,
-	"ad" jsonb NOT NULL
+	"ad" jsonb NOT NULL,
+	"search_text" text DEFAULT '' NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "applications" (
@@ -126,6 +127,44 @@ CREATE TABLE "groups" (
 	"owner_id" uuid,
 	"member_count" integer DEFAULT 0 NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "hiring_digests" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"compiled_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "reply_records" (
+	"org_id" uuid PRIMARY KEY NOT NULL,
+	"due" integer NOT NULL,
+	"on_time" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "team_notes" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"application_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"text" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "team_ratings" (
+	"application_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"stars" smallint NOT NULL,
+	CONSTRAINT "team_ratings_application_id_author_id_pk" PRIMARY KEY("application_id","author_id")
+);
+--> statement-breakpoint
+CREATE TABLE "vacancy_viewers" (
+	"day" date NOT NULL,
+	"vacancy_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	CONSTRAINT "vacancy_viewers_day_vacancy_id_user_id_pk" PRIMARY KEY("day","vacancy_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "vacancy_views" (
+	"vacancy_id" uuid PRIMARY KEY NOT NULL,
+	"views" integer NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "mail_choices" (
@@ -534,6 +573,14 @@ ALTER TABLE "group_bans" ADD CONSTRAINT "group_bans_user_id_members_id_fk" FOREI
 ALTER TABLE "group_members" ADD CONSTRAINT "group_members_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "group_members" ADD CONSTRAINT "group_members_user_id_members_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "groups" ADD CONSTRAINT "groups_owner_id_members_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."members"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "hiring_digests" ADD CONSTRAINT "hiring_digests_user_id_members_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reply_records" ADD CONSTRAINT "reply_records_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "team_notes" ADD CONSTRAINT "team_notes_application_id_applications_id_fk" FOREIGN KEY ("application_id") REFERENCES "public"."applications"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "team_notes" ADD CONSTRAINT "team_notes_author_id_members_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "team_ratings" ADD CONSTRAINT "team_ratings_application_id_applications_id_fk" FOREIGN KEY ("application_id") REFERENCES "public"."applications"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "team_ratings" ADD CONSTRAINT "team_ratings_author_id_members_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "vacancy_viewers" ADD CONSTRAINT "vacancy_viewers_user_id_members_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "vacancy_views" ADD CONSTRAINT "vacancy_views_vacancy_id_vacancies_id_fk" FOREIGN KEY ("vacancy_id") REFERENCES "public"."vacancies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mail_choices" ADD CONSTRAINT "mail_choices_user_id_members_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "waiting_mail" ADD CONSTRAINT "waiting_mail_user_id_members_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "moderators" ADD CONSTRAINT "moderators_user_id_members_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -611,6 +658,10 @@ CREATE INDEX "threads_second_id_index" ON "threads" USING btree ("second_id");--
 CREATE INDEX "follows_target_id_created_at_index" ON "follows" USING btree ("target_id","created_at");--> statement-breakpoint
 CREATE INDEX "group_members_group_id_joined_at_user_id_index" ON "group_members" USING btree ("group_id","joined_at","user_id");--> statement-breakpoint
 CREATE INDEX "groups_owner_id_index" ON "groups" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "team_notes_application_id_created_at_index" ON "team_notes" USING btree ("application_id","created_at");--> statement-breakpoint
+CREATE INDEX "team_notes_author_id_index" ON "team_notes" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "team_ratings_author_id_index" ON "team_ratings" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "vacancy_viewers_user_id_index" ON "vacancy_viewers" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "waiting_mail_due_at_index" ON "waiting_mail" USING btree ("due_at");--> statement-breakpoint
 CREATE INDEX "waiting_mail_user_id_index" ON "waiting_mail" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "files_owner_id_index" ON "files" USING btree ("owner_id");--> statement-breakpoint

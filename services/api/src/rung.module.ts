@@ -5,6 +5,7 @@ import { BlocksModule } from './blocks/blocks.module';
 import { ChatModule } from './chat/chat.module';
 import { FollowsModule } from './follows/follows.module';
 import { GroupsModule } from './groups/groups.module';
+import { HiringModule } from './hiring/hiring.module';
 import { InstanceModule } from './instance/instance.module';
 import { JobsModule } from './jobs/jobs.module';
 import { MailModule } from './mail/mail.module';
@@ -50,6 +51,7 @@ import { VacanciesModule } from './vacancies/vacancies.module';
     ApplicationsModule,
     OpportunitiesModule,
     SearchIndexModule,
+    HiringModule,
     JobsModule,
     SavedSearchesModule,
     SearchModule,

@@ -9,6 +9,7 @@ export const appLinks = {
   opportunity: (opportunityId: string): string => `/opportunities/${opportunityId}`,
   vacancies: '/vacancies',
   applicants: (vacancyId: string): string => `/vacancies/${vacancyId}/applicants`,
+  repliesOwed: (vacancyId: string): string => `/vacancies/${vacancyId}/applicants?sort=due`,
   review: (vacancyId: string, applicationId: string): string =>
     `/vacancies/${vacancyId}/applicants/${applicationId}`,
   candidates: '/candidates',

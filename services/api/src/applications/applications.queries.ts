@@ -37,7 +37,11 @@ export class ApplicationQueries {
     return row;
   }
 
-  async keepWhatWasSent(applicationId: string, snapshots: Snapshots, fileUrls: string[]): Promise<void> {
+  async keepWhatWasSent(
+    applicationId: string,
+    snapshots: Snapshots & { searchText: string },
+    fileUrls: string[],
+  ): Promise<void> {
     await this.db.orm.insert(applicationSnapshots).values({ applicationId, ...snapshots });
     if (fileUrls.length === 0) return;
     await this.db.orm
@@ -65,7 +69,11 @@ export class ApplicationQueries {
 
   async whatWasSent({ id, userId }: ApplicationRow): Promise<Snapshots & { applicant: MemberSummary }> {
     const rows = await this.db.orm
-      .select({ ...getTableColumns(applicationSnapshots), applicant: memberSummaryColumns })
+      .select({
+        snapshot: applicationSnapshots.snapshot,
+        ad: applicationSnapshots.ad,
+        applicant: memberSummaryColumns,
+      })
       .from(applicationSnapshots)
       .innerJoin(members, eq(members.id, userId))
       .where(eq(applicationSnapshots.applicationId, id));

@@ -67,8 +67,9 @@ export const applicationSnapshots = pgTable('application_snapshots', {
     .references(() => applications.id, { onDelete: 'cascade' }),
   snapshot: jsonb().$type<ProfileSnapshot>().notNull(),
   ad: jsonb().$type<AdSnapshot>().notNull(),
+  searchText: text().notNull().default(''),
 });
-export type Snapshots = Omit<typeof applicationSnapshots.$inferSelect, 'applicationId'>;
+export type Snapshots = Omit<typeof applicationSnapshots.$inferSelect, 'applicationId' | 'searchText'>;
 
 /** The CV and certificates that went with an application: they are kept, and its admins may open them. */
 export const applicationFiles = pgTable(

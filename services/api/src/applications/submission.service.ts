@@ -10,6 +10,7 @@ import { VacancyService } from '../vacancies/vacancies.service';
 import { ApplicationHooks } from './application-hooks';
 import { ApplicationQueries } from './applications.queries';
 import type { FullApplication } from './applications.service';
+import { searchTextOf } from './search-text';
 
 const REMINDER_HOURS_AHEAD = 48;
 
@@ -57,7 +58,8 @@ export class SubmissionService {
     const entries = await this.entries.ofField(field.id);
     const snapshots = { snapshot: snapshotOf(applicant, field.name, entries), ad: adSnapshot.parse(vacancy) };
     const fileUrls = [cv?.url, ...entries.map((entry) => entry.fileUrl)].flatMap((url) => url ?? []);
-    await this.queries.keepWhatWasSent(application.id, snapshots, fileUrls);
+    const searchText = searchTextOf(applicant.displayName, snapshots.snapshot, application.coverNote);
+    await this.queries.keepWhatWasSent(application.id, { ...snapshots, searchText }, fileUrls);
     const history = await this.queries.recordSteps(application.id, ['submitted'], userId);
     // Late, because it locks the vacancy's row against other applicants until the commit.
     await this.vacancies.admitApplicant(vacancy);

@@ -1,4 +1,5 @@
 import { Injectable } from '@nestjs/common';
+import { ViewCounter } from '../hiring/view-counter';
 import { found } from '../platform/http/refusals';
 import type { VacancyRecord } from '../vacancies/vacancies.queries';
 import { VacancyService } from '../vacancies/vacancies.service';
@@ -9,6 +10,7 @@ export class JobDetailService {
   constructor(
     private readonly vacancies: VacancyService,
     private readonly queries: JobQueries,
+    private readonly views: ViewCounter,
   ) {}
 
   async read(userId: string, id: string): Promise<VacancyRecord & Standing> {
@@ -16,6 +18,7 @@ export class JobDetailService {
       this.vacancies.visibleTo(userId, id),
       this.queries.standing(userId, id),
     ]);
+    this.views.count(userId, id);
     return { ...vacancy, ...found(standing, 'vacancy') };
   }
 }

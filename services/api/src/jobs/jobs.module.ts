@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { HiringModule } from '../hiring/hiring.module';
 import { OrganizationsModule } from '../organizations/organizations.module';
 import { SearchIndexModule } from '../search-index/search-index.module';
 import { VacanciesModule } from '../vacancies/vacancies.module';
@@ -9,7 +10,7 @@ import { JobsController } from './jobs.controller';
 import { JobQueries } from './jobs.queries';
 
 @Module({
-  imports: [OrganizationsModule, VacanciesModule, SearchIndexModule],
+  imports: [HiringModule, OrganizationsModule, VacanciesModule, SearchIndexModule],
   controllers: [JobsController],
   providers: [JobQueries, JobIndexer, JobSearchService, JobDetailService],
 })

@@ -4,6 +4,7 @@ import { ApplicationService } from '../applications/applications.service';
 import { SubmissionService } from '../applications/submission.service';
 import type { MemberWithFields } from '../profiles/members.service';
 import { VacancyService } from '../vacancies/vacancies.service';
+import { sampleAnswers } from './plant-hiring';
 import { sampleCv } from './sample-cv';
 import { cycle, daysAgo, type Planter, type SampleVacancy, type SampleWorld } from './sample-world';
 
@@ -68,6 +69,7 @@ async function play(
       fieldId: fieldFor(member, vacancy) ?? '',
       coverNote: cycle(NOTES, turn)(vacancy.title, vacancy.organization.name),
       cvUrl,
+      answers: sampleAnswers(vacancy, turn),
     }),
   );
   for (const [index, status] of story.entries()) {

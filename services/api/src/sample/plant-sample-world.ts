@@ -6,6 +6,7 @@ import { members } from '../profiles/profiles.tables';
 import { plantApplications } from './plant-applications';
 import { plantCorrespondence } from './plant-correspondence';
 import { plantEmployers } from './plant-employers';
+import { plantHiring, plantQuestions } from './plant-hiring';
 import { plantMailChoices } from './plant-mail-choices';
 import { plantMembers } from './plant-members';
 import { plantSavedSearches } from './plant-saved-searches';
@@ -19,7 +20,9 @@ const PLANTERS: Planter[] = [
   plantEmployers,
   plantPosts,
   plantCorrespondence,
+  plantQuestions,
   plantApplications,
+  plantHiring,
   plantSavedSearches,
 ];
 

@@ -14,7 +14,7 @@ export function ownRecords(userId: string): Record<string, SQL> {
     entries: by('entries'),
     preferences: by('preferences'),
     applications: sql`
-      select a.id, a.vacancy_id, a.cover_note, a.cv_id, a.status, a.created_at, s.snapshot, s.ad,
+      select a.id, a.vacancy_id, a.cover_note, a.cv_id, a.answers, a.status, a.created_at, s.snapshot, s.ad,
         array(select json_build_object('status', status, 'at', created_at) from application_moves
           where application_id = a.id order by created_at, id) as history
       from applications a join application_snapshots s on s.application_id = a.id where a.user_id = ${userId}`,
