@@ -1,0 +1,82 @@
+import { AUDIENCES, MAX_FIELDS, MAX_INTERESTS, memberRoutes, onboardingInput } from '@rung/shared/profiles';
+import { useState, type ReactElement } from 'react';
+import { AUDIENCE_CHOICES } from '@/components/account/audiences';
+import { WelcomeFrame } from '@/components/account/welcome-frame';
+import { Button, ProgressBar } from '@/components/kit';
+import { ChoiceField, FormError, TagsField, TextField } from '@/components/kit/fields';
+import { call } from '@/lib/api';
+import { useSchemaForm } from '@/lib/forms';
+import { signOut, updateMember } from '@/lib/session';
+
+const AUDIENCE_OPTIONS = AUDIENCES.map((value) => ({ value, ...AUDIENCE_CHOICES[value] }));
+
+export default function OnboardingScreen(): ReactElement {
+  const [step, setStep] = useState<1 | 2>(1);
+  const { control, submit, trigger, formState } = useSchemaForm(onboardingInput, {
+    defaultValues: { displayName: '', headline: '', fields: [], interests: [], audience: 'seeker' },
+    draftKey: 'onboarding',
+  });
+  const next = async (): Promise<void> => {
+    if (await trigger(['displayName', 'headline'], { shouldFocus: true })) setStep(2);
+  };
+  const finish = submit(async (body) => updateMember(await call(memberRoutes.onboard, { body })));
+  const progress = <ProgressBar label={`Step ${step} of 2`} fraction={step / 2} />;
+
+  if (step === 1)
+    return (
+      <WelcomeFrame
+        key={step}
+        title="About you"
+        subtitle="This is how people will see you. You can change all of it later."
+      >
+        {progress}
+        <TextField
+          control={control}
+          name="displayName"
+          label="Display name"
+          autoComplete="name"
+          autoCapitalize="words"
+        />
+        <TextField
+          control={control}
+          name="headline"
+          label="Headline"
+          optional
+          placeholder="What you do, in a line"
+        />
+        <ChoiceField
+          control={control}
+          name="audience"
+          label="What brings you here?"
+          as="list"
+          options={AUDIENCE_OPTIONS}
+        />
+        <Button label="Continue" onPress={next} />
+        <Button label="Sign out" variant="ghost" onPress={signOut} />
+      </WelcomeFrame>
+    );
+  return (
+    <WelcomeFrame key={step} title="Your work" subtitle="We use this to suggest jobs and people.">
+      {progress}
+      <TagsField
+        control={control}
+        name="fields"
+        label="Professional fields"
+        limit={MAX_FIELDS}
+        placeholder="Nursing, Carpentry, Data Analysis"
+        hint="Add at least one. Each gets its own tab on your profile."
+      />
+      <TagsField
+        control={control}
+        name="interests"
+        label="Interests"
+        optional
+        limit={MAX_INTERESTS}
+        placeholder="Public health, Renewable energy"
+      />
+      <FormError control={control} />
+      <Button label="Finish" loading={formState.isSubmitting} onPress={finish} />
+      <Button label="Back" variant="ghost" onPress={() => setStep(1)} />
+    </WelcomeFrame>
+  );
+}

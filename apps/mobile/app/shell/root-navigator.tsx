@@ -1,0 +1,67 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo, useState, type ReactElement } from 'react';
+import { isTab, navigationRef, TABS_ROUTE } from '@/lib/navigation';
+import { usePalette, useScheme } from '@/lib/theme';
+import { DECLARED_SCREENS, isOpenTo, screenNamed, useStage } from './declared-screens';
+import { FIRST_SCREENS, linkingFor } from './linking';
+import { GuestFrame, MemberFrame } from './frames';
+import { ScreenHost } from './screen-host';
+
+const Stack = createNativeStackNavigator();
+const Tabs = createBottomTabNavigator();
+
+function TabScreens(): ReactElement {
+  return (
+    <Tabs.Navigator
+      initialRouteName="Feed"
+      backBehavior="fullHistory"
+      tabBar={() => null}
+      screenOptions={{ headerShown: false }}
+    >
+      {DECLARED_SCREENS.filter(({ name }) => isTab(name)).map(({ name }) => (
+        <Tabs.Screen key={name} name={name} component={ScreenHost} />
+      ))}
+    </Tabs.Navigator>
+  );
+}
+
+export function RootNavigator(): ReactElement {
+  const stage = useStage();
+  const palette = usePalette();
+  const base = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  const theme = useMemo(
+    () => ({ ...base, colors: { ...base.colors, background: palette.page } }),
+    [base, palette],
+  );
+  const linking = useMemo(() => linkingFor(stage), [stage]);
+  const [current, setCurrent] = useState<string>();
+  const noteCurrent = (): void => setCurrent(navigationRef.getCurrentRoute()?.name);
+  const Frame = stage === 'member' ? MemberFrame : GuestFrame;
+
+  return (
+    <NavigationContainer
+      key={stage}
+      ref={navigationRef}
+      theme={theme}
+      linking={linking}
+      documentTitle={{
+        formatter: (_, route) => [screenNamed(route?.name)?.title, 'Rung'].filter(Boolean).join(' · '),
+      }}
+      onReady={noteCurrent}
+      onStateChange={noteCurrent}
+    >
+      <Frame current={current}>
+        <Stack.Navigator initialRouteName={FIRST_SCREENS[stage]} screenOptions={{ headerShown: false }}>
+          {stage === 'member' && <Stack.Screen name={TABS_ROUTE} component={TabScreens} />}
+          {DECLARED_SCREENS.filter((declared) => !isTab(declared.name) && isOpenTo(stage, declared)).map(
+            ({ name }) => (
+              <Stack.Screen key={name} name={name} component={ScreenHost} />
+            ),
+          )}
+        </Stack.Navigator>
+      </Frame>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,46 @@
+import { useIsFocused, useRoute } from '@react-navigation/native';
+import { Component, Suspense, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { ErrorCard, Glow, Screen, Skeleton } from '@/components/kit';
+import { screenNamed } from './declared-screens';
+
+class CrashBoundary extends Component<{ children: ReactNode }, { error?: Error }> {
+  override state: { error?: Error } = {};
+
+  static getDerivedStateFromError(error: Error): { error: Error } {
+    return { error };
+  }
+
+  override render(): ReactNode {
+    if (!this.state.error) return this.props.children;
+    return (
+      <Screen>
+        <ErrorCard error={this.state.error} onRetry={() => this.setState({ error: undefined })} />
+      </Screen>
+    );
+  }
+}
+
+/** Loads a declared screen and gives it its link's parameters as props. */
+export function ScreenHost(): ReactElement {
+  const { name, params } = useRoute();
+  const declared = screenNamed(name);
+  // A browser would otherwise let the keyboard reach the tabs behind the one showing.
+  const visibility = useIsFocused() ? '' : 'web:invisible';
+  return (
+    <View className={`flex-1 bg-page ${visibility}`}>
+      <Glow />
+      <CrashBoundary>
+        <Suspense
+          fallback={
+            <Screen>
+              <Skeleton />
+            </Screen>
+          }
+        >
+          {declared && <declared.Component {...params} />}
+        </Suspense>
+      </CrashBoundary>
+    </View>
+  );
+}

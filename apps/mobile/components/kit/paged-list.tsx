@@ -1,0 +1,75 @@
+import { FlashList } from '@shopify/flash-list';
+import { isValidElement, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import type { PagedRead } from '@/lib/api';
+import { CONTENT_WIDTHS, type ContentWidth } from './screen';
+import { EmptyCard, ErrorCard, isFinal, OfflineCard, Skeleton, type EmptyCardProps } from './states';
+import { usePullToRefresh } from './use-pull-to-refresh';
+
+interface PagedListProps<Row> {
+  /** To mix in headings or other rows, pass `{ ...list, items: rows }` and give `kindOf`. */
+  list: PagedRead<Row, unknown>;
+  /** Rows are recycled, so keep no state in one that belongs to its item. */
+  renderItem: (row: Row, index: number) => ReactNode;
+  keyOf: (row: Row) => string;
+  kindOf?: (row: Row) => string;
+  /** Scrolls with the list, and stays while it loads. Its children are stacked 12 px apart. */
+  header?: ReactNode;
+  /** Shown after the last page. */
+  footer?: ReactNode;
+  empty: EmptyCardProps | ReactElement;
+  /** Such as "Connect to search". */
+  offlineTitle?: string;
+  width?: ContentWidth;
+}
+
+export function PagedList<Row>({
+  list,
+  renderItem,
+  keyOf,
+  kindOf,
+  header,
+  footer,
+  empty,
+  offlineTitle,
+  width = 'regular',
+}: PagedListProps<Row>): ReactElement {
+  const refreshControl = usePullToRefresh(list.refetch);
+  const column = { className: 'w-full self-center px-4 pb-3', style: { maxWidth: CONTENT_WIDTHS[width] } };
+  // The answer to an earlier query must not pass for the answer to one that cannot be asked.
+  const rows = isFinal(list.error) || (list.isPrevious && list.isPaused) ? [] : list.items;
+  const complete = list.firstPage !== undefined && !list.hasMore && !list.isPrevious && !isFinal(list.error);
+
+  function ending(): ReactNode {
+    if (rows.length > 0 && complete) return footer;
+    if (complete) return isValidElement(empty) ? empty : <EmptyCard {...empty} />;
+    if (list.isPaused) return <OfflineCard title={rows.length > 0 ? 'Connect to see more' : offlineTitle} />;
+    if (list.error && !list.isFetching)
+      return <ErrorCard error={list.error} onRetry={rows.length > 0 ? list.loadMore : list.refetch} />;
+    return <Skeleton rows={rows.length > 0 ? 1 : 3} />;
+  }
+
+  return (
+    <FlashList
+      data={rows}
+      keyExtractor={keyOf}
+      getItemType={kindOf}
+      renderItem={({ item, index }) => <View {...column}>{renderItem(item, index)}</View>}
+      ListHeaderComponent={
+        <View {...column} className={`${column.className} gap-3 ${header ? 'pt-4' : ''}`}>
+          {header}
+        </View>
+      }
+      ListFooterComponent={
+        <View {...column} className={`${column.className} mb-5`}>
+          {ending()}
+        </View>
+      }
+      onEndReached={() => !list.error && list.loadMore()}
+      onEndReachedThreshold={1.5}
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshControl={refreshControl}
+      keyboardShouldPersistTaps="handled"
+    />
+  );
+}

@@ -1,0 +1,1 @@
+export const videoSeconds = (duration: number): number => duration;

@@ -1,0 +1,3 @@
+export * from './go';
+export * from './screen';
+export * from './tabs';

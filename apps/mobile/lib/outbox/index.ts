@@ -1,0 +1,2 @@
+export type { OutboxItem } from './item';
+export * from './outbox';

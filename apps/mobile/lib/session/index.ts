@@ -1,0 +1,2 @@
+export * from './actions';
+export { currentAccountId, updateMember, useMember, useSession } from './store';

@@ -1,0 +1,2 @@
+export { deviceStore } from './device-store';
+export { exclusively, onOtherTabChange, tellOtherTabs } from './tabs';

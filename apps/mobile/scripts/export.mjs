@@ -1,0 +1,37 @@
+import { execFileSync } from 'node:child_process';
+import { readdir, readFile, writeFile } from 'node:fs/promises';
+import { createRequire } from 'node:module';
+import path from 'node:path';
+import { promisify } from 'node:util';
+import zlib from 'node:zlib';
+
+const root = path.dirname(import.meta.dirname);
+const expo = createRequire(import.meta.url).resolve('expo/bin/cli');
+const COMPRESSIBLE = /\.(js|css|html|json|svg|ttf)$/;
+
+function exportApp(...options) {
+  execFileSync(process.execPath, [expo, 'export', ...options], {
+    cwd: root,
+    stdio: 'inherit',
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+  });
+}
+
+async function precompress(file) {
+  const bytes = await readFile(file);
+  const brotli = { params: { [zlib.constants.BROTLI_PARAM_QUALITY]: 10 } };
+  await writeFile(`${file}.br`, await promisify(zlib.brotliCompress)(bytes, brotli));
+  await writeFile(`${file}.gz`, await promisify(zlib.gzip)(bytes, { level: 9 }));
+}
+
+if (process.argv[2] === 'phone') {
+  // Hermes ships no compiler for Linux on Arm, and the bundles prove the imports without bytecode.
+  exportApp('--platform', 'ios', '--platform', 'android', '--output-dir', 'dist-phone', '--no-bytecode');
+} else {
+  const dist = path.join(root, 'dist');
+  exportApp('--platform', 'web', '--output-dir', 'dist');
+  const files = await readdir(dist, { recursive: true });
+  await Promise.all(
+    files.filter((file) => COMPRESSIBLE.test(file)).map((file) => precompress(path.join(dist, file))),
+  );
+}
