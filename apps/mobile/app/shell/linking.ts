@@ -20,7 +20,7 @@ const config = {
     [TABS_ROUTE]: { screens: pathsOf(DECLARED_SCREENS.filter(({ name }) => isTab(name))) },
     ...pathsOf(DECLARED_SCREENS.filter(({ name }) => !isTab(name))),
   },
-};
+} as unknown as LinkingOptions<ParamListBase>['config'];
 
 function stateShowing(destination: Destination, stage: Stage): State {
   if (isTab(destination.name)) return { routes: [{ name: TABS_ROUTE, state: { routes: [destination] } }] };

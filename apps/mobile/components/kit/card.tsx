@@ -16,7 +16,7 @@ type CardProps = {
   /** No padding, for rows that run from edge to edge. */
   flush?: boolean;
   className?: string;
-} & ({ onPress: () => void; label: string } | { onPress?: undefined; label?: undefined });
+} & ({ onPress: (() => void) | undefined; label: string } | { onPress?: undefined; label?: string });
 
 export function Card({
   children,

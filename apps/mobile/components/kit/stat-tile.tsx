@@ -25,7 +25,7 @@ export function StatTile({
 }: StatTileProps): ReactElement {
   const figure = typeof value === 'number' ? value.toLocaleString('en-US') : value;
   return (
-    <Card flush className="min-w-24 flex-1" {...(onPress ? { onPress, label: `${label}: ${figure}` } : {})}>
+    <Card flush className="min-w-24 flex-1" onPress={onPress} label={`${label}: ${figure}`}>
       <View className="gap-0.5 p-3">
         <View className="flex-row items-center justify-between gap-1">
           <Text variant="title" className="shrink">
