@@ -544,6 +544,7 @@ CREATE TABLE "vacancies" (
 	"published_at" timestamp (3) with time zone,
 	"closes_at" timestamp (3) with time zone,
 	"applicant_count" integer DEFAULT 0 NOT NULL,
+	"import_key" text,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -725,4 +726,5 @@ CREATE INDEX "organization_search_entries_lexemes_index" ON "organization_search
 CREATE INDEX "vacancy_search_entries_listed_at_id_index" ON "vacancy_search_entries" USING btree ("listed_at","id");--> statement-breakpoint
 CREATE INDEX "vacancy_search_entries_lexemes_index" ON "vacancy_search_entries" USING gin ("lexemes") WITH (gin_pending_list_limit=256);--> statement-breakpoint
 CREATE INDEX "vacancies_org_id_created_at_id_index" ON "vacancies" USING btree ("org_id","created_at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "vacancies_org_id_import_key_index" ON "vacancies" USING btree ("org_id","import_key") WHERE "vacancies"."import_key" is not null;--> statement-breakpoint
 CREATE INDEX "vacancies_closing_index" ON "vacancies" USING btree ("closes_at") WHERE "vacancies"."status" = 'open' and "vacancies"."closes_at" is not null;

@@ -28,6 +28,7 @@ import { SearchIndexModule } from './search-index/search-index.module';
 import { SearchModule } from './search/search.module';
 import { SocketModule } from './socket/socket.module';
 import { VacanciesModule } from './vacancies/vacancies.module';
+import { VacancyImportModule } from './vacancy-import/vacancy-import.module';
 
 /** The domains, lowest first: each may depend only on those before it. */
 @Module({
@@ -43,6 +44,7 @@ import { VacanciesModule } from './vacancies/vacancies.module';
     ChatModule,
     OrganizationsModule,
     VacanciesModule,
+    VacancyImportModule,
     PreferencesModule,
     FollowsModule,
     GroupsModule,

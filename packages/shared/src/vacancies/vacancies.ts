@@ -67,7 +67,11 @@ export const payInOrder = z.refine<{ salaryMin?: number | null; salaryMax?: numb
 export const vacancyChanges = vacancyContent.check(payInOrder);
 export type VacancyChanges = z.output<typeof vacancyChanges>;
 
-export const vacancyInput = vacancyContent.extend({ orgId: recordId, title: vacancyTitle }).check(payInOrder);
+/** All that an employer writes, apart from whose vacancy it is. */
+export const vacancyAd = vacancyContent.extend({ title: vacancyTitle }).check(payInOrder);
+export type VacancyAd = z.output<typeof vacancyAd>;
+
+export const vacancyInput = vacancyAd.extend({ orgId: recordId });
 export type VacancyInput = z.output<typeof vacancyInput>;
 
 /** How a vacancy appears on a card: everything but its long texts. */

@@ -3,10 +3,12 @@ import { moderatorCommand } from '../moderation/moderator.command';
 import { verifyOrganizationCommand } from '../organizations/verify-organization.command';
 import { OperatorError } from '../platform/operator-error';
 import { resetLinkCommand } from '../self-service/reset-link.command';
+import { importVacanciesCommand } from '../vacancy-import/import-vacancies.command';
 import type { Invocation, OperatorCommand, Output } from './operator-command';
 
 export const OPERATOR_COMMANDS: OperatorCommand[] = [
   // One line a command, in the order of `rung --help`.
+  importVacanciesCommand,
   verifyOrganizationCommand,
   moderatorCommand,
   resetLinkCommand,

@@ -7,7 +7,13 @@ import { administeredBy, organizations } from '../organizations/organizations.ta
 import { now } from '../platform/clock';
 import { Database } from '../platform/database/database';
 import { creationOf, cutPage, TimeOrder } from '../platform/database/paging';
-import { vacancies, vacancyColumns, type VacancyRow, vacancySummaryColumns } from './vacancies.tables';
+import {
+  type NewVacancy,
+  vacancies,
+  vacancyColumns,
+  type VacancyRow,
+  vacancySummaryColumns,
+} from './vacancies.tables';
 
 export type VacancyRecord = VacancyRow & { organization: OrganizationSummary };
 export type VacancyBrief = Omit<VacancyRecord, 'description' | 'requirements'>;
@@ -30,8 +36,9 @@ export class VacancyQueries {
       .prepare('vacancy_by_id');
   }
 
-  insert(rows: (typeof vacancies.$inferInsert)[]): Promise<VacancyRow[]> {
-    return this.db.orm.insert(vacancies).values(rows).returning();
+  /** Leaves out a row that has been imported before. */
+  insert(rows: NewVacancy[]): Promise<VacancyRow[]> {
+    return this.db.orm.insert(vacancies).values(rows).onConflictDoNothing().returning();
   }
 
   async byId(id: string): Promise<VacancyRecord | undefined> {

@@ -26,7 +26,7 @@ import {
   VacancyQueries,
   type VacancyRecord,
 } from './vacancies.queries';
-import { vacancies, type VacancyRow } from './vacancies.tables';
+import { type NewVacancy, vacancies, type VacancyRow } from './vacancies.tables';
 
 const MOVE_REFUSALS: Record<VacancyMove, string> = {
   publish: 'Only a draft can be published.',
@@ -70,6 +70,14 @@ export class VacancyService {
     const created = await this.queries.insert([input]);
     await this.changed.run(created);
     return { ...onlyRow(created), organization };
+  }
+
+  /** Adds checked rows of organizations that the importer administers, and counts those that were new. */
+  async addImported(rows: NewVacancy[], publish: boolean): Promise<number> {
+    const published = publish && { status: VACANCY_MOVES.publish.to, publishedAt: now() };
+    const created = await this.queries.insert(rows.map((row) => ({ ...row, ...published })));
+    if (created.length > 0) await this.changed.run(created);
+    return created.length;
   }
 
   /** The vacancy, whoever asks. One whose closing time has just passed already reads as closed. */

@@ -6,7 +6,17 @@ import {
   VACANCY_STATUSES,
 } from '@rung/shared/vacancies';
 import { getTableColumns, sql } from 'drizzle-orm';
-import { boolean, doublePrecision, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  doublePrecision,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { organizations, organizationSummaryColumns } from '../organizations/organizations.tables';
 import { idColumn, instantColumn, stampColumn } from '../platform/database/columns';
 
@@ -39,16 +49,22 @@ export const vacancies = pgTable(
     closesAt: instantColumn(),
     /** Applications that have not been withdrawn. */
     applicantCount: integer().notNull().default(0),
+    /** Set by an import, which knows by it that a row is already here. */
+    importKey: text(),
     createdAt: stampColumn(),
   },
   (table) => [
     index().on(table.orgId, table.createdAt, table.id),
+    uniqueIndex()
+      .on(table.orgId, table.importKey)
+      .where(sql`${table.importKey} is not null`),
     index('vacancies_closing_index')
       .on(table.closesAt)
       .where(sql`${table.status} = 'open' and ${table.closesAt} is not null`),
   ],
 );
 export type VacancyRow = typeof vacancies.$inferSelect;
+export type NewVacancy = typeof vacancies.$inferInsert;
 
 /** Selects a `Vacancy`, from `vacancies` joined with `organizations`. */
 export const vacancyColumns = { ...getTableColumns(vacancies), organization: organizationSummaryColumns };
