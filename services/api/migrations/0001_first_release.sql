@@ -97,6 +97,20 @@ CREATE TABLE "threads" (
 	CONSTRAINT "threads_ordered" CHECK ("threads"."first_id" < "threads"."second_id")
 );
 --> statement-breakpoint
+CREATE TABLE "cvs" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"file_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"last_used_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "default_cvs" (
+	"field_id" uuid PRIMARY KEY NOT NULL,
+	"cv_id" uuid NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "follows" (
 	"follower_id" uuid NOT NULL,
 	"target_type" text NOT NULL,
@@ -568,6 +582,10 @@ ALTER TABLE "messages" ADD CONSTRAINT "messages_image_id_files_id_fk" FOREIGN KE
 ALTER TABLE "thread_sides" ADD CONSTRAINT "thread_sides_thread_id_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."threads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "threads" ADD CONSTRAINT "threads_first_id_members_id_fk" FOREIGN KEY ("first_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "threads" ADD CONSTRAINT "threads_second_id_members_id_fk" FOREIGN KEY ("second_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cvs" ADD CONSTRAINT "cvs_user_id_members_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cvs" ADD CONSTRAINT "cvs_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "default_cvs" ADD CONSTRAINT "default_cvs_field_id_fields_id_fk" FOREIGN KEY ("field_id") REFERENCES "public"."fields"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "default_cvs" ADD CONSTRAINT "default_cvs_cv_id_cvs_id_fk" FOREIGN KEY ("cv_id") REFERENCES "public"."cvs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follows" ADD CONSTRAINT "follows_follower_id_members_id_fk" FOREIGN KEY ("follower_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "group_bans" ADD CONSTRAINT "group_bans_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "group_bans" ADD CONSTRAINT "group_bans_user_id_members_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -656,6 +674,9 @@ CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--
 CREATE INDEX "messages_image_id_index" ON "messages" USING btree ("image_id") WHERE "messages"."image_id" is not null;--> statement-breakpoint
 CREATE INDEX "thread_sides_user_id_updated_at_thread_id_index" ON "thread_sides" USING btree ("user_id","updated_at","thread_id");--> statement-breakpoint
 CREATE INDEX "threads_second_id_index" ON "threads" USING btree ("second_id");--> statement-breakpoint
+CREATE INDEX "cvs_user_id_index" ON "cvs" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "cvs_file_id_index" ON "cvs" USING btree ("file_id");--> statement-breakpoint
+CREATE INDEX "default_cvs_cv_id_index" ON "default_cvs" USING btree ("cv_id");--> statement-breakpoint
 CREATE INDEX "follows_target_id_created_at_index" ON "follows" USING btree ("target_id","created_at");--> statement-breakpoint
 CREATE INDEX "group_members_group_id_joined_at_user_id_index" ON "group_members" USING btree ("group_id","joined_at","user_id");--> statement-breakpoint
 CREATE INDEX "groups_owner_id_index" ON "groups" USING btree ("owner_id");--> statement-breakpoint

@@ -3,6 +3,7 @@ import { AccountsModule } from './accounts/accounts.module';
 import { ApplicationsModule } from './applications/applications.module';
 import { BlocksModule } from './blocks/blocks.module';
 import { ChatModule } from './chat/chat.module';
+import { CvsModule } from './cvs/cvs.module';
 import { FollowsModule } from './follows/follows.module';
 import { GroupsModule } from './groups/groups.module';
 import { HiringModule } from './hiring/hiring.module';
@@ -51,6 +52,7 @@ import { VacancyImportModule } from './vacancy-import/vacancy-import.module';
     PostsModule,
     RecommendationsModule,
     ApplicationsModule,
+    CvsModule,
     OpportunitiesModule,
     SearchIndexModule,
     HiringModule,

@@ -33,6 +33,11 @@ export class MemberService {
     return this.queries.byEmail(email);
   }
 
+  /** Makes the member's other edits wait until this transaction ends. */
+  lock(id: string): Promise<void> {
+    return this.queries.lock(id);
+  }
+
   async withFields(id: string): Promise<MemberWithFields> {
     const member = await this.get(id);
     return { ...member, onboarded: member.onboardedAt !== null, fields: await this.fields.of(id) };

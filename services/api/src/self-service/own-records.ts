@@ -12,6 +12,7 @@ export function ownRecords(userId: string): Record<string, SQL> {
     profile: by('members', 'id'),
     fields: by('fields'),
     entries: by('entries'),
+    cvs: by('cvs'),
     preferences: by('preferences'),
     applications: sql`
       select a.id, a.vacancy_id, a.cover_note, a.cv_id, a.answers, a.status, a.created_at, s.snapshot, s.ad,

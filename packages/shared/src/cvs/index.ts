@@ -1,0 +1,2 @@
+export * from './cvs';
+export * from './routes';
