@@ -15,6 +15,7 @@ export const appLinks = {
   candidates: '/candidates',
   member: (userId: string): string => `/members/${userId}`,
   organization: (orgId: string): string => `/organizations/${orgId}`,
+  newOrganization: '/organizations/new',
   team: (orgId: string): string => `/organizations/${orgId}/team`,
   post: (postId: string): string => `/posts/${postId}`,
   group: (groupId: string): string => `/groups/${groupId}`,
