@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { UnsentNote } from '@/components/apply/unsent-note';
+import { JobActions, NotOpenBanner } from '@/components/jobs/job-actions';
+import { JobAd } from '@/components/jobs/job-ad';
+import { JobSummary } from '@/components/jobs/job-summary';
+import { isFinal, Loaded, Screen } from '@/components/kit';
+import { useJob } from '@/lib/jobs';
+
+export default function JobDetailScreen({ vacancyId }: { vacancyId: string }): ReactElement {
+  const read = useJob(vacancyId);
+  return (
+    <Screen
+      footer={read.data && !isFinal(read.error) && <JobActions job={read.data} />}
+      onRefresh={read.refetch}
+    >
+      <Loaded read={read}>
+        {(job) => (
+          <>
+            <NotOpenBanner job={job} />
+            {job.status === 'closed' && <UnsentNote vacancyId={job.id} />}
+            <JobSummary job={job} />
+            <JobAd job={job} />
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

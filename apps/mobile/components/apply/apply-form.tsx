@@ -1,0 +1,93 @@
+import { MAX_COVER_NOTE } from '@rung/shared/applications';
+import type { JobDetail } from '@rung/shared/jobs';
+import { appLinks } from '@rung/shared/links';
+import { useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+import { Banner, Button, Card, IconRow, Screen } from '@/components/kit';
+import { ChoiceField, FormError, TextField } from '@/components/kit/fields';
+import { toast } from '@/lib/feedback';
+import { useSchemaForm } from '@/lib/forms';
+import { applyDraftKey, applyForm, sendApplication, useUnsentApplication } from '@/lib/jobs';
+import { openPath } from '@/lib/navigation';
+import { useMember } from '@/lib/session';
+import { countOf } from '@/lib/words';
+import { ApplyObstacle } from './apply-obstacle';
+import { CvField } from './cv-field';
+import { PreviewSheet } from './preview-sheet';
+import { ScreeningFields } from './screening-fields';
+
+export function ApplyForm({ job }: { job: JobDetail }): ReactElement {
+  const { fields } = useMember();
+  const [previewing, setPreviewing] = useState(false);
+  const unsent = useUnsentApplication(job.id);
+  const { control, submit, formState, getValues, setValue } = useSchemaForm(applyForm(job.questions), {
+    defaultValues: { fieldId: fields[0]?.id, coverNote: '', cv: null, answers: [] },
+    draftKey: applyDraftKey(job.id),
+  });
+  const cv = useWatch({ control, name: 'cv' });
+
+  const send = submit(async (_, typed) => {
+    const outcome = await sendApplication(job, typed);
+    if (outcome.status === 'refused') return outcome;
+    toast(
+      outcome.status === 'sent'
+        ? `Application sent to ${job.organization.name}.`
+        : 'Your application will be sent as soon as you are connected.',
+    );
+    openPath(appLinks.applications);
+    return outcome;
+  });
+
+  const heading = {
+    eyebrow: `Apply to ${job.organization.name}`,
+    title: job.title,
+    width: 'narrow',
+  } as const;
+  const isSending = formState.isSubmitting;
+  if (!isSending && (job.myApplication || unsent || job.status !== 'open'))
+    return (
+      <Screen {...heading}>
+        <ApplyObstacle job={job} />
+      </Screen>
+    );
+
+  return (
+    <Screen
+      {...heading}
+      footer={<Button label="Submit application" className="flex-1" loading={isSending} onPress={send} />}
+    >
+      <Card>
+        <View className="gap-4">
+          <ChoiceField
+            control={control}
+            name="fieldId"
+            label="Field to present"
+            hint="Only this field's entries are sent."
+            options={fields.map(({ id, name }) => ({ value: id, label: name }))}
+          />
+          <CvField value={cv} onChange={(chosen) => setValue('cv', chosen)} />
+          <ScreeningFields control={control} questions={job.questions} />
+          <TextField
+            control={control}
+            name="coverNote"
+            label="Cover note"
+            optional
+            lines={5}
+            limit={MAX_COVER_NOTE}
+            placeholder="Why this job, and why you?"
+          />
+        </View>
+      </Card>
+      <Card flush>
+        <IconRow icon="eye-outline" label="See what the employer gets" onPress={() => setPreviewing(true)} />
+      </Card>
+      <Banner
+        icon="mail-unread-outline"
+        message={`${job.organization.name} promises a reply within ${countOf(job.replyDays, 'day')}.`}
+      />
+      <FormError control={control} />
+      {previewing && <PreviewSheet job={job} values={getValues()} onClose={() => setPreviewing(false)} />}
+    </Screen>
+  );
+}

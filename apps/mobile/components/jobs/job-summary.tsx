@@ -1,0 +1,75 @@
+import type { JobDetail } from '@rung/shared/jobs';
+import { appLinks } from '@rung/shared/links';
+import { asYearlyPay, EMPLOYMENT_TYPE_LABELS, formatPay, formatPlace } from '@rung/shared/vacancies';
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { Avatar, Card, Icon, StatusPill, Text, type IconName } from '@/components/kit';
+import { openPath } from '@/lib/navigation';
+import { formatAgo, formatDayAndTime } from '@/lib/time';
+import { countOf } from '@/lib/words';
+
+function Fact({ icon, text, note }: { icon: IconName; text: string; note?: string | false }): ReactElement {
+  return (
+    <View className="flex-row gap-2.5">
+      <View className="pt-0.5">
+        <Icon name={icon} size={17} tone="accent" />
+      </View>
+      <View className="flex-1">
+        <Text tone="heading" weight="medium">
+          {text}
+        </Text>
+        {note ? <Text variant="caption">{note}</Text> : null}
+      </View>
+    </View>
+  );
+}
+
+/** The head of Job Detail: who is hiring, for what, where, for how much and until when. */
+export function JobSummary({ job }: { job: JobDetail }): ReactElement {
+  const { organization, publishedAt, closesAt, status } = job;
+  const pay = formatPay(job);
+  const place = formatPlace(job);
+  const isOpen = status === 'open';
+  return (
+    <Card stripe={isOpen ? 'accent' : 'muted'}>
+      <Pressable
+        role="link"
+        onPress={() => openPath(appLinks.organization(organization.id))}
+        className="flex-row items-center gap-3 active:opacity-70"
+      >
+        <Avatar name={organization.name} url={organization.logoUrl} shape="square" size={48} />
+        <View className="flex-1">
+          <Text variant="strong" tone="accent">
+            {organization.name}
+          </Text>
+          <Text variant="caption">
+            {publishedAt
+              ? `Posted ${formatAgo(publishedAt)} · ${countOf(job.applicantCount, 'applicant')}`
+              : 'Not published yet'}
+          </Text>
+        </View>
+        {organization.verified && <StatusPill label="Verified" tone="info" icon="checkmark-circle" />}
+      </Pressable>
+      <Text variant="title" level={1} className="my-1">
+        {job.title}
+      </Text>
+      {place ? <Fact icon="location-outline" text={place} /> : null}
+      <Fact
+        icon="briefcase-outline"
+        text={EMPLOYMENT_TYPE_LABELS[job.type]}
+        note={!!job.minYears && `At least ${countOf(job.minYears, 'year')} of experience`}
+      />
+      <Fact
+        icon="cash-outline"
+        text={pay ?? 'Pay not stated'}
+        note={pay !== null && job.salaryPeriod !== 'year' && `${formatPay(asYearlyPay(job))} at full time`}
+      />
+      {isOpen && closesAt ? (
+        <Fact icon="hourglass-outline" text={`Closes ${formatDayAndTime(closesAt)}, your time`} />
+      ) : null}
+      {status !== 'closed' && (
+        <Fact icon="mail-unread-outline" text={`Promises a reply within ${countOf(job.replyDays, 'day')}`} />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,45 @@
+import {
+  applicationInput,
+  applicationRoutes,
+  checkAnswers,
+  screeningAnswer,
+} from '@rung/shared/applications';
+import type { JobDetail } from '@rung/shared/jobs';
+import type { Question } from '@rung/shared/vacancies';
+import { z } from 'zod';
+import { isPickedFile, type PickedFile } from '../files';
+import { enqueue, type Outcome } from '../outbox';
+
+/** A CV on the server, or a file on this device that goes up with the application. */
+export type ChosenCv = { url: string; name: string } | PickedFile;
+
+const applyFields = applicationInput
+  .pick({ fieldId: true, coverNote: true })
+  .extend({ cv: z.custom<ChosenCv>().nullable(), answers: z.array(screeningAnswer) });
+export type ApplyValues = z.input<typeof applyFields>;
+
+/** The answers are checked here as on the server, since a queued application may be sent much later. */
+export function applyForm(questions: Question[]): typeof applyFields {
+  return applyFields.superRefine(({ answers }, context) => {
+    for (const [path, message] of Object.entries(checkAnswers(questions, answers).problems))
+      context.addIssue({ code: 'custom', path: path.split('.'), message });
+  });
+}
+
+export function applyDraftKey(vacancyId: string): string {
+  return `apply/${vacancyId}`;
+}
+
+export function sendApplication(job: JobDetail, { cv, ...typed }: ApplyValues): Promise<Outcome<unknown>> {
+  return enqueue(
+    applicationRoutes.submit,
+    { body: { ...typed, vacancyId: job.id, cvUrl: isPickedFile(cv) ? cv : cv?.url } },
+    {
+      label: `Application to ${job.title}`,
+      subject: `vacancy:${job.id}`,
+      draftKey: applyDraftKey(job.id),
+      invalidates: ['/vacancies', '/applications', '/opportunities', '/me/cvs'],
+      preview: { title: job.title, organization: job.organization },
+    },
+  );
+}

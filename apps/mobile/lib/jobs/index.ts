@@ -1,0 +1,5 @@
+export * from './apply';
+export * from './criteria';
+export * from './reads';
+export * from './saved-searches';
+export * from './saves';

@@ -1,0 +1,43 @@
+import { jobRoutes, type ListedJob } from '@rung/shared/jobs';
+import { saveRoutes } from '@rung/shared/opportunities';
+import { updateCached } from '../api';
+import { enqueue, useQueued } from '../outbox';
+
+export type SavableJob = Pick<ListedJob, 'id' | 'title' | 'saved'>;
+
+/** Changes a job wherever it is cached. Reading a long list again would be slow, and could move the reader's place. */
+export function updateCachedJob(
+  id: string,
+  changes: Partial<Pick<ListedJob, 'saved' | 'myApplication'>>,
+): void {
+  const changed = <Job extends { id: string }>(job: Job): Job =>
+    job.id === id ? { ...job, ...changes } : job;
+  updateCached(jobRoutes.detail, changed);
+  updateCached(jobRoutes.search, (page) => ({ ...page, items: page.items.map(changed) }));
+}
+
+/** Whether a job is saved, counting what is still in the outbox. */
+export function useSaving(job: SavableJob): { saved: boolean; toggle: () => Promise<void> } {
+  const subject = `save:${job.id}`;
+  const queued = useQueued<(typeof saveRoutes)[keyof typeof saveRoutes]>(
+    saveRoutes.save,
+    saveRoutes.unsave,
+  ).findLast((item) => item.subject === subject);
+  const saved = queued ? queued.endpoint.method === 'PUT' : job.saved;
+
+  async function toggle(): Promise<void> {
+    const sending = enqueue(
+      saved ? saveRoutes.unsave : saveRoutes.save,
+      { params: { id: job.id } },
+      {
+        label: `${saved ? 'Unsaving' : 'Saving'} ${job.title}`,
+        subject,
+        invalidates: ['/opportunities', `/vacancies/${job.id}`],
+      },
+    );
+    updateCachedJob(job.id, { saved: !saved });
+    if ((await sending).status === 'refused') updateCachedJob(job.id, { saved });
+  }
+
+  return { saved, toggle };
+}
