@@ -65,6 +65,71 @@ CREATE TABLE "suspensions" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "candidate_entries" (
+	"field_id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"edited_at" timestamp (3) with time zone NOT NULL,
+	"place" smallint NOT NULL,
+	"years" real NOT NULL,
+	"ongoing" boolean NOT NULL,
+	"lexemes" "tsvector" NOT NULL,
+	"labels" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "candidate_lists" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "candidate_notes" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"text" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "candidate_searches" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"admin_id" uuid NOT NULL,
+	"criteria" jsonb NOT NULL,
+	"alerts" boolean DEFAULT true NOT NULL,
+	"next_check_at" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "candidate_sightings" (
+	"vacancy_id" uuid NOT NULL,
+	"viewer_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "candidate_sightings_viewer_id_vacancy_id_user_id_pk" PRIMARY KEY("viewer_id","vacancy_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "known_candidates" (
+	"search_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	CONSTRAINT "known_candidates_search_id_user_id_pk" PRIMARY KEY("search_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "listed_candidates" (
+	"list_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"field_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "listed_candidates_user_id_list_id_pk" PRIMARY KEY("user_id","list_id")
+);
+--> statement-breakpoint
+CREATE TABLE "set_aside_candidates" (
+	"vacancy_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	CONSTRAINT "set_aside_candidates_vacancy_id_user_id_pk" PRIMARY KEY("vacancy_id","user_id")
+);
+--> statement-breakpoint
 CREATE TABLE "messages" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"thread_id" uuid NOT NULL,
@@ -179,6 +244,19 @@ CREATE TABLE "vacancy_viewers" (
 CREATE TABLE "vacancy_views" (
 	"vacancy_id" uuid PRIMARY KEY NOT NULL,
 	"views" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "invitations" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"vacancy_id" uuid NOT NULL,
+	"org_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"sender_id" uuid,
+	"message" text,
+	"status" text DEFAULT 'pending' NOT NULL,
+	"answered_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "invitations_userId_vacancyId_unique" UNIQUE("user_id","vacancy_id")
 );
 --> statement-breakpoint
 CREATE TABLE "mail_choices" (
@@ -577,6 +655,23 @@ ALTER TABLE "applications" ADD CONSTRAINT "applications_cv_id_files_id_fk" FOREI
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_members_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_members_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "suspensions" ADD CONSTRAINT "suspensions_user_id_members_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "candidate_entries" ADD CONSTRAINT "candidate_entries_field_id_fields_id_fk" FOREIGN KEY ("field_id") REFERENCES "public"."fields"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "candidate_entries" ADD CONSTRAINT "candidate_entries_user_id_members_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "candidate_lists" ADD CONSTRAINT "candidate_lists_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "candidate_notes" ADD CONSTRAINT "candidate_notes_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "candidate_notes" ADD CONSTRAINT "candidate_notes_user_id_members_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "candidate_notes" ADD CONSTRAINT "candidate_notes_author_id_members_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "candidate_searches" ADD CONSTRAINT "candidate_searches_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "candidate_searches" ADD CONSTRAINT "candidate_searches_admin_id_members_id_fk" FOREIGN KEY ("admin_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "candidate_sightings" ADD CONSTRAINT "candidate_sightings_vacancy_id_vacancies_id_fk" FOREIGN KEY ("vacancy_id") REFERENCES "public"."vacancies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "candidate_sightings" ADD CONSTRAINT "candidate_sightings_viewer_id_members_id_fk" FOREIGN KEY ("viewer_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "candidate_sightings" ADD CONSTRAINT "candidate_sightings_user_id_members_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "known_candidates" ADD CONSTRAINT "known_candidates_search_id_candidate_searches_id_fk" FOREIGN KEY ("search_id") REFERENCES "public"."candidate_searches"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "known_candidates" ADD CONSTRAINT "known_candidates_user_id_members_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "listed_candidates" ADD CONSTRAINT "listed_candidates_list_id_candidate_lists_id_fk" FOREIGN KEY ("list_id") REFERENCES "public"."candidate_lists"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "listed_candidates" ADD CONSTRAINT "listed_candidates_user_id_members_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "set_aside_candidates" ADD CONSTRAINT "set_aside_candidates_vacancy_id_vacancies_id_fk" FOREIGN KEY ("vacancy_id") REFERENCES "public"."vacancies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "set_aside_candidates" ADD CONSTRAINT "set_aside_candidates_user_id_members_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_thread_id_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."threads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_image_id_files_id_fk" FOREIGN KEY ("image_id") REFERENCES "public"."files"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "thread_sides" ADD CONSTRAINT "thread_sides_thread_id_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."threads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -600,6 +695,10 @@ ALTER TABLE "team_ratings" ADD CONSTRAINT "team_ratings_application_id_applicati
 ALTER TABLE "team_ratings" ADD CONSTRAINT "team_ratings_author_id_members_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vacancy_viewers" ADD CONSTRAINT "vacancy_viewers_user_id_members_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vacancy_views" ADD CONSTRAINT "vacancy_views_vacancy_id_vacancies_id_fk" FOREIGN KEY ("vacancy_id") REFERENCES "public"."vacancies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invitations" ADD CONSTRAINT "invitations_vacancy_id_vacancies_id_fk" FOREIGN KEY ("vacancy_id") REFERENCES "public"."vacancies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invitations" ADD CONSTRAINT "invitations_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invitations" ADD CONSTRAINT "invitations_user_id_members_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invitations" ADD CONSTRAINT "invitations_sender_id_members_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."members"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mail_choices" ADD CONSTRAINT "mail_choices_user_id_members_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "waiting_mail" ADD CONSTRAINT "waiting_mail_user_id_members_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "moderators" ADD CONSTRAINT "moderators_user_id_members_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -671,6 +770,19 @@ CREATE INDEX "applications_field_id_index" ON "applications" USING btree ("field
 CREATE INDEX "applications_remind_at_index" ON "applications" USING btree ("remind_at") WHERE "applications"."remind_at" is not null;--> statement-breakpoint
 CREATE INDEX "applications_reply_due_at_index" ON "applications" USING btree ("reply_due_at") WHERE not "applications"."reply_tallied";--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
+CREATE INDEX "candidate_entries_edited_at_user_id_index" ON "candidate_entries" USING btree ("edited_at","user_id");--> statement-breakpoint
+CREATE INDEX "candidate_entries_user_id_index" ON "candidate_entries" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "candidate_entries_lexemes_index" ON "candidate_entries" USING gin ("lexemes") WITH (gin_pending_list_limit=256);--> statement-breakpoint
+CREATE UNIQUE INDEX "candidate_lists_name_index" ON "candidate_lists" USING btree ("org_id",lower("name"));--> statement-breakpoint
+CREATE INDEX "candidate_notes_user_id_org_id_created_at_index" ON "candidate_notes" USING btree ("user_id","org_id","created_at");--> statement-breakpoint
+CREATE INDEX "candidate_notes_author_id_index" ON "candidate_notes" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "candidate_searches_admin_id_org_id_index" ON "candidate_searches" USING btree ("admin_id","org_id");--> statement-breakpoint
+CREATE INDEX "candidate_searches_next_check_at_index" ON "candidate_searches" USING btree ("next_check_at") WHERE "candidate_searches"."alerts";--> statement-breakpoint
+CREATE INDEX "candidate_sightings_user_id_index" ON "candidate_sightings" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "candidate_sightings_vacancy_id_index" ON "candidate_sightings" USING btree ("vacancy_id");--> statement-breakpoint
+CREATE INDEX "known_candidates_user_id_index" ON "known_candidates" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "listed_candidates_list_id_created_at_user_id_index" ON "listed_candidates" USING btree ("list_id","created_at","user_id");--> statement-breakpoint
+CREATE INDEX "set_aside_candidates_user_id_index" ON "set_aside_candidates" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "messages_image_id_index" ON "messages" USING btree ("image_id") WHERE "messages"."image_id" is not null;--> statement-breakpoint
 CREATE INDEX "thread_sides_user_id_updated_at_thread_id_index" ON "thread_sides" USING btree ("user_id","updated_at","thread_id");--> statement-breakpoint
 CREATE INDEX "threads_second_id_index" ON "threads" USING btree ("second_id");--> statement-breakpoint
@@ -684,6 +796,9 @@ CREATE INDEX "team_notes_application_id_created_at_index" ON "team_notes" USING 
 CREATE INDEX "team_notes_author_id_index" ON "team_notes" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "team_ratings_author_id_index" ON "team_ratings" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "vacancy_viewers_user_id_index" ON "vacancy_viewers" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "invitations_vacancy_id_created_at_id_index" ON "invitations" USING btree ("vacancy_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "invitations_org_id_created_at_index" ON "invitations" USING btree ("org_id","created_at");--> statement-breakpoint
+CREATE INDEX "invitations_sender_id_index" ON "invitations" USING btree ("sender_id");--> statement-breakpoint
 CREATE INDEX "waiting_mail_due_at_index" ON "waiting_mail" USING btree ("due_at");--> statement-breakpoint
 CREATE INDEX "waiting_mail_user_id_index" ON "waiting_mail" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "files_owner_id_index" ON "files" USING btree ("owner_id");--> statement-breakpoint

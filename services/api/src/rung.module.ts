@@ -2,12 +2,14 @@ import { type DynamicModule, Module } from '@nestjs/common';
 import { AccountsModule } from './accounts/accounts.module';
 import { ApplicationsModule } from './applications/applications.module';
 import { BlocksModule } from './blocks/blocks.module';
+import { CandidatesModule } from './candidates/candidates.module';
 import { ChatModule } from './chat/chat.module';
 import { CvsModule } from './cvs/cvs.module';
 import { FollowsModule } from './follows/follows.module';
 import { GroupsModule } from './groups/groups.module';
 import { HiringModule } from './hiring/hiring.module';
 import { InstanceModule } from './instance/instance.module';
+import { InvitationsModule } from './invitations/invitations.module';
 import { JobsModule } from './jobs/jobs.module';
 import { MailModule } from './mail/mail.module';
 import { MediaModule } from './media/media.module';
@@ -59,6 +61,8 @@ import { VacancyImportModule } from './vacancy-import/vacancy-import.module';
     JobsModule,
     SavedSearchesModule,
     SearchModule,
+    InvitationsModule,
+    CandidatesModule,
     PagesModule,
     ModerationModule,
     SelfServiceModule,

@@ -13,6 +13,10 @@ export const appLinks = {
   review: (vacancyId: string, applicationId: string): string =>
     `/vacancies/${vacancyId}/applicants/${applicationId}`,
   candidates: '/candidates',
+  matches: (vacancyId: string): string => `/candidates?vacancyId=${vacancyId}`,
+  candidateSearch: (searchId: string): string => `/candidates?searchId=${searchId}`,
+  preferences: '/settings/job-preferences',
+  presence: '/presence',
   member: (userId: string): string => `/members/${userId}`,
   organization: (orgId: string): string => `/organizations/${orgId}`,
   newOrganization: '/organizations/new',

@@ -1,3 +1,4 @@
 export * from './entries';
 export * from './members';
 export * from './routes';
+export * from './years';

@@ -51,7 +51,7 @@ export function allOf(queries: string[]): string {
   return `(${queries.join(' & ')})`;
 }
 
-function anyOf(queries: string[]): string {
+export function anyOf(queries: string[]): string {
   return `(${queries.join(' | ')})`;
 }
 

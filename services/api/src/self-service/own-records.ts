@@ -14,6 +14,8 @@ export function ownRecords(userId: string): Record<string, SQL> {
     entries: by('entries'),
     cvs: by('cvs'),
     preferences: by('preferences'),
+    invitations: sql`select vacancy_id, message, status, created_at, answered_at from invitations where user_id = ${userId}`,
+    'candidate-searches': by('candidate_searches', 'admin_id'),
     applications: sql`
       select a.id, a.vacancy_id, a.cover_note, a.cv_id, a.answers, a.status, a.created_at, s.snapshot, s.ad,
         array(select json_build_object('status', status, 'at', created_at) from application_moves

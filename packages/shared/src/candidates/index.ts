@@ -1,0 +1,4 @@
+export * from './candidates';
+export * from './criteria';
+export * from './routes';
+export * from './shortlists';

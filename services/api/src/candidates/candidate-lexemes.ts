@@ -1,0 +1,80 @@
+import type { CandidateCriteria } from '@rung/shared/candidates';
+import { allOf, anyOf } from '../search-index/lexemes';
+import { mayBeUnfinished, startingWith, stem, terms } from '../text';
+import { parseSearch, type Phrase } from './search-syntax';
+
+// Tags are capitals, which no term holds, so a half-typed word never matches one. A phrase is found by its pairs of
+// neighbouring terms, which the GIN index can answer alone; positions would have to be read from each row.
+export const FILTER_TAGS = { field: 'F:', skill: 'S:', location: 'L:' } as const;
+export type NamedFilter = keyof typeof FILTER_TAGS;
+/** A field's name and its job titles say what someone does, so a match there ranks first. */
+export const ROLE = 'R:';
+const PAIR = 'P:';
+
+const MAX_FILTER_TERMS = 10;
+const NOTHING = "'NOTHING'";
+
+function pairsOf(stems: string[]): string[] {
+  return stems.slice(1).map((second, at) => `${PAIR}${stems[at]}_${second}`);
+}
+
+export function lexemesOf(text: string, tag = ''): string[] {
+  const stems = terms(text);
+  return [...stems, ...pairsOf(stems)].map((lexeme) => tag + lexeme);
+}
+
+export function filterLexeme(filter: NamedFilter, value: string): string {
+  return FILTER_TAGS[filter] + terms(value).slice(0, MAX_FILTER_TERMS).join('_');
+}
+
+/** "Portland, OR" is in Portland and in OR. */
+export function placesIn(location: string): string[] {
+  return location
+    .split(',')
+    .map((part) => part.trim())
+    .filter(Boolean);
+}
+
+function phraseQuery({ words, unfinished }: Phrase, tag = ''): string {
+  const [word = '', ...more] = words;
+  if (more.length > 0) return allOf(pairsOf(words.map(stem)).map((pair) => `'${tag}${pair}'`));
+  return unfinished && mayBeUnfinished(word) ? startingWith(word, tag) : `'${tag}${stem(word)}'`;
+}
+
+function wantedQueries(q: string, tag = ''): string[] {
+  return parseSearch(q).wanted.map((group) => anyOf(group.map((phrase) => phraseQuery(phrase, tag))));
+}
+
+/** The tsquery for the words and named filters, or null when there are none. Text such as `%` matches nothing. */
+export function criteriaQuery({
+  q = '',
+  field,
+  skill = [],
+  location = '',
+}: CandidateCriteria): string | null {
+  const typed = [...wantedQueries(q), ...parseSearch(q).unwanted.map((phrase) => `!${phraseQuery(phrase)}`)];
+  const filters = [
+    ...(field ? [filterLexeme('field', field)] : []),
+    ...skill.map((name) => filterLexeme('skill', name)),
+    ...placesIn(location).map((place) => filterLexeme('location', place)),
+  ];
+  if (q && typed.length === 0) return NOTHING;
+  const parts = [...typed, ...filters.map((lexeme) => `'${lexeme}'`)];
+  return parts.length > 0 ? allOf(parts) : null;
+}
+
+/** Queries that share out a search's matches, best first: all its words in a role, some of them, and none. */
+export function rankQueries(q = ''): string[] {
+  const inRole = wantedQueries(q, ROLE);
+  if (inRole.length === 0) return [];
+  const [all, some] = [allOf(inRole), anyOf(inRole)];
+  return [all, ...(inRole.length > 1 ? [allOf([some, `!${all}`])] : []), `!${some}`];
+}
+
+/** Whether one text holds a phrase, by the same rules as the index. */
+export function holdsPhrase(text: string, { words, unfinished }: Phrase): boolean {
+  const held = ` ${terms(text).join(' ')} `;
+  const [word = '', ...more] = words;
+  const asStart = unfinished && more.length === 0 && mayBeUnfinished(word) && held.includes(` ${word}`);
+  return asStart || held.includes(` ${words.map(stem).join(' ')} `);
+}
