@@ -14,6 +14,8 @@ export interface CallOptions {
   idempotencyKey?: string;
   /** From 0 to 1, for an upload. */
   onProgress?: (fraction: number) => void;
+  /** Lets a small request finish after a browser's tab has closed. */
+  keepalive?: boolean;
 }
 
 export type CallInput<R extends Route> = RouteInput<R> &
@@ -48,7 +50,7 @@ async function asMember<Result>(attempt: Attempt<Result>): Promise<Result> {
 export async function callEndpoint(
   endpoint: Endpoint,
   input: LooseInput & { file?: PickedFile },
-  { signal, idempotencyKey, onProgress }: CallOptions = {},
+  { signal, idempotencyKey, onProgress, keepalive }: CallOptions = {},
 ): Promise<unknown> {
   const { method, path, access } = endpoint;
   const once: Record<string, string> =
@@ -59,6 +61,7 @@ export async function callEndpoint(
       url: routeUrl(endpoint, input),
       headers: { ...authorization, ...once },
       signal,
+      keepalive,
     };
     if (!input.file) return exchangeJson(exchange, input.body);
     const form = new FormData();

@@ -12,6 +12,7 @@ export interface Exchange {
   url: string;
   headers: Record<string, string>;
   signal?: AbortSignal;
+  keepalive?: boolean;
 }
 
 function parseJson(text: string): unknown {
@@ -45,7 +46,7 @@ function noAnswer(signal?: AbortSignal): Unreachable {
 }
 
 async function timedFetch<Result>(
-  { method, url, headers, signal }: Exchange,
+  { method, url, headers, signal, keepalive }: Exchange,
   body: string | undefined,
   read: (response: Response) => Promise<Result>,
 ): Promise<Result> {
@@ -54,7 +55,9 @@ async function timedFetch<Result>(
   const timer = setTimeout(abort, TIMEOUT_MS);
   signal?.addEventListener('abort', abort);
   try {
-    return await read(await fetch(absoluteUrl(url), { method, headers, body, signal: controller.signal }));
+    return await read(
+      await fetch(absoluteUrl(url), { method, headers, body, keepalive, signal: controller.signal }),
+    );
   } catch {
     throw noAnswer(signal);
   } finally {

@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import type { Page } from '@rung/shared/core';
 import type { ApplicantFilters, ApplicantQuery, StatusCounts } from '@rung/shared/hiring';
 import { VacancyService } from '../vacancies/vacancies.service';
+import { applicantsCsv } from './applicants-csv';
 import { ApplicantQueries, type ApplicantRow } from './applicants.queries';
 
 @Injectable()
@@ -22,6 +23,11 @@ export class ApplicantService {
       this.queries.counts(scope, query),
     ]);
     return { ...page, counts };
+  }
+
+  async csv(adminId: string, vacancyId: string, filters: ApplicantFilters): Promise<string> {
+    const vacancy = await this.vacancies.administered(adminId, vacancyId);
+    return applicantsCsv(vacancy.questions, await this.queries.forExport({ adminId, vacancy }, filters));
   }
 
   async ids(adminId: string, vacancyId: string, filters: ApplicantFilters): Promise<string[]> {

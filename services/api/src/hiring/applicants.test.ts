@@ -5,9 +5,10 @@ import { useServer } from '../../test/test-server';
 const server = useServer();
 
 describe('the applicant list', () => {
-  test('listing, counting and selecting make nothing viewed', async () => {
+  test('listing, selecting and exporting make nothing viewed', async () => {
     const { admin, members, ids, path } = await vacancyWith(server, ['Ann', 'Bo']);
     await admin.get(`${path}/applications/ids`);
+    await admin.get(`${path}/applications/export.csv`);
     await admin.get(`/applications/${ids[0]}/team`);
 
     expect((await admin.get(`${path}/applications`)).counts).toMatchObject({ submitted: 2, viewed: 0 });
@@ -59,12 +60,25 @@ describe('the applicant list', () => {
     expect(await listed('status=undecided&hasCv=false')).toEqual(['Di', 'Cy', 'Bo']);
   });
 
+  test('the export has a column for each question, and no formulas', async () => {
+    const { admin, vacancy, path } = await vacancyWith(server, [], { questions: QUESTIONS });
+    const member = await server.member({ displayName: 'Zoë "Z", Jr' });
+    await member.apply(vacancy, { coverNote: '=1+1', answers: answers(false, 'Children', 2.5) });
+
+    const [header, row] = (await admin.get(`${path}/applications/export.csv`)).split('\r\n');
+    expect(header).toMatch(
+      /Cover note,Can you work nights\?,Which ward\?,Years on a ward\?,Anything else\?$/,
+    );
+    expect(row).toMatch(/^"Zoë ""Z"", Jr",.*,Submitted,.*,"'=1\+1",No,Children,2.5,$/);
+  });
+
   test('nobody but the team can read or change any of it', async () => {
     const { members, ids, path } = await vacancyWith(server, ['Ann']);
     const application = `/applications/${ids[0]}`;
     const calls = [
       ['GET', `${path}/applications`],
       ['GET', `${path}/applications/ids`],
+      ['GET', `${path}/applications/export.csv`],
       ['GET', `${path}/funnel`],
       ['POST', `${path}/decisions`, { applicationIds: ids, status: 'hired' }],
       ['GET', `${application}/team`],
@@ -111,6 +125,7 @@ describe('team notes and ratings', () => {
       '/notifications',
       '/hiring/overview',
       `${path}/funnel`,
+      `${path}/applications/export.csv`,
       `${path}/applications?sort=rating`,
       `${path}/applications?minRating=1`,
       `${path}/applications/ids?minRating=1`,

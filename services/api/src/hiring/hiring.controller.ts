@@ -1,6 +1,7 @@
 import { Controller } from '@nestjs/common';
 import { hiringRoutes as routes } from '@rung/shared/hiring';
 import { type Answer, type Call, Endpoint } from '../platform/http/endpoint';
+import { sendCsv } from '../tables';
 import { ApplicantService } from './applicants.service';
 import { DecisionService } from './decisions.service';
 import { FigureService } from './figures.service';
@@ -27,6 +28,16 @@ export class HiringController {
     query,
   }: Call<typeof routes.selection>): Promise<Answer<typeof routes.selection>> {
     return { ids: await this.applicants.ids(userId, params.id, query) };
+  }
+
+  @Endpoint(routes.exportApplicants)
+  async exportApplicants({
+    userId,
+    params,
+    query,
+    response,
+  }: Call<typeof routes.exportApplicants>): Promise<void> {
+    sendCsv(response, 'applicants.csv', await this.applicants.csv(userId, params.id, query));
   }
 
   @Endpoint(routes.decide)

@@ -1,0 +1,157 @@
+import { useFocusEffect } from '@react-navigation/native';
+import {
+  APPLICATION_STATUS_LABELS,
+  type ApplicationStatus,
+  canDecide,
+  type Decision,
+} from '@rung/shared/applications';
+import type { RouteInput } from '@rung/shared/core';
+import { type DecisionsReport, hiringRoutes, MAX_DECISIONS } from '@rung/shared/hiring';
+import { useCallback, useEffect } from 'react';
+import { AppState } from 'react-native';
+import { create } from 'zustand';
+import { call } from '../api';
+import { clearDraft, readDraft, saveDraft, useDraft } from '../drafts';
+import { dismissToast, toast } from '../feedback';
+import { enqueue, useQueued } from '../outbox';
+import { pathsAfterMove } from '.';
+
+const UNDO_MS = 6000;
+/** The decision that can still be taken back is kept as a draft, so that it outlives the app. */
+const HELD = 'held-decision';
+
+export interface Verdict {
+  vacancyId: string;
+  applicationIds: string[];
+  status: Decision;
+  message?: string | null;
+  /** "Ada Quill" or "12 applicants". */
+  who: string;
+}
+
+/** The latest report that has something to tell, until it has been read. */
+export const useDecisionsReport = create<DecisionsReport | null>(() => null);
+/** Verdicts between the end of their hold and the outbox's answer. */
+const useUnderway = create<{ verdicts: Verdict[] }>(() => ({ verdicts: [] }));
+
+let countdown: { timer: ReturnType<typeof setTimeout>; toastId: number } | undefined;
+
+function requestsFor({
+  vacancyId,
+  applicationIds,
+  status,
+  message,
+}: Verdict): RouteInput<typeof hiringRoutes.decide>[] {
+  return Array.from({ length: Math.ceil(applicationIds.length / MAX_DECISIONS) }, (_, part) => ({
+    params: { id: vacancyId },
+    body: {
+      applicationIds: applicationIds.slice(part * MAX_DECISIONS, (part + 1) * MAX_DECISIONS),
+      status,
+      message,
+    },
+  }));
+}
+
+function showExceptions(parts: DecisionsReport[]): void {
+  const report = {
+    moved: parts.flatMap(({ moved }) => moved),
+    skipped: parts.flatMap(({ skipped }) => skipped),
+    unmessaged: parts.flatMap(({ unmessaged }) => unmessaged),
+  };
+  if (report.skipped.length + report.unmessaged.length > 0) useDecisionsReport.setState(report, true);
+}
+
+async function queueVerdict(verdict: Verdict): Promise<DecisionsReport[]> {
+  useUnderway.setState(({ verdicts }) => ({ verdicts: [...verdicts, verdict] }));
+  const options = {
+    label: `Your decision on ${verdict.who}`,
+    invalidates: pathsAfterMove(verdict.vacancyId),
+    subject: `vacancy:${verdict.vacancyId}`,
+  };
+  const outcomes = await Promise.all(
+    requestsFor(verdict).map((request) => enqueue(hiringRoutes.decide, request, options)),
+  );
+  useUnderway.setState(({ verdicts }) => ({ verdicts: verdicts.filter((other) => other !== verdict) }));
+  return outcomes.flatMap((outcome) => (outcome.status === 'sent' ? outcome.answer : []));
+}
+
+/** Drops the held decision unsent, and gives it. */
+export function takeBackDecision(): Verdict | undefined {
+  const held = readDraft(HELD) as Verdict | undefined;
+  if (held) clearDraft(HELD);
+  if (countdown) {
+    clearTimeout(countdown.timer);
+    dismissToast(countdown.toastId);
+    countdown = undefined;
+  }
+  return held;
+}
+
+export function sendHeldDecision(): void {
+  const held = takeBackDecision();
+  if (held) void queueVerdict(held).then(showExceptions);
+}
+
+/**
+ * A closing tab has no time for the outbox, so the requests also leave at once, in a form that outlives the page.
+ * Deciding twice moves and messages nobody twice, and if both fail the draft is there at the next start.
+ */
+async function sendBeforeLeaving(): Promise<void> {
+  const held = readDraft(HELD) as Verdict | undefined;
+  if (!held) return;
+  try {
+    const reports = await Promise.all(
+      requestsFor(held).map((request) => call(hiringRoutes.decide, request, { keepalive: true })),
+    );
+    showExceptions(reports);
+  } finally {
+    if (readDraft(HELD) === held) takeBackDecision();
+    await queueVerdict(held);
+  }
+}
+
+/** Shows a decision as made, and sends it once the time to take it back has passed or another is made. */
+export function decide(verdict: Verdict, onTakenBack?: () => void): void {
+  sendHeldDecision();
+  saveDraft(HELD, verdict);
+  const undo = (): void => void (takeBackDecision() && onTakenBack?.());
+  countdown = {
+    timer: setTimeout(sendHeldDecision, UNDO_MS),
+    toastId: toast(`${APPLICATION_STATUS_LABELS[verdict.status]} ${verdict.who}`, {
+      action: { label: 'Undo', onPress: undo },
+      milliseconds: UNDO_MS,
+    }),
+  };
+}
+
+/** Sends a decision that was held when the app last ended, and one that is held when it goes out of sight. */
+export function useHeldDecisionDelivery(): void {
+  useEffect(() => {
+    sendHeldDecision();
+    const watch = AppState.addEventListener('change', (state) => {
+      if (state === 'background') sendBeforeLeaving().catch(() => undefined);
+    });
+    return () => watch.remove();
+  }, []);
+}
+
+export function useSendDecisionOnLeaving(): void {
+  useFocusEffect(useCallback(() => sendHeldDecision, []));
+}
+
+/** Gives an application's status as it will be once the decisions made on this device have arrived. */
+export function useExpectedStatus(): (application: {
+  id: string;
+  status: ApplicationStatus;
+}) => ApplicationStatus {
+  const [held] = useDraft<Verdict | null>(HELD, null);
+  const underway = useUnderway(({ verdicts }) => verdicts);
+  const queued = useQueued(hiringRoutes.decide).map(({ input }) => input.body);
+  const unsent = [...queued, ...underway, ...(held ? [held] : [])];
+  return ({ id, status }) =>
+    unsent.reduce(
+      (expected, next) =>
+        next.applicationIds.includes(id) && canDecide(expected, next.status) ? next.status : expected,
+      status,
+    );
+}

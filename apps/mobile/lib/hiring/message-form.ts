@@ -1,0 +1,26 @@
+import type { Decision } from '@rung/shared/applications';
+import { decisionsInput, MESSAGE_TEMPLATES } from '@rung/shared/hiring';
+import { useEffect } from 'react';
+import type { z } from 'zod';
+import { useDraft } from '../drafts';
+import { useSchemaForm, type SchemaForm } from '../forms';
+
+const messageInput = decisionsInput.pick({ message: true });
+
+/** Starts from the admin's latest wording for this decision on this vacancy, which stays for the next batch. */
+export function useMessageForm(
+  vacancyId: string,
+  decision: Decision,
+): SchemaForm<z.input<typeof messageInput>, z.output<typeof messageInput>> {
+  const [message, keep] = useDraft(
+    `decision-message/${vacancyId}/${decision}`,
+    MESSAGE_TEMPLATES[decision][0].text,
+  );
+  const form = useSchemaForm(messageInput, { defaultValues: { message } });
+  const { subscribe } = form;
+  useEffect(
+    () => subscribe({ formState: { values: true }, callback: ({ values }) => keep(values.message ?? '') }),
+    [subscribe, keep],
+  );
+  return form;
+}

@@ -1,0 +1,38 @@
+import { APPLICATION_STATUS_LABELS, formatAnswer } from '@rung/shared/applications';
+import type { Question } from '@rung/shared/vacancies';
+import { writeCsv } from '../tables';
+import type { ExportedApplicant } from './applicants.queries';
+
+type Cell = (row: ExportedApplicant) => string | number | Date | null;
+
+const COLUMNS: [string, Cell][] = [
+  ['Name', ({ applicant }) => applicant.displayName],
+  ['Headline', ({ applicant }) => applicant.headline],
+  ['Field', ({ fieldName }) => fieldName],
+  ['Location', ({ location }) => location],
+  ['E-mail', ({ contactEmail }) => contactEmail],
+  ['Phone', ({ phone }) => phone],
+  ['Status', ({ status }) => APPLICATION_STATUS_LABELS[status]],
+  ['Applied', ({ createdAt }) => createdAt],
+  ['Reply due', ({ replyDueAt }) => replyDueAt],
+  ['Replied', ({ repliedAt }) => repliedAt],
+  ['Team rating', ({ rating }) => rating && Number(rating.toFixed(1))],
+  ['CV', ({ cvName }) => cvName],
+  ['Cover note', ({ coverNote }) => coverNote],
+];
+
+function answerColumn({ text }: Question, place: number): [string, Cell] {
+  const cell: Cell = ({ answers }) => {
+    const value = answers[place]?.value ?? null;
+    return typeof value === 'boolean' ? formatAnswer(value) : value;
+  };
+  return [text, cell];
+}
+
+export function applicantsCsv(questions: Question[], applicants: ExportedApplicant[]): string {
+  const columns = [...COLUMNS, ...questions.map(answerColumn)];
+  return writeCsv(
+    columns.map(([heading]) => heading),
+    applicants.map((row) => columns.map(([, cell]) => cell(row))),
+  );
+}
