@@ -46,6 +46,7 @@ CREATE TABLE "applications" (
 	"status" text DEFAULT 'submitted' NOT NULL,
 	"reply_due_at" timestamp (3) with time zone NOT NULL,
 	"replied_at" timestamp (3) with time zone,
+	"stepped_back_at" timestamp (3) with time zone,
 	"remind_at" timestamp (3) with time zone,
 	"reply_tallied" boolean DEFAULT false NOT NULL,
 	"told_of_closing" boolean DEFAULT false NOT NULL,
@@ -412,6 +413,7 @@ CREATE TABLE "opportunity_moves" (
 	"status" text NOT NULL,
 	"interview_id" uuid,
 	"offer_id" uuid,
+	"undoable" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -423,6 +425,11 @@ CREATE TABLE "opportunity_tasks" (
 	"done" boolean DEFAULT false NOT NULL,
 	"remind_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "weekly_goals" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"weekly_goal" integer NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "organization_admins" (
@@ -723,6 +730,7 @@ ALTER TABLE "opportunity_moves" ADD CONSTRAINT "opportunity_moves_opportunity_id
 ALTER TABLE "opportunity_moves" ADD CONSTRAINT "opportunity_moves_interview_id_interviews_id_fk" FOREIGN KEY ("interview_id") REFERENCES "public"."interviews"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "opportunity_moves" ADD CONSTRAINT "opportunity_moves_offer_id_offers_id_fk" FOREIGN KEY ("offer_id") REFERENCES "public"."offers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "opportunity_tasks" ADD CONSTRAINT "opportunity_tasks_opportunity_id_opportunities_id_fk" FOREIGN KEY ("opportunity_id") REFERENCES "public"."opportunities"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "weekly_goals" ADD CONSTRAINT "weekly_goals_user_id_members_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "organization_admins" ADD CONSTRAINT "organization_admins_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "organization_admins" ADD CONSTRAINT "organization_admins_user_id_members_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "organizations" ADD CONSTRAINT "organizations_logo_id_files_id_fk" FOREIGN KEY ("logo_id") REFERENCES "public"."files"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint

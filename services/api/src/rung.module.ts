@@ -30,6 +30,7 @@ import { SavedSearchesModule } from './saved-searches/saved-searches.module';
 import { SearchIndexModule } from './search-index/search-index.module';
 import { SearchModule } from './search/search.module';
 import { SocketModule } from './socket/socket.module';
+import { TrackerFilesModule } from './tracker-files/tracker-files.module';
 import { VacanciesModule } from './vacancies/vacancies.module';
 import { VacancyImportModule } from './vacancy-import/vacancy-import.module';
 
@@ -56,6 +57,7 @@ import { VacancyImportModule } from './vacancy-import/vacancy-import.module';
     ApplicationsModule,
     CvsModule,
     OpportunitiesModule,
+    TrackerFilesModule,
     SearchIndexModule,
     HiringModule,
     JobsModule,

@@ -59,6 +59,8 @@ export const application = z.object({
   replyDueAt: instant,
   /** The first decision, or the first message from an admin. Being viewed is not a reply. */
   repliedAt: instant.nullable(),
+  /** When a shortlisted applicant said no, to the job or to its offer. */
+  steppedBackAt: instant.nullable(),
   createdAt: instant,
   updatedAt: instant,
 });

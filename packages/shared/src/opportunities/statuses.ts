@@ -14,3 +14,20 @@ export type InterviewStatus = (typeof INTERVIEW_STATUSES)[number];
 
 export const OFFER_STATUSES = ['open', 'accepted', 'declined', 'retracted'] as const;
 export type OfferStatus = (typeof OFFER_STATUSES)[number];
+
+/** The groups of My Applications, the liveliest first. */
+export const APPLIED_GROUPS = [
+  'shortlisted',
+  'viewed',
+  'submitted',
+  'hired',
+  'rejected',
+  'withdrawn',
+] as const;
+
+/** Applied for, with no outcome yet. */
+export const LIVE_STATUSES = ['submitted', 'viewed', 'shortlisted'] as const;
+
+export function isLive(status: OpportunityStatus): boolean {
+  return LIVE_STATUSES.some((live) => live === status);
+}

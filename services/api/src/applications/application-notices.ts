@@ -17,6 +17,9 @@ const TO_APPLICANT: Partial<Record<ApplicationStatus, Wording>> = {
   withdrawn: (employer, title) => `You withdrew your application for ${title} at ${employer}.`,
 };
 
+const AFTER_STEPPING_BACK: Wording = (employer, title) =>
+  `${employer} closed your application for ${title}, as you are no longer interested.`;
+
 const TO_ADMINS: Partial<Record<ApplicationStatus, Wording>> = {
   submitted: (applicant, title) => `${applicant} applied for ${title}.`,
   withdrawn: (applicant, title) => `${applicant} withdrew their application for ${title}.`,
@@ -40,7 +43,8 @@ export class ApplicationNotices {
     const { id, status, userId } = application;
     const { adminIds, name } = await this.organizations.get(vacancy.orgId);
 
-    const toApplicant = TO_APPLICANT[status];
+    const toApplicant =
+      status === 'rejected' && application.steppedBackAt ? AFTER_STEPPING_BACK : TO_APPLICANT[status];
     if (toApplicant) {
       await this.notifications.notify([userId], {
         type: `application.${status}`,

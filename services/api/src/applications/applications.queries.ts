@@ -115,6 +115,10 @@ export class ApplicationQueries {
     );
   }
 
+  async setSteppedBack(id: string, steppedBackAt: Date | null): Promise<void> {
+    await this.db.orm.update(applications).set({ steppedBackAt }).where(eq(applications.id, id));
+  }
+
   /** Marks as replied what the member is still waiting to hear about from the admin's organizations. */
   markReplied(userId: string, adminId: string): Promise<ApplicationRow[]> {
     return this.db.orm

@@ -86,6 +86,11 @@ export class ApplicationService {
     return this.move(await this.heldBy(userId, id, 'applicant'), ['withdrawn'], userId);
   }
 
+  /** Records that a shortlisted applicant said no, which leaves the status for the employer to set. */
+  setSteppedBack(id: string, at: Date | null): Promise<void> {
+    return this.queries.setSteppedBack(id, at);
+  }
+
   /** Takes a held application through each step in turn, and announces them as one change. */
   async move(held: ApplicationRow, steps: ApplicationStatus[], actorId: string): Promise<ApplicationRow> {
     const side: Side = actorId === held.userId ? 'applicant' : 'admin';

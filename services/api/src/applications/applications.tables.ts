@@ -32,6 +32,8 @@ export const applications = pgTable(
     status: text({ enum: APPLICATION_STATUSES }).notNull().default('submitted'),
     replyDueAt: instantColumn().notNull(),
     repliedAt: instantColumn(),
+    /** When a shortlisted applicant said no, to the job or to its offer. */
+    steppedBackAt: instantColumn(),
     /** When the admins are to be reminded to reply. Null once they have been, or need not be. */
     remindAt: instantColumn(),
     /** Whether the reply has fallen due and gone into the organization's record. */

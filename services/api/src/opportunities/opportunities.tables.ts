@@ -152,6 +152,8 @@ export const opportunityMoves = pgTable(
     status: text({ enum: OPPORTUNITY_STATUSES }).notNull(),
     interviewId: uuid().references(() => interviews.id, { onDelete: 'cascade' }),
     offerId: uuid().references(() => offers.id, { onDelete: 'cascade' }),
+    /** False for the status that a job came with, and for the moves of an application here. */
+    undoable: boolean().notNull().default(false),
     createdAt: stampColumn(),
   },
   (table) => [
@@ -196,3 +198,8 @@ export const opportunityContacts = pgTable(
   (table) => [index().on(table.opportunityId)],
 );
 export type ContactRow = typeof opportunityContacts.$inferSelect;
+
+export const weeklyGoals = pgTable('weekly_goals', {
+  userId: memberColumn().primaryKey(),
+  weeklyGoal: integer().notNull(),
+});

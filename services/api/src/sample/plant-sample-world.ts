@@ -8,6 +8,7 @@ import { plantCorrespondence } from './plant-correspondence';
 import { plantEmployers } from './plant-employers';
 import { plantHiring, plantQuestions } from './plant-hiring';
 import { plantMailChoices } from './plant-mail-choices';
+import { plantOpportunities } from './plant-opportunities';
 import { plantMembers } from './plant-members';
 import { plantSavedSearches } from './plant-saved-searches';
 import { plantPosts } from './plant-posts';
@@ -22,6 +23,7 @@ const PLANTERS: Planter[] = [
   plantCorrespondence,
   plantQuestions,
   plantApplications,
+  plantOpportunities,
   plantHiring,
   plantSavedSearches,
 ];

@@ -7,6 +7,9 @@ import { type SQL, sql } from 'drizzle-orm';
 export function ownRecords(userId: string): Record<string, SQL> {
   const by = (table: string, column = 'user_id'): SQL =>
     sql`select * from ${sql.identifier(table)} where ${sql.identifier(column)} = ${userId}`;
+  const ofOpportunities = (table: string): SQL => sql`
+    select * from ${sql.identifier(table)}
+    where opportunity_id in (select id from opportunities where user_id = ${userId})`;
 
   return {
     profile: by('members', 'id'),
@@ -21,6 +24,12 @@ export function ownRecords(userId: string): Record<string, SQL> {
         array(select json_build_object('status', status, 'at', created_at) from application_moves
           where application_id = a.id order by created_at, id) as history
       from applications a join application_snapshots s on s.application_id = a.id where a.user_id = ${userId}`,
+    opportunities: by('opportunities'),
+    'opportunity-moves': ofOpportunities('opportunity_moves'),
+    interviews: ofOpportunities('interviews'),
+    offers: ofOpportunities('offers'),
+    tasks: ofOpportunities('opportunity_tasks'),
+    contacts: ofOpportunities('opportunity_contacts'),
     posts: by('posts'),
     comments: by('comments', 'author_id'),
     likes: by('likes'),
