@@ -1,8 +1,13 @@
 import { useHeldDecisionDelivery } from '@/lib/hiring/decisions';
+import { useMessageDelivery, useThreadUpdates } from '@/lib/chat';
+import { useLiveUpdates } from '@/lib/live';
 import { useFreshMember } from '@/lib/session/use-fresh-member';
 
 /** What runs for as long as a member is signed in, whichever screen is showing: a line per hook. */
 export function useMemberServices(): void {
   useFreshMember();
   useHeldDecisionDelivery();
+  useLiveUpdates();
+  useThreadUpdates();
+  useMessageDelivery();
 }

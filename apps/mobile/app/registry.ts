@@ -1,14 +1,24 @@
 import { accountScreens } from './account/screens';
+import { chatScreens } from './chat/screens';
 import { feedScreens } from './feed/screens';
 import { jobScreens } from './jobs/screens';
-import { notificationScreens } from './notifications/screens';
 import { searchScreens } from './search/screens';
+import { groupScreens } from './groups/screens';
+import { notificationScreens } from './notifications/screens';
+import { recommendationScreens } from './recommendations/screens';
+import { safetyScreens } from './safety/screens';
+import { selfServiceScreens } from './self-service/screens';
 
 /** Every screen of the app, a line per feature. Menu entries appear in this order within their section. */
 export const SCREENS = {
   ...feedScreens,
   ...jobScreens,
   ...searchScreens,
+  ...chatScreens,
+  ...groupScreens,
+  ...recommendationScreens,
   ...notificationScreens,
   ...accountScreens,
+  ...selfServiceScreens,
+  ...safetyScreens,
 };

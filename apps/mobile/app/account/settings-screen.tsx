@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
+import { AccountRows } from '@/components/account/account-rows';
 import { AudienceSwitch } from '@/components/account/audience-switch';
+import { OperatorLinks } from '@/components/account/operator-links';
 import { Card, IconRow, Screen, SectionHeading, SegmentedTabs, Text } from '@/components/kit';
 import { signOut, useMember } from '@/lib/session';
 import { chooseScheme, useSchemeChoice } from '@/lib/theme';
@@ -31,8 +33,10 @@ export default function SettingsScreen(): ReactElement {
 
       <SectionHeading title="Account" />
       <Card flush>
+        <AccountRows />
         <IconRow icon="log-out-outline" label="Sign out" onPress={signOut} />
       </Card>
+      <OperatorLinks />
     </Screen>
   );
 }

@@ -14,6 +14,13 @@ export default function SignInScreen({ next }: { next?: string }): ReactElement 
         variant="ghost"
         onPress={() => go('SignUp', next ? { next } : undefined)}
       />
+      <Button
+        label="Forgot your password?"
+        variant="ghost"
+        size="small"
+        className="-mt-3"
+        onPress={() => go('ForgotPassword')}
+      />
     </WelcomeFrame>
   );
 }

@@ -16,6 +16,7 @@ export * from './queued-note';
 export * from './screen';
 export * from './search-box';
 export * from './segmented-tabs';
+export * from './send-box';
 export * from './sheet';
 export * from './stat-tile';
 export * from './states';

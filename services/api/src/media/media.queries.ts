@@ -17,7 +17,7 @@ export class MediaQueries {
     return file;
   }
 
-  async makePublic(url: string): Promise<void> {
-    await this.db.orm.update(files).set({ isPublic: true }).where(eq(files.url, url));
+  async setPublic(url: string, isPublic: boolean): Promise<void> {
+    await this.db.orm.update(files).set({ isPublic }).where(eq(files.url, url));
   }
 }

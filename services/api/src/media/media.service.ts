@@ -69,8 +69,13 @@ export class MediaService {
   /** As `owned`, and the file then opens for anyone who has its address. */
   async publish(use: FileUse): Promise<StoredFile> {
     const file = await this.owned(use);
-    await this.queries.makePublic(file.url);
+    await this.queries.setPublic(file.url, true);
     return file;
+  }
+
+  /** Makes a published file private again. */
+  withdraw(url: string): Promise<void> {
+    return this.queries.setPublic(url, false);
   }
 
   async get(url: string): Promise<StoredFile> {

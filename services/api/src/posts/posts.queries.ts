@@ -77,14 +77,9 @@ export class PostQueries {
     return this.page(userId, eq(posts.authorId, authorId), query);
   }
 
-  async showsFile(userId: string, fileUrl: string): Promise<boolean> {
-    const rows = await this.db.orm
-      .select({ id: posts.id })
-      .from(postFiles)
-      .innerJoin(posts, eq(posts.id, postFiles.postId))
-      .where(and(eq(postFiles.fileUrl, fileUrl), visibleTo(userId)))
-      .limit(1);
-    return rows.length > 0;
+  async fileUrlsOf(id: string): Promise<string[]> {
+    const rows = await this.db.orm.select().from(postFiles).where(eq(postFiles.postId, id));
+    return rows.map(({ fileUrl }) => fileUrl);
   }
 
   async markRemoved(id: string): Promise<void> {

@@ -21,16 +21,13 @@ export class PostService {
     private readonly media: MediaService,
     private readonly notifications: NotificationService,
     private readonly organizations: OrganizationService,
-  ) {
-    // Not made public, so that a post's photos are hidden with it.
-    media.allowReading((url, userId) => queries.showsFile(userId, url));
-  }
+  ) {}
 
   async publish(userId: string, { text, media, groupId, orgId }: PostInput): Promise<PostView> {
     if (orgId) await this.organizations.administered(userId, orgId);
     if (groupId) await this.groups.refuseOutsider(userId, groupId);
     for (const { url } of media) {
-      const { type } = await this.media.owned({
+      const { type } = await this.media.publish({
         url,
         ownerId: userId,
         field: 'media',
@@ -70,6 +67,7 @@ export class PostService {
 
   async erase(userId: string, id: string): Promise<void> {
     if (!(await this.get(userId, id)).own) throw forbidden('Only its author can delete a post.');
+    await this.hide(id);
     await this.queries.erase(id);
   }
 
@@ -87,9 +85,10 @@ export class PostService {
     return { ...post, removed: true };
   }
 
-  /** Hides a post from all but its author. */
-  hide(id: string): Promise<void> {
-    return this.queries.markRemoved(id);
+  /** Hides a post and its files from all but its author. */
+  async hide(id: string): Promise<void> {
+    await this.queries.markRemoved(id);
+    for (const url of await this.queries.fileUrlsOf(id)) await this.media.withdraw(url);
   }
 
   private async show(viewerId: string, page: Page<PostView>): Promise<Page<PostView>> {

@@ -1,0 +1,17 @@
+import type { ReportInput } from '@rung/shared/moderation';
+import type { ReactElement } from 'react';
+import { go } from '@/lib/navigation';
+import { Button } from '../kit';
+
+export function ReportButton(target: Pick<ReportInput, 'targetType' | 'targetId'>): ReactElement {
+  return (
+    <Button
+      label={`Report this ${target.targetType}`}
+      icon="flag-outline"
+      variant="ghost"
+      size="small"
+      className="self-center"
+      onPress={() => go('Report', target)}
+    />
+  );
+}

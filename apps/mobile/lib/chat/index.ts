@@ -1,0 +1,3 @@
+export * from './threads';
+export * from './unsent';
+export * from './use-messages';

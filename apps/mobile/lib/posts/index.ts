@@ -1,0 +1,3 @@
+export * from './comments';
+export * from './posts';
+export * from './publishing';
