@@ -1,6 +1,7 @@
 import { accountScreens } from './account/screens';
 import { chatScreens } from './chat/screens';
 import { feedScreens } from './feed/screens';
+import { hiringScreens } from './hiring/screens';
 import { jobScreens } from './jobs/screens';
 import { searchScreens } from './search/screens';
 import { groupScreens } from './groups/screens';
@@ -13,6 +14,7 @@ import { selfServiceScreens } from './self-service/screens';
 export const SCREENS = {
   ...feedScreens,
   ...jobScreens,
+  ...hiringScreens,
   ...searchScreens,
   ...chatScreens,
   ...groupScreens,

@@ -3,6 +3,7 @@ import { appLinks } from '@rung/shared/links';
 import { asYearlyPay, EMPLOYMENT_TYPE_LABELS, formatPay, formatPlace } from '@rung/shared/vacancies';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
+import { ReplyShare } from '@/components/hiring/reply-share';
 import { Avatar, Card, Icon, StatusPill, Text, type IconName } from '@/components/kit';
 import { openPath } from '@/lib/navigation';
 import { formatAgo, formatDayAndTime } from '@/lib/time';
@@ -70,6 +71,7 @@ export function JobSummary({ job }: { job: JobDetail }): ReactElement {
       {status !== 'closed' && (
         <Fact icon="mail-unread-outline" text={`Promises a reply within ${countOf(job.replyDays, 'day')}`} />
       )}
+      <ReplyShare orgId={organization.id} />
     </Card>
   );
 }

@@ -34,7 +34,7 @@ export const useDecisionsReport = create<DecisionsReport | null>(() => null);
 /** Verdicts between the end of their hold and the outbox's answer. */
 const useUnderway = create<{ verdicts: Verdict[] }>(() => ({ verdicts: [] }));
 
-let countdown: { timer: ReturnType<typeof setTimeout>; toastId: number } | undefined;
+let countdown: { timer: ReturnType<typeof setTimeout>; toastId: number; onUndo?: () => void } | undefined;
 
 function requestsFor({
   vacancyId,
@@ -76,7 +76,7 @@ async function queueVerdict(verdict: Verdict): Promise<DecisionsReport[]> {
 }
 
 /** Drops the held decision unsent, and gives it. */
-export function takeBackDecision(): Verdict | undefined {
+function takeBackDecision(): Verdict | undefined {
   const held = readDraft(HELD) as Verdict | undefined;
   if (held) clearDraft(HELD);
   if (countdown) {
@@ -87,7 +87,12 @@ export function takeBackDecision(): Verdict | undefined {
   return held;
 }
 
-export function sendHeldDecision(): void {
+export function undoDecision(): void {
+  const onUndo = countdown?.onUndo;
+  if (takeBackDecision()) onUndo?.();
+}
+
+function sendHeldDecision(): void {
   const held = takeBackDecision();
   if (held) void queueVerdict(held).then(showExceptions);
 }
@@ -111,14 +116,14 @@ async function sendBeforeLeaving(): Promise<void> {
 }
 
 /** Shows a decision as made, and sends it once the time to take it back has passed or another is made. */
-export function decide(verdict: Verdict, onTakenBack?: () => void): void {
+export function decide(verdict: Verdict, onUndo?: () => void): void {
   sendHeldDecision();
   saveDraft(HELD, verdict);
-  const undo = (): void => void (takeBackDecision() && onTakenBack?.());
   countdown = {
+    onUndo,
     timer: setTimeout(sendHeldDecision, UNDO_MS),
     toastId: toast(`${APPLICATION_STATUS_LABELS[verdict.status]} ${verdict.who}`, {
-      action: { label: 'Undo', onPress: undo },
+      action: { label: 'Undo', onPress: undoDecision },
       milliseconds: UNDO_MS,
     }),
   };
