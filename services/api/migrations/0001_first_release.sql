@@ -450,6 +450,13 @@ CREATE TABLE "organizations" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "verification_requests" (
+	"org_id" uuid PRIMARY KEY NOT NULL,
+	"requester_id" uuid NOT NULL,
+	"note" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "idempotency_keys" (
 	"user_id" uuid NOT NULL,
 	"key" text NOT NULL,
@@ -619,6 +626,14 @@ CREATE TABLE "vacancy_search_entries" (
 	"lexemes" "tsvector" NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "team_invitations" (
+	"org_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"inviter_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "team_invitations_org_id_user_id_pk" PRIMARY KEY("org_id","user_id")
+);
+--> statement-breakpoint
 CREATE TABLE "vacancies" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"org_id" uuid NOT NULL,
@@ -734,6 +749,8 @@ ALTER TABLE "weekly_goals" ADD CONSTRAINT "weekly_goals_user_id_members_id_fk" F
 ALTER TABLE "organization_admins" ADD CONSTRAINT "organization_admins_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "organization_admins" ADD CONSTRAINT "organization_admins_user_id_members_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "organizations" ADD CONSTRAINT "organizations_logo_id_files_id_fk" FOREIGN KEY ("logo_id") REFERENCES "public"."files"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "verification_requests" ADD CONSTRAINT "verification_requests_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "verification_requests" ADD CONSTRAINT "verification_requests_requester_id_members_id_fk" FOREIGN KEY ("requester_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "comments" ADD CONSTRAINT "comments_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "comments" ADD CONSTRAINT "comments_author_id_members_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "comments" ADD CONSTRAINT "comments_parent_id_comments_id_fk" FOREIGN KEY ("parent_id") REFERENCES "public"."comments"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -763,6 +780,9 @@ ALTER TABLE "group_search_entries" ADD CONSTRAINT "group_search_entries_id_group
 ALTER TABLE "member_search_entries" ADD CONSTRAINT "member_search_entries_id_members_id_fk" FOREIGN KEY ("id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "organization_search_entries" ADD CONSTRAINT "organization_search_entries_id_organizations_id_fk" FOREIGN KEY ("id") REFERENCES "public"."organizations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vacancy_search_entries" ADD CONSTRAINT "vacancy_search_entries_id_vacancies_id_fk" FOREIGN KEY ("id") REFERENCES "public"."vacancies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "team_invitations" ADD CONSTRAINT "team_invitations_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "team_invitations" ADD CONSTRAINT "team_invitations_user_id_members_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "team_invitations" ADD CONSTRAINT "team_invitations_inviter_id_members_id_fk" FOREIGN KEY ("inviter_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vacancies" ADD CONSTRAINT "vacancies_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
@@ -836,6 +856,8 @@ CREATE INDEX "opportunity_moves_offer_id_index" ON "opportunity_moves" USING btr
 CREATE INDEX "opportunity_tasks_opportunity_id_index" ON "opportunity_tasks" USING btree ("opportunity_id");--> statement-breakpoint
 CREATE INDEX "opportunity_tasks_remind_at_index" ON "opportunity_tasks" USING btree ("remind_at") WHERE "opportunity_tasks"."remind_at" is not null;--> statement-breakpoint
 CREATE INDEX "organization_admins_user_id_org_id_index" ON "organization_admins" USING btree ("user_id","org_id");--> statement-breakpoint
+CREATE INDEX "verification_requests_created_at_org_id_index" ON "verification_requests" USING btree ("created_at","org_id");--> statement-breakpoint
+CREATE INDEX "verification_requests_requester_id_index" ON "verification_requests" USING btree ("requester_id");--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "comments_thread_index" ON "comments" USING btree ("post_id",coalesce("parent_id", "id"),"id");--> statement-breakpoint
 CREATE INDEX "comments_parent_id_index" ON "comments" USING btree ("parent_id");--> statement-breakpoint
@@ -869,6 +891,8 @@ CREATE INDEX "organization_search_entries_listed_at_id_index" ON "organization_s
 CREATE INDEX "organization_search_entries_lexemes_index" ON "organization_search_entries" USING gin ("lexemes") WITH (gin_pending_list_limit=256);--> statement-breakpoint
 CREATE INDEX "vacancy_search_entries_listed_at_id_index" ON "vacancy_search_entries" USING btree ("listed_at","id");--> statement-breakpoint
 CREATE INDEX "vacancy_search_entries_lexemes_index" ON "vacancy_search_entries" USING gin ("lexemes") WITH (gin_pending_list_limit=256);--> statement-breakpoint
+CREATE INDEX "team_invitations_user_id_created_at_org_id_index" ON "team_invitations" USING btree ("user_id","created_at","org_id");--> statement-breakpoint
+CREATE INDEX "team_invitations_inviter_id_index" ON "team_invitations" USING btree ("inviter_id");--> statement-breakpoint
 CREATE INDEX "vacancies_org_id_created_at_id_index" ON "vacancies" USING btree ("org_id","created_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "vacancies_org_id_import_key_index" ON "vacancies" USING btree ("org_id","import_key") WHERE "vacancies"."import_key" is not null;--> statement-breakpoint
 CREATE INDEX "vacancies_closing_index" ON "vacancies" USING btree ("closes_at") WHERE "vacancies"."status" = 'open' and "vacancies"."closes_at" is not null;

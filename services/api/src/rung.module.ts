@@ -23,6 +23,7 @@ import type { Settings } from './platform/settings';
 import { PostsModule } from './posts/posts.module';
 import { PreferencesModule } from './preferences/preferences.module';
 import { ProfilesModule } from './profiles/profiles.module';
+import { PublicPagesModule } from './public-pages/public-pages.module';
 import { RecommendationsModule } from './recommendations/recommendations.module';
 import { SampleModule } from './sample/sample.module';
 import { SelfServiceModule } from './self-service/self-service.module';
@@ -31,6 +32,7 @@ import { SearchIndexModule } from './search-index/search-index.module';
 import { SearchModule } from './search/search.module';
 import { SocketModule } from './socket/socket.module';
 import { TrackerFilesModule } from './tracker-files/tracker-files.module';
+import { TeamsModule } from './teams/teams.module';
 import { VacanciesModule } from './vacancies/vacancies.module';
 import { VacancyImportModule } from './vacancy-import/vacancy-import.module';
 
@@ -47,6 +49,7 @@ import { VacancyImportModule } from './vacancy-import/vacancy-import.module';
     SocketModule,
     ChatModule,
     OrganizationsModule,
+    TeamsModule,
     VacanciesModule,
     VacancyImportModule,
     PreferencesModule,
@@ -66,6 +69,7 @@ import { VacancyImportModule } from './vacancy-import/vacancy-import.module';
     InvitationsModule,
     CandidatesModule,
     PagesModule,
+    PublicPagesModule,
     ModerationModule,
     SelfServiceModule,
     SampleModule,

@@ -1,19 +1,17 @@
+import { paragraphsOf, type ProseLine } from '@rung/shared/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from './text';
 
-const LIST_ITEM = /^\s*(?:[•●▪◦·]\s*|[-*–]\s+|(\d{1,2}[.)])\s+)(.+)$/;
-
-function Line({ line }: { line: string }): ReactElement {
-  const [, number, item] = LIST_ITEM.exec(line) ?? [];
-  if (!item) return <Text selectable>{line}</Text>;
+function Line({ text, marker }: ProseLine): ReactElement {
+  if (!marker) return <Text selectable>{text}</Text>;
   return (
     <View className="flex-row gap-2 pl-1">
       <Text tone="accent" weight="bold">
-        {number ?? '•'}
+        {marker}
       </Text>
       <Text selectable className="flex-1">
-        {item}
+        {text}
       </Text>
     </View>
   );
@@ -23,16 +21,13 @@ function Line({ line }: { line: string }): ReactElement {
 export function Prose({ text }: { text: string }): ReactElement {
   return (
     <View className="gap-3">
-      {text
-        .trim()
-        .split(/\n\s*\n/)
-        .map((paragraph, at) => (
-          <View key={at} className="gap-1">
-            {paragraph.split('\n').map((line, lineAt) => (
-              <Line key={lineAt} line={line} />
-            ))}
-          </View>
-        ))}
+      {paragraphsOf(text).map((paragraph, at) => (
+        <View key={at} className="gap-1">
+          {paragraph.map((line, lineAt) => (
+            <Line key={lineAt} {...line} />
+          ))}
+        </View>
+      ))}
     </View>
   );
 }

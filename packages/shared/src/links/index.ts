@@ -31,3 +31,9 @@ export const appLinks = {
   resetPassword: (token: string): string => `/reset-password?token=${token}`,
   moderation: '/moderation',
 };
+
+/** The pages that the server renders for anyone, with no sign-in or script. */
+export const publicLinks = {
+  job: (vacancyId: string): string => `/public/jobs/${vacancyId}`,
+  organization: (orgId: string): string => `/public/organizations/${orgId}`,
+};

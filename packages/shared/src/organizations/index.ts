@@ -1,2 +1,4 @@
 export * from './organizations';
 export * from './routes';
+export * from './team';
+export * from './verification';

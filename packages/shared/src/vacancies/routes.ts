@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { pageOf, pageQuery, recordId, route } from '../core';
+import { line, pageOf, pageQuery, recordId, route } from '../core';
 import { vacancy, VACANCY_STATUSES, vacancyChanges, vacancyInput, vacancySummary } from './vacancies';
 
 const move = { method: 'POST', access: 'admin', response: vacancy } as const;
@@ -19,8 +19,13 @@ export const vacancyRoutes = {
     path: '/vacancies/mine',
     summary: 'The vacancies of the organizations that you administer, newest first',
     access: 'member',
-    query: pageQuery.extend({ orgId: recordId.optional(), status: z.enum(VACANCY_STATUSES).optional() }),
-    response: pageOf(vacancySummary),
+    query: pageQuery.extend({
+      orgId: recordId.optional(),
+      status: z.enum(VACANCY_STATUSES).optional(),
+      q: line(0, 200).optional(),
+    }),
+    /** `counts` follow every filter but `status`. */
+    response: pageOf(vacancySummary).extend({ counts: z.record(z.enum(VACANCY_STATUSES), z.int()) }),
   }),
   update: route({
     method: 'PATCH',

@@ -2,6 +2,7 @@ import { type ExecutionContext, Injectable } from '@nestjs/common';
 import { AuthGuard, PassportStrategy } from '@nestjs/passport';
 import { ExtractJwt, Strategy } from 'passport-jwt';
 import { type Caller, routeOf } from '../platform/http/endpoint';
+import { isPublicPage } from '../platform/http/public-page';
 import { notSignedIn } from '../platform/http/refusals';
 import { SessionService } from './sessions.service';
 import { ACCESS_AUDIENCE, Tokens } from './tokens';
@@ -37,7 +38,8 @@ export class AccessGuard extends AuthGuard('jwt') {
     context: ExecutionContext,
   ): User {
     if (error) throw error;
-    if (!caller && routeOf(context.getHandler())?.access !== 'anyone') throw notSignedIn();
+    const handler = context.getHandler();
+    if (!caller && routeOf(handler)?.access !== 'anyone' && !isPublicPage(handler)) throw notSignedIn();
     return (caller || undefined) as User;
   }
 }

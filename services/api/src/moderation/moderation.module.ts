@@ -10,10 +10,11 @@ import { ModerationQueries } from './moderation.queries';
 import { ModerationService } from './moderation.service';
 import { ReportTargets } from './report-targets';
 import { Takedowns } from './takedowns';
+import { VerificationQueueController } from './verification-queue.controller';
 
 @Module({
   imports: [ProfilesModule, BlocksModule, ChatModule, OrganizationsModule, VacanciesModule, PostsModule],
-  controllers: [ModerationController],
+  controllers: [ModerationController, VerificationQueueController],
   providers: [ModerationQueries, ModerationService, ReportTargets, Takedowns],
 })
 export class ModerationModule {}

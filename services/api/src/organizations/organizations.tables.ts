@@ -46,3 +46,17 @@ export function administeredOnlyBy(userId: string, orgId: AnyColumn): SQL<boolea
   return sql`${administeredBy(userId, orgId)} and not exists (
     select from ${organizationAdmins} other where other.org_id = ${orgId} and other.user_id <> ${userId})`;
 }
+
+/** Waiting requests for the Verified mark: an answer deletes the row. */
+export const verificationRequests = pgTable(
+  'verification_requests',
+  {
+    orgId: uuid()
+      .primaryKey()
+      .references(() => organizations.id, { onDelete: 'cascade' }),
+    requesterId: memberColumn(),
+    note: text().notNull(),
+    createdAt: stampColumn(),
+  },
+  (table) => [index().on(table.createdAt, table.orgId), index().on(table.requesterId)],
+);

@@ -12,6 +12,7 @@ import { plantOpportunities } from './plant-opportunities';
 import { plantMembers } from './plant-members';
 import { plantSavedSearches } from './plant-saved-searches';
 import { plantPosts } from './plant-posts';
+import { plantTeams } from './plant-teams';
 import { SAMPLE_ACCOUNTS } from './sample-accounts';
 import type { Planter, SampleWorld } from './sample-world';
 
@@ -26,6 +27,7 @@ const PLANTERS: Planter[] = [
   plantOpportunities,
   plantHiring,
   plantSavedSearches,
+  plantTeams,
 ];
 
 /** Fills an empty database, all or nothing. One that already has the sample world is left as it is. */

@@ -6,6 +6,7 @@ import { and, eq, gt, inArray, isNull, or, type SQL, sql } from 'drizzle-orm';
 import { administeredBy, organizations } from '../organizations/organizations.tables';
 import { now } from '../platform/clock';
 import { Database } from '../platform/database/database';
+import { onlyRow } from '../platform/database/only-row';
 import { creationOf, cutPage, TimeOrder } from '../platform/database/paging';
 import {
   type NewVacancy,
@@ -17,7 +18,8 @@ import {
 
 export type VacancyRecord = VacancyRow & { organization: OrganizationSummary };
 export type VacancyBrief = Omit<VacancyRecord, 'description' | 'requirements'>;
-export type OwnVacanciesQuery = PageQuery & { orgId?: string; status?: VacancyStatus };
+export type OwnVacanciesQuery = PageQuery & { orgId?: string; status?: VacancyStatus; q?: string };
+export type OwnVacancies = Page<VacancyBrief> & { counts: Record<VacancyStatus, number> };
 
 const ofItsOrganization = eq(organizations.id, vacancies.orgId);
 const newestFirst = new TimeOrder(vacancies.createdAt, vacancies.id);
@@ -54,22 +56,27 @@ export class VacancyQueries {
       .where(inArray(vacancies.id, ids));
   }
 
-  async administeredBy(userId: string, query: OwnVacanciesQuery): Promise<Page<VacancyBrief>> {
+  async administeredBy(userId: string, query: OwnVacanciesQuery): Promise<OwnVacancies> {
+    const titleAndPlace = sql`lower(${vacancies.title} || ' ' || ${vacancies.location})`;
+    const matching = and(
+      administeredBy(userId, vacancies.orgId),
+      query.orgId ? eq(vacancies.orgId, query.orgId) : undefined,
+      ...(query.q ? query.q.split(' ') : []).map((word) => sql`strpos(${titleAndPlace}, lower(${word})) > 0`),
+    );
     const rows = await this.db.orm
       .select(vacancySummaryColumns)
       .from(vacancies)
       .innerJoin(organizations, ofItsOrganization)
-      .where(
-        and(
-          administeredBy(userId, vacancies.orgId),
-          query.orgId ? eq(vacancies.orgId, query.orgId) : undefined,
-          query.status && eq(vacancies.status, query.status),
-          newestFirst.after(query),
-        ),
-      )
+      .where(and(matching, query.status && eq(vacancies.status, query.status), newestFirst.after(query)))
       .orderBy(...newestFirst.columns)
       .limit(query.limit + 1);
-    return cutPage(rows, query, creationOf);
+    const countOf = (status: VacancyStatus): SQL<number> =>
+      sql`count(*) filter (where ${vacancies.status} = ${status})::int`;
+    const counts = await this.db.orm
+      .select({ draft: countOf('draft'), open: countOf('open'), closed: countOf('closed') })
+      .from(vacancies)
+      .where(matching);
+    return { ...cutPage(rows, query, creationOf), counts: onlyRow(counts) };
   }
 
   /** Gives nothing when the vacancy is no longer in the expected status. */

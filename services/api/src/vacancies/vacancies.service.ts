@@ -1,7 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { eq, lte, type SQL } from 'drizzle-orm';
 import { Injectable } from '@nestjs/common';
-import type { Page } from '@rung/shared/core';
 import {
   payInOrder,
   VACANCY_MOVES,
@@ -21,6 +20,7 @@ import { againstRule, checked, found, invalid, notFound } from '../platform/http
 import { Scheduler } from '../platform/scheduler';
 import { ProfileHooks } from '../profiles/profile-hooks';
 import {
+  type OwnVacancies,
   type OwnVacanciesQuery,
   type VacancyBrief,
   VacancyQueries,
@@ -102,7 +102,7 @@ export class VacancyService {
     return vacancy;
   }
 
-  administeredBy(userId: string, query: OwnVacanciesQuery): Promise<Page<VacancyBrief>> {
+  administeredBy(userId: string, query: OwnVacanciesQuery): Promise<OwnVacancies> {
     return this.queries.administeredBy(userId, query);
   }
 
