@@ -276,6 +276,64 @@ CREATE TABLE "waiting_mail" (
 	"due_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "application_fits" (
+	"application_id" uuid PRIMARY KEY NOT NULL,
+	"vacancy_id" uuid NOT NULL,
+	"score" double precision NOT NULL,
+	"demand" bigint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "field_postings" (
+	"feature" bigint NOT NULL,
+	"item" integer NOT NULL,
+	"weight" double precision NOT NULL,
+	"tenure" integer NOT NULL,
+	CONSTRAINT "field_postings_feature_item_weight_tenure_pk" PRIMARY KEY("feature","item","weight","tenure")
+);
+--> statement-breakpoint
+CREATE TABLE "indexed_fields" (
+	"item" integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "indexed_fields_item_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"field_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"skills" text[] NOT NULL,
+	"tenure" integer NOT NULL,
+	"content" bigint NOT NULL,
+	"edition" bigint NOT NULL,
+	CONSTRAINT "indexed_fields_fieldId_unique" UNIQUE("field_id")
+);
+--> statement-breakpoint
+CREATE TABLE "indexed_titles" (
+	"title" bigint PRIMARY KEY NOT NULL,
+	"edition" bigint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "indexed_vacancies" (
+	"item" integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "indexed_vacancies_item_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"vacancy_id" uuid NOT NULL,
+	"title" bigint NOT NULL,
+	"place" text NOT NULL,
+	"remote" boolean NOT NULL,
+	"type" text NOT NULL,
+	"yearly_pay" double precision,
+	"skills" text[] NOT NULL,
+	"edition" bigint NOT NULL,
+	CONSTRAINT "indexed_vacancies_vacancyId_unique" UNIQUE("vacancy_id")
+);
+--> statement-breakpoint
+CREATE TABLE "title_postings" (
+	"feature" bigint NOT NULL,
+	"title" bigint NOT NULL,
+	"weight" double precision NOT NULL,
+	CONSTRAINT "title_postings_feature_title_weight_pk" PRIMARY KEY("feature","title","weight")
+);
+--> statement-breakpoint
+CREATE TABLE "vacancy_postings" (
+	"feature" bigint NOT NULL,
+	"item" integer NOT NULL,
+	"weight" double precision NOT NULL,
+	CONSTRAINT "vacancy_postings_feature_item_weight_pk" PRIMARY KEY("feature","item","weight")
+);
+--> statement-breakpoint
 CREATE TABLE "files" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"owner_id" uuid,
@@ -626,6 +684,13 @@ CREATE TABLE "vacancy_search_entries" (
 	"lexemes" "tsvector" NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "dismissed_jobs" (
+	"user_id" uuid NOT NULL,
+	"vacancy_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "dismissed_jobs_user_id_vacancy_id_pk" PRIMARY KEY("user_id","vacancy_id")
+);
+--> statement-breakpoint
 CREATE TABLE "team_invitations" (
 	"org_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -660,6 +725,12 @@ CREATE TABLE "vacancies" (
 	"applicant_count" integer DEFAULT 0 NOT NULL,
 	"import_key" text,
 	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "vocabulary_releases" (
+	"source" text PRIMARY KEY NOT NULL,
+	"content" jsonb NOT NULL,
+	"imported_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 ALTER TABLE "passwords" ADD CONSTRAINT "passwords_user_id_members_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -723,6 +794,11 @@ ALTER TABLE "invitations" ADD CONSTRAINT "invitations_user_id_members_id_fk" FOR
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_sender_id_members_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."members"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mail_choices" ADD CONSTRAINT "mail_choices_user_id_members_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "waiting_mail" ADD CONSTRAINT "waiting_mail_user_id_members_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "application_fits" ADD CONSTRAINT "application_fits_application_id_applications_id_fk" FOREIGN KEY ("application_id") REFERENCES "public"."applications"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "field_postings" ADD CONSTRAINT "field_postings_item_indexed_fields_item_fk" FOREIGN KEY ("item") REFERENCES "public"."indexed_fields"("item") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "indexed_fields" ADD CONSTRAINT "indexed_fields_field_id_fields_id_fk" FOREIGN KEY ("field_id") REFERENCES "public"."fields"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "indexed_vacancies" ADD CONSTRAINT "indexed_vacancies_vacancy_id_vacancies_id_fk" FOREIGN KEY ("vacancy_id") REFERENCES "public"."vacancies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "vacancy_postings" ADD CONSTRAINT "vacancy_postings_item_indexed_vacancies_item_fk" FOREIGN KEY ("item") REFERENCES "public"."indexed_vacancies"("item") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "moderators" ADD CONSTRAINT "moderators_user_id_members_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_members_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."members"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_user_id_members_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -780,6 +856,8 @@ ALTER TABLE "group_search_entries" ADD CONSTRAINT "group_search_entries_id_group
 ALTER TABLE "member_search_entries" ADD CONSTRAINT "member_search_entries_id_members_id_fk" FOREIGN KEY ("id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "organization_search_entries" ADD CONSTRAINT "organization_search_entries_id_organizations_id_fk" FOREIGN KEY ("id") REFERENCES "public"."organizations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vacancy_search_entries" ADD CONSTRAINT "vacancy_search_entries_id_vacancies_id_fk" FOREIGN KEY ("id") REFERENCES "public"."vacancies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "dismissed_jobs" ADD CONSTRAINT "dismissed_jobs_user_id_members_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "dismissed_jobs" ADD CONSTRAINT "dismissed_jobs_vacancy_id_vacancies_id_fk" FOREIGN KEY ("vacancy_id") REFERENCES "public"."vacancies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "team_invitations" ADD CONSTRAINT "team_invitations_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "team_invitations" ADD CONSTRAINT "team_invitations_user_id_members_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "team_invitations" ADD CONSTRAINT "team_invitations_inviter_id_members_id_fk" FOREIGN KEY ("inviter_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -829,6 +907,11 @@ CREATE INDEX "invitations_org_id_created_at_index" ON "invitations" USING btree 
 CREATE INDEX "invitations_sender_id_index" ON "invitations" USING btree ("sender_id");--> statement-breakpoint
 CREATE INDEX "waiting_mail_due_at_index" ON "waiting_mail" USING btree ("due_at");--> statement-breakpoint
 CREATE INDEX "waiting_mail_user_id_index" ON "waiting_mail" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "application_fits_vacancy_id_score_application_id_index" ON "application_fits" USING btree ("vacancy_id","score","application_id");--> statement-breakpoint
+CREATE INDEX "field_postings_item_index" ON "field_postings" USING btree ("item");--> statement-breakpoint
+CREATE INDEX "indexed_fields_user_id_index" ON "indexed_fields" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "indexed_fields_skills_index" ON "indexed_fields" USING gin ("skills");--> statement-breakpoint
+CREATE INDEX "vacancy_postings_item_index" ON "vacancy_postings" USING btree ("item");--> statement-breakpoint
 CREATE INDEX "files_owner_id_index" ON "files" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "reports_created_at_id_index" ON "reports" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "reports_user_id_index" ON "reports" USING btree ("user_id");--> statement-breakpoint
@@ -891,6 +974,7 @@ CREATE INDEX "organization_search_entries_listed_at_id_index" ON "organization_s
 CREATE INDEX "organization_search_entries_lexemes_index" ON "organization_search_entries" USING gin ("lexemes") WITH (gin_pending_list_limit=256);--> statement-breakpoint
 CREATE INDEX "vacancy_search_entries_listed_at_id_index" ON "vacancy_search_entries" USING btree ("listed_at","id");--> statement-breakpoint
 CREATE INDEX "vacancy_search_entries_lexemes_index" ON "vacancy_search_entries" USING gin ("lexemes") WITH (gin_pending_list_limit=256);--> statement-breakpoint
+CREATE INDEX "dismissed_jobs_vacancy_id_index" ON "dismissed_jobs" USING btree ("vacancy_id");--> statement-breakpoint
 CREATE INDEX "team_invitations_user_id_created_at_org_id_index" ON "team_invitations" USING btree ("user_id","created_at","org_id");--> statement-breakpoint
 CREATE INDEX "team_invitations_inviter_id_index" ON "team_invitations" USING btree ("inviter_id");--> statement-breakpoint
 CREATE INDEX "vacancies_org_id_created_at_id_index" ON "vacancies" USING btree ("org_id","created_at","id");--> statement-breakpoint

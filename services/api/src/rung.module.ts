@@ -12,6 +12,7 @@ import { InstanceModule } from './instance/instance.module';
 import { InvitationsModule } from './invitations/invitations.module';
 import { JobsModule } from './jobs/jobs.module';
 import { MailModule } from './mail/mail.module';
+import { MatchingModule } from './matching/matching.module';
 import { MediaModule } from './media/media.module';
 import { ModerationModule } from './moderation/moderation.module';
 import { NotificationsModule } from './notifications/notifications.module';
@@ -33,7 +34,9 @@ import { SearchModule } from './search/search.module';
 import { SocketModule } from './socket/socket.module';
 import { TrackerFilesModule } from './tracker-files/tracker-files.module';
 import { TeamsModule } from './teams/teams.module';
+import { SuggestedJobsModule } from './suggested-jobs/suggested-jobs.module';
 import { VacanciesModule } from './vacancies/vacancies.module';
+import { VocabularyModule } from './vocabulary/vocabulary.module';
 import { VacancyImportModule } from './vacancy-import/vacancy-import.module';
 
 /** The domains, lowest first: each may depend only on those before it. */
@@ -58,12 +61,15 @@ import { VacancyImportModule } from './vacancy-import/vacancy-import.module';
     PostsModule,
     RecommendationsModule,
     ApplicationsModule,
+    VocabularyModule,
+    MatchingModule,
     CvsModule,
     OpportunitiesModule,
     TrackerFilesModule,
     SearchIndexModule,
     HiringModule,
     JobsModule,
+    SuggestedJobsModule,
     SavedSearchesModule,
     SearchModule,
     InvitationsModule,

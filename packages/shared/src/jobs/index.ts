@@ -2,3 +2,4 @@ export * from './job-search';
 export * from './jobs';
 export * from './routes';
 export * from './saved-searches';
+export * from './suggested-jobs';

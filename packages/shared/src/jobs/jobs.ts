@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { application } from '../applications';
+import { fieldMatch } from '../matching';
 import { vacancy, vacancySummary } from '../vacancies';
 
 const ownStanding = {
@@ -12,5 +13,9 @@ const ownStanding = {
 export const listedJob = vacancySummary.extend(ownStanding);
 export type ListedJob = z.output<typeof listedJob>;
 
-export const jobDetail = vacancy.extend(ownStanding);
+export const jobDetail = vacancy.extend({
+  ...ownStanding,
+  /** How the reader's best-fitting field matches. Null before they have a field. */
+  match: fieldMatch.nullable(),
+});
 export type JobDetail = z.output<typeof jobDetail>;

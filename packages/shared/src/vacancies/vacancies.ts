@@ -36,7 +36,7 @@ export const MAX_WANTED_SKILLS = 30;
 
 export const vacancyTitle = line(2, 200);
 
-const vacancyContent = z
+export const vacancyContent = z
   .object({
     title: vacancyTitle,
     description: prose(0, 20_000),

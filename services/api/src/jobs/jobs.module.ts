@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 import { HiringModule } from '../hiring/hiring.module';
+import { MatchingModule } from '../matching/matching.module';
 import { OrganizationsModule } from '../organizations/organizations.module';
 import { SearchIndexModule } from '../search-index/search-index.module';
 import { VacanciesModule } from '../vacancies/vacancies.module';
@@ -10,8 +11,9 @@ import { JobsController } from './jobs.controller';
 import { JobQueries } from './jobs.queries';
 
 @Module({
-  imports: [HiringModule, OrganizationsModule, VacanciesModule, SearchIndexModule],
+  imports: [HiringModule, OrganizationsModule, VacanciesModule, SearchIndexModule, MatchingModule],
   controllers: [JobsController],
   providers: [JobQueries, JobIndexer, JobSearchService, JobDetailService],
+  exports: [JobQueries],
 })
 export class JobsModule {}

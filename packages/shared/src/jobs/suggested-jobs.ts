@@ -1,0 +1,37 @@
+import { z } from 'zod';
+import { pageOf, pageQuery, route } from '../core';
+import { listedJob } from './jobs';
+
+export const suggestedJob = listedJob.extend({ reason: z.string() });
+export type SuggestedJob = z.output<typeof suggestedJob>;
+
+export const suggestedJobRoutes = {
+  list: route({
+    method: 'GET',
+    path: '/vacancies/suggested',
+    summary: 'Open vacancies near your fields and interests, best first, without those you applied to',
+    access: 'member',
+    query: pageQuery,
+    response: pageOf(suggestedJob),
+  }),
+  similar: route({
+    method: 'GET',
+    path: '/vacancies/:id/similar',
+    summary: 'Open vacancies like this one, the nearest first',
+    access: 'member',
+    query: pageQuery,
+    response: pageOf(listedJob),
+  }),
+  dismiss: route({
+    method: 'PUT',
+    path: '/vacancies/:id/not-for-me',
+    summary: 'Stop suggesting a vacancy, and suggest fewer like it',
+    access: 'member',
+  }),
+  restore: route({
+    method: 'DELETE',
+    path: '/vacancies/:id/not-for-me',
+    summary: 'Undo "Not for me"',
+    access: 'member',
+  }),
+};

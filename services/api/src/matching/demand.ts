@@ -1,0 +1,98 @@
+import type { AdDraft, CriterionKind } from '@rung/shared/matching';
+import { addTo, type Vector } from '../vocabulary/vectors';
+import type { Title, Vocabulary } from '../vocabulary/vocabulary';
+import { skillsAskedFor } from './proposals';
+import { featuresOfName, type SkillFeatures } from './skill-features';
+
+type SkillKind = Exclude<CriterionKind, 'role' | 'years'>;
+
+export interface Topic {
+  text: string;
+  title: Title;
+  weight: number;
+}
+
+export interface WantedSkill extends SkillFeatures {
+  kind: SkillKind;
+  label: string;
+  /** Its part of a full score. */
+  share: number;
+}
+
+/** What a vacancy asks for. The shares of the role and the skills add up to 1. */
+export interface Demand {
+  title: string;
+  topics: Topic[];
+  roleShare: number;
+  skills: WantedSkill[];
+  minYears: number;
+}
+
+const WEIGHTS: Record<SkillKind | 'role', number> = {
+  role: 45,
+  must: 45,
+  nice: 12,
+  mentioned: 12,
+  typical: 8,
+};
+/** A tag is broader than a title, so it proves less about the role. */
+const TAG_WEIGHT = 0.7;
+const MAX_TAGS = 4;
+const MAX_MENTIONED = 8;
+/** What a related skill earns of the skill's own share. */
+const KIN_CREDIT = 0.3;
+/** What having none of the years costs. */
+export const YEARS_PENALTY = 0.3;
+
+export function topicOf(vocabulary: Vocabulary, text: string, weight: number): Topic {
+  return { text, weight, title: vocabulary.title(text) };
+}
+
+/** What a vacancy is found under by members. Here its tags lead, and its title stands in for any it lacks. */
+export function listedTopics(vocabulary: Vocabulary, { title, fieldTags = [] }: AdDraft): Topic[] {
+  return [...fieldTags.map((tag) => topicOf(vocabulary, tag, 1)), topicOf(vocabulary, title, 0.9)];
+}
+
+function listsOf(vocabulary: Vocabulary, ad: AdDraft): [SkillKind, string[]][] {
+  const { mustHave = [], niceToHave = [] } = ad;
+  if (mustHave.length + niceToHave.length > 0)
+    return [
+      ['must', mustHave],
+      ['nice', niceToHave],
+    ];
+  const mentioned = skillsAskedFor(vocabulary, ad).map(({ name }) => name);
+  if (mentioned.length > 0) return [['mentioned', mentioned.slice(0, MAX_MENTIONED)]];
+  return [['typical', vocabulary.typicalSkills(ad.title)]];
+}
+
+export function demandOf(vocabulary: Vocabulary, ad: AdDraft): Demand {
+  const lists = listsOf(vocabulary, ad).filter(([, labels]) => labels.length > 0);
+  const total = lists.reduce((sum, [kind]) => sum + WEIGHTS[kind], WEIGHTS.role);
+  return {
+    title: ad.title,
+    topics: [
+      topicOf(vocabulary, ad.title, 1),
+      ...(ad.fieldTags ?? []).slice(0, MAX_TAGS).map((tag) => topicOf(vocabulary, tag, TAG_WEIGHT)),
+    ],
+    roleShare: WEIGHTS.role / total,
+    skills: lists.flatMap(([kind, labels]) =>
+      labels.map((label) => ({
+        ...featuresOfName(vocabulary, label),
+        kind,
+        label,
+        share: WEIGHTS[kind] / total / labels.length,
+      })),
+    ),
+    minYears: ad.minYears ?? 0,
+  };
+}
+
+/** What each feature of an offer earns at full strength. The index and the explanation both score with it. */
+export function skillPoints({ skills }: Demand): Vector {
+  const points: Vector = new Map();
+  for (const { identity, kin, share } of skills) {
+    addTo(points, identity, share * (kin.length > 0 ? 1 - KIN_CREDIT : 1));
+    for (const feature of kin) addTo(points, feature, (share * KIN_CREDIT) / kin.length);
+  }
+  return points;
+}

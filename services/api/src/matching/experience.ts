@@ -1,0 +1,31 @@
+import { type Entry, yearsOfExperience } from '@rung/shared/profiles';
+import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+
+type DatedEntry = Pick<Entry, 'kind' | 'startDate' | 'endDate'>;
+
+function monthOf(date: Date): number {
+  return date.getUTCFullYear() * 12 + date.getUTCMonth();
+}
+
+/**
+ * Experience as one number that stays true as time passes: the months worked.
+ * While a role is ongoing it is those months less the present month, which makes it negative.
+ */
+export function tenureOf(entries: DatedEntry[], today: Date): number {
+  const months = Math.round(yearsOfExperience(entries, today) * 12);
+  const ongoing =
+    yearsOfExperience(
+      entries.filter(({ endDate }) => !endDate),
+      today,
+    ) > 0;
+  return ongoing ? months - monthOf(today) : months;
+}
+
+export function yearsOf(tenure: number, today: Date): number {
+  return (tenure < 0 ? tenure + monthOf(today) : tenure) / 12;
+}
+
+/** `yearsOf`, for a column. */
+export function yearsIn(tenure: SQLWrapper, today: Date): SQL<number> {
+  return sql`((case when ${tenure} < 0 then ${tenure} + ${monthOf(today)}::int else ${tenure} end) / 12::float8)`;
+}

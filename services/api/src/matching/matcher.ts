@@ -1,0 +1,137 @@
+import { Injectable } from '@nestjs/common';
+import type { AdDraft, FieldMatch, FitCounts, Match, SkillDemand } from '@rung/shared/matching';
+import { type SQL, sql } from 'drizzle-orm';
+import { LRUCache } from 'lru-cache';
+import { now } from '../platform/clock';
+import { found } from '../platform/http/refusals';
+import { addTo, heaviest, type Vector } from '../vocabulary/vectors';
+import { fingerprint } from '../vocabulary/vocabulary';
+import { VocabularyService } from '../vocabulary/vocabulary.service';
+import { compare, SCORE_PARTS } from './compare';
+import { type Demand, demandOf, topicOf } from './demand';
+import { MatchingQueries } from './matching.queries';
+import { indexedFields } from './matching.tables';
+import { type Offer, offerOf, type ReadField } from './offer';
+import { scoredFields } from './scoring-sql';
+import { featuresOfName } from './skill-features';
+
+export interface Candidate {
+  userId: string;
+  fieldId: string;
+  fieldName: string;
+  match: Match;
+}
+
+const SKILLS_IN_DEMAND = 12;
+
+/** The one matcher. A `where` is a condition on `indexedFields`, and must hold the rules of discovery. */
+@Injectable()
+export class Matcher {
+  // Reading a long ad is the slow part of Job Detail.
+  private readonly demands = new LRUCache<number, Demand>({ max: 500 });
+
+  constructor(
+    private readonly vocabulary: VocabularyService,
+    private readonly queries: MatchingQueries,
+  ) {}
+
+  /** Differs whenever the vacancy or the vocabulary changes in a way that could change a score. */
+  demandKey({
+    title,
+    description,
+    requirements,
+    fieldTags,
+    mustHave,
+    niceToHave,
+    minYears,
+  }: AdDraft): number {
+    const short = JSON.stringify([
+      this.vocabulary.current.edition,
+      title,
+      fieldTags,
+      mustHave,
+      niceToHave,
+      minYears,
+    ]);
+    return fingerprint([short, description, requirements].join('\0'));
+  }
+
+  demand(vacancy: AdDraft): Demand {
+    const key = this.demandKey(vacancy);
+    const demand = this.demands.get(key) ?? demandOf(this.vocabulary.current, vacancy);
+    this.demands.set(key, demand);
+    return demand;
+  }
+
+  /** How a field, or an application's snapshot of one, meets a vacancy. Years are counted up to `at`. */
+  match(vacancy: AdDraft, field: ReadField, at = now()): Match {
+    return compare(this.demand(vacancy), this.offer(field, at), at);
+  }
+
+  /** Each of a member's fields, the best first. */
+  async matchMember(vacancy: AdDraft, userId: string): Promise<FieldMatch[]> {
+    const fields = await this.queries.fieldsOf([userId]);
+    return fields
+      .map((field) => ({ ...this.match(vacancy, field), fieldId: field.fieldId, fieldName: field.fieldName }))
+      .sort((a, b) => b.score - a.score);
+  }
+
+  /** The named fields, in the order given. */
+  async matchFields(vacancy: AdDraft, fieldIds: string[]): Promise<Candidate[]> {
+    const fields = new Map((await this.queries.fields(fieldIds)).map((field) => [field.fieldId, field]));
+    return fieldIds.flatMap((fieldId) => {
+      const field = fields.get(fieldId);
+      return field
+        ? [{ userId: field.userId, fieldId, fieldName: field.fieldName, match: this.match(vacancy, field) }]
+        : [];
+    });
+  }
+
+  /** Members, the best first, each once under their best field. It suits `pageByRank`. */
+  async candidates(vacancy: AdDraft, where: SQL, offset: number, limit: number): Promise<Candidate[]> {
+    return this.matchFields(
+      vacancy,
+      await this.queries.bestFieldIds(this.demand(vacancy), where, offset, limit),
+    );
+  }
+
+  /** A table of `field_id, user_id, skills, tenure, score` for every field that scores at all, to count over. */
+  scoredFields(vacancy: AdDraft): SQL {
+    return sql`(select field_id, user_id, skills, tenure, points / ${SCORE_PARTS}::float8 as score
+      from ${scoredFields(this.demand(vacancy), now())} scored join ${indexedFields} using (item))`;
+  }
+
+  countFits(draft: AdDraft, where: SQL): Promise<FitCounts> {
+    return this.queries.countFits(this.demand(draft), where);
+  }
+
+  /** The name under which `indexedFields.skills` holds a skill. */
+  skillName(typed: string): string {
+    return featuresOfName(this.vocabulary.current, typed).name;
+  }
+
+  /** The skills most asked for in the open vacancies near one of a member's own fields. */
+  async skillDemand(userId: string, fieldId: string): Promise<SkillDemand> {
+    const own = await this.queries.fieldsOf([userId]);
+    const field = found(
+      own.find((each) => each.fieldId === fieldId),
+      'professional field',
+    );
+    const vocabulary = this.vocabulary.current;
+    const { titles, features } = this.offer(field, now());
+    const topics = titles.slice(0, 2).map(({ shownBy }) => topicOf(vocabulary, shownBy, 1));
+    const lists = await this.queries.skillsAskedNear([topicOf(vocabulary, field.fieldName, 1), ...topics]);
+    const counts: Vector = new Map();
+    for (const name of lists.flat().sort()) addTo(counts, name, 1);
+    const skills = Array.from(heaviest(counts, SKILLS_IN_DEMAND), ([name, count]) => ({
+      name,
+      count,
+      shown: features.has(featuresOfName(vocabulary, name).identity),
+    }));
+    return { vacancyCount: lists.length, skills };
+  }
+
+  private offer(field: ReadField, at: Date): Offer {
+    return offerOf(this.vocabulary.current, field, at);
+  }
+}

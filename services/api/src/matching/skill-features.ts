@@ -1,0 +1,29 @@
+import { isStopWord, terms } from '../text';
+import type { Skill } from '../vocabulary/release';
+import { skillKey } from '../vocabulary/skill-book';
+import type { Vocabulary } from '../vocabulary/vocabulary';
+
+/** A skill as the matcher compares it, whether or not the vocabulary has it. */
+export interface SkillFeatures {
+  /** The vocabulary's main name, or else the name as it was written. */
+  name: string;
+  /** Equal for the same skill. */
+  identity: string;
+  /** Shared by related skills. */
+  kin: string[];
+  general: boolean;
+}
+
+export function featuresOfSkill({ name, group, general = false }: Skill): SkillFeatures {
+  return { name, identity: `skill ${name}`, kin: [`group ${group}`], general };
+}
+
+/** An unknown skill is kin to the known skills that its name holds, or else to any that shares its words. */
+export function featuresOfName(vocabulary: Vocabulary, name: string): SkillFeatures {
+  const known = vocabulary.skills.meantBy(name);
+  if (known) return featuresOfSkill(known);
+  const inside = vocabulary.mentions.inProse(name).map(({ skill }) => `group ${skill.group}`);
+  const ownWords = terms(name).flatMap((term) => (isStopWord(term) ? [] : `word ${term}`));
+  const kin = [...new Set(inside.length > 0 ? inside : ownWords)];
+  return { name, identity: `name ${skillKey(name)}`, kin, general: false };
+}

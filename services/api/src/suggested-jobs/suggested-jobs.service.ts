@@ -1,0 +1,109 @@
+import { Injectable } from '@nestjs/common';
+import type { Page, PageQuery } from '@rung/shared/core';
+import { JobQueries, type ListedJobRecord } from '../jobs/jobs.queries';
+import { listedTopics, topicOf } from '../matching/demand';
+import { Matcher } from '../matching/matcher';
+import { MatchingQueries } from '../matching/matching.queries';
+import { offerOf } from '../matching/offer';
+import { now } from '../platform/clock';
+import { pageByRank } from '../platform/database/ranked-paging';
+import { PreferenceService } from '../preferences/preferences.service';
+import { MemberService } from '../profiles/members.service';
+import { VacancyService } from '../vacancies/vacancies.service';
+import { addTo, raiseTo, type Vector } from '../vocabulary/vectors';
+import { VocabularyService } from '../vocabulary/vocabulary.service';
+import { type OwnTopic, reasonFor } from './reasons';
+import { SuggestedJobQueries, type Taste } from './suggested-jobs.queries';
+
+/** Fields and interests lead; past roles and skills refine. */
+const WEIGHTS = { field: 1, interest: 0.85, role: 0.8, skills: 0.5 };
+const ROLES_PER_FIELD = 2;
+
+@Injectable()
+export class SuggestedJobService {
+  constructor(
+    private readonly queries: SuggestedJobQueries,
+    private readonly matching: MatchingQueries,
+    private readonly matcher: Matcher,
+    private readonly vocabulary: VocabularyService,
+    private readonly jobs: JobQueries,
+    private readonly vacancies: VacancyService,
+    private readonly members: MemberService,
+    private readonly preferences: PreferenceService,
+  ) {}
+
+  async list(userId: string, query: PageQuery): Promise<Page<ListedJobRecord & { reason: string }>> {
+    const taste = await this.tasteOf(userId);
+    if (taste.topics.length === 0) return { items: [], nextCursor: null };
+    const page = await pageByRank(query, (offset, limit) =>
+      this.queries.suggested(userId, taste, offset, limit),
+    );
+    const shared = new Map(
+      page.items.map(({ id, skills }) => [id, skills.filter((name) => taste.skillNames.has(name))]),
+    );
+    const jobs = await this.jobs.listed(userId, [...shared.keys()]);
+    const items = jobs.map((job) => ({
+      ...job,
+      reason: reasonFor(taste.topics, listedTopics(this.vocabulary.current, job), shared.get(job.id) ?? []),
+    }));
+    return { ...page, items };
+  }
+
+  async similar(userId: string, id: string, query: PageQuery): Promise<Page<ListedJobRecord>> {
+    const { topics, skills } = this.matcher.demand(await this.vacancies.visibleTo(userId, id));
+    const shared = new Map(skills.map(({ identity }) => [identity, WEIGHTS.skills]));
+    const page = await pageByRank(query, (offset, limit) =>
+      this.queries.similar(id, topics, shared, offset, limit),
+    );
+    return { ...page, items: await this.jobs.listed(userId, page.items) };
+  }
+
+  async dismiss(userId: string, id: string): Promise<void> {
+    await this.vacancies.visibleTo(userId, id);
+    await this.queries.dismiss(userId, id);
+  }
+
+  restore(userId: string, id: string): Promise<void> {
+    return this.queries.restore(userId, id);
+  }
+
+  private async tasteOf(userId: string): Promise<Taste & { topics: OwnTopic[]; skillNames: Set<string> }> {
+    const [fields, { interests }, preferences, dismissed] = await Promise.all([
+      this.matching.fieldsOf([userId]),
+      this.members.get(userId),
+      this.preferences.of(userId),
+      this.queries.lastDismissedTitles(userId),
+    ]);
+    const vocabulary = this.vocabulary.current;
+    const own = (texts: string[], source: string, weight: number): OwnTopic[] =>
+      texts.map((text) => ({ ...topicOf(vocabulary, text, weight), source }));
+    const roles = fields.flatMap(({ entries }) =>
+      entries.filter(({ kind }) => kind === 'experience').slice(0, ROLES_PER_FIELD),
+    );
+    const topics = [
+      ...own(
+        fields.map(({ fieldName }) => fieldName),
+        'your field',
+        WEIGHTS.field,
+      ),
+      ...own(interests, 'your interest in', WEIGHTS.interest),
+      ...own(
+        roles.map(({ title }) => title),
+        'your work as',
+        WEIGHTS.role,
+      ),
+    ];
+
+    const [skills, aversion]: [Vector, Vector] = [new Map(), new Map()];
+    const skillNames = new Set<string>();
+    for (const offer of fields.map((field) => offerOf(vocabulary, field, now()))) {
+      for (const { name, identity } of offer.skills.filter(({ general }) => !general)) {
+        raiseTo(skills, identity, WEIGHTS.skills * (offer.features.get(identity)?.strength ?? 0));
+        skillNames.add(name);
+      }
+    }
+    for (const title of dismissed)
+      for (const [feature, weight] of vocabulary.title(title).vector) addTo(aversion, feature, weight);
+    return { topics, skills, skillNames, aversion, preferences };
+  }
+}
