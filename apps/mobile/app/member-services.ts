@@ -2,10 +2,12 @@ import { useHeldDecisionDelivery } from '@/lib/hiring/decisions';
 import { useMessageDelivery, useThreadUpdates } from '@/lib/chat';
 import { useLiveUpdates } from '@/lib/live';
 import { useFreshMember } from '@/lib/session/use-fresh-member';
+import { useDeviceReminders } from '@/lib/tracker/reminders';
 
 /** What runs for as long as a member is signed in, whichever screen is showing: a line per hook. */
 export function useMemberServices(): void {
   useFreshMember();
+  useDeviceReminders();
   useHeldDecisionDelivery();
   useLiveUpdates();
   useThreadUpdates();

@@ -4,6 +4,7 @@ import { feedScreens } from './feed/screens';
 import { hiringScreens } from './hiring/screens';
 import { jobScreens } from './jobs/screens';
 import { searchScreens } from './search/screens';
+import { trackerScreens } from './tracker/screens';
 import { groupScreens } from './groups/screens';
 import { notificationScreens } from './notifications/screens';
 import { recommendationScreens } from './recommendations/screens';
@@ -14,6 +15,7 @@ import { selfServiceScreens } from './self-service/screens';
 export const SCREENS = {
   ...feedScreens,
   ...jobScreens,
+  ...trackerScreens,
   ...hiringScreens,
   ...searchScreens,
   ...chatScreens,

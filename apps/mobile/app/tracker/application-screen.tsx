@@ -1,0 +1,10 @@
+import { opportunityRoutes } from '@rung/shared/opportunities';
+import type { ReactElement } from 'react';
+import { OpportunityPage } from '@/components/tracker/opportunity-page';
+import { useRead } from '@/lib/api';
+
+export default function ApplicationScreen({ applicationId }: { applicationId: string }): ReactElement {
+  return (
+    <OpportunityPage read={useRead(opportunityRoutes.ofApplication, { params: { id: applicationId } })} />
+  );
+}

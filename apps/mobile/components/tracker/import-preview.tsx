@@ -1,0 +1,87 @@
+import { formatCalendarDate } from '@rung/shared/core';
+import {
+  IMPORT_STAGE_LABELS,
+  OPPORTUNITY_STATUS_LABELS,
+  type ImportRemark,
+  type ImportStage,
+  type TrackerImport,
+} from '@rung/shared/opportunities';
+import type { RowProblem } from '@rung/shared/tables';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Banner, STATUS_TONES, StatusPill, Text } from '@/components/kit';
+import { optionsFrom, Select } from '@/components/kit/fields';
+import { RowProblems } from '@/components/tables/row-problems';
+import { countOf } from '@/lib/words';
+import { RecordSection } from './record-section';
+
+interface StageMappingProps {
+  stages: TrackerImport['stages'];
+  onChoose: (name: string, stage: ImportStage) => void;
+}
+
+export function StageMapping({ stages, onChoose }: StageMappingProps): ReactElement | null {
+  if (stages.length === 0) return null;
+  return (
+    <RecordSection title="Stages">
+      {stages.some(({ stage }) => !stage) && (
+        <Banner tone="warning" message="Say what the marked stages mean, or their rows are skipped." />
+      )}
+      {stages.map(({ name, rows, stage }) => (
+        <View key={name} className="flex-row items-center gap-3">
+          <View className="w-1/3">
+            <Text variant="label">{name}</Text>
+            <Text variant="small">{countOf(rows, 'row')}</Text>
+          </View>
+          <View className="flex-1">
+            <Select
+              label={`Stage ${name}`}
+              options={optionsFrom(IMPORT_STAGE_LABELS)}
+              value={stage}
+              invalid={!stage}
+              onChange={(chosen) => onChoose(name, chosen)}
+            />
+          </View>
+        </View>
+      ))}
+    </RecordSection>
+  );
+}
+
+export function ImportSample({
+  preview: { sample, created },
+}: {
+  preview: TrackerImport;
+}): ReactElement | null {
+  if (created === 0) return null;
+  return (
+    <RecordSection title={`${countOf(created, 'job')} to add`}>
+      {sample.map(({ title, organization, status, appliedOn }, place) => (
+        <View key={place} className="flex-row items-center gap-3">
+          <View className="flex-1">
+            <Text variant="strong">{title}</Text>
+            <Text variant="caption">
+              {[organization, appliedOn && formatCalendarDate(appliedOn)].filter(Boolean).join(' · ')}
+            </Text>
+          </View>
+          <StatusPill label={OPPORTUNITY_STATUS_LABELS[status]} tone={STATUS_TONES[status]} />
+        </View>
+      ))}
+      {created > sample.length && (
+        <Text variant="caption">and {(created - sample.length).toLocaleString('en-US')} more</Text>
+      )}
+    </RecordSection>
+  );
+}
+
+const withFile = (remarks: ImportRemark[]): RowProblem[] =>
+  remarks.map(({ row, cause, file }) => ({ row, cause: file ? `${file}: ${cause}` : cause }));
+
+export function ImportRemarks({ result: { problems, warnings } }: { result: TrackerImport }): ReactElement {
+  return (
+    <>
+      <RowProblems title={`${countOf(problems.length, 'row')} skipped`} problems={withFile(problems)} />
+      <RowProblems title="Not readable, so kept in the notes" problems={withFile(warnings)} />
+    </>
+  );
+}

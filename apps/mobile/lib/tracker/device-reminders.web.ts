@@ -1,0 +1,10 @@
+/** A closed tab cannot ring, so in a browser reminders come from the server alone. */
+export const CAN_SCHEDULE = false;
+
+export function scheduleOnly(): Promise<void> {
+  return Promise.resolve();
+}
+
+export function onReminderOpened(): () => void {
+  return () => undefined;
+}

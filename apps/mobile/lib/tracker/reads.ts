@@ -1,0 +1,34 @@
+import type { Side } from '@rung/shared/applications';
+import {
+  opportunityRoutes,
+  type OpportunityFilter,
+  type OpportunityStatus,
+} from '@rung/shared/opportunities';
+import { usePagedRead, type PagedReadOf } from '../api';
+
+/** What a member's own change to an opportunity puts out of date. */
+export const TRACKER_PATHS = ['/opportunities', '/applications'];
+/** The same for an act that the other side of an application sees too. */
+export const SHARED_PATHS = [...TRACKER_PATHS, '/hiring', '/vacancies'];
+
+const GROUP_PAGE = 10;
+const NEXT_UP_PAGE = 50;
+
+export function deviceTimeZone(): string {
+  return Intl.DateTimeFormat().resolvedOptions().timeZone;
+}
+
+export function useGroup(
+  group: OpportunityStatus | undefined,
+  filter: OpportunityFilter,
+): PagedReadOf<typeof opportunityRoutes.list> {
+  return usePagedRead(
+    opportunityRoutes.list,
+    { query: { ...filter, group, limit: GROUP_PAGE } },
+    { keepPrevious: true },
+  );
+}
+
+export function useNextUp(side: Side, enabled = true): PagedReadOf<typeof opportunityRoutes.nextUp> {
+  return usePagedRead(opportunityRoutes.nextUp, { query: { side, limit: NEXT_UP_PAGE } }, { enabled });
+}

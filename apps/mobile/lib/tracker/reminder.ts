@@ -1,0 +1,7 @@
+export interface Reminder {
+  id: string;
+  time: Date;
+  title: string;
+  body: string;
+  targetPath: string;
+}
