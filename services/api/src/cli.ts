@@ -19,7 +19,7 @@ for (const operatorCommand of OPERATOR_COMMANDS) {
   const command = program.command(operatorCommand.name).description(operatorCommand.summary);
   operatorCommand.declare(command);
   command.action(() =>
-    runOperatorCommand({
+    runOperatorCommand(operatorCommand, {
       name: operatorCommand.name,
       args: command.args,
       options: command.opts(),

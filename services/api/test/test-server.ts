@@ -6,7 +6,7 @@ import { Scheduler } from '../src/platform/scheduler';
 import { Settings } from '../src/platform/settings';
 import { Client, Member } from './client';
 
-async function newDatabase(serverUrl: string) {
+export async function newDatabase(serverUrl: string) {
   const name = `rung_${randomUUID().replaceAll('-', '')}`;
   const admin = new pg.Client(serverUrl);
   await admin.connect();

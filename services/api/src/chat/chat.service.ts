@@ -6,6 +6,7 @@ import { eq } from 'drizzle-orm';
 import { BlockService } from '../blocks/blocks.service';
 import { MediaService } from '../media/media.service';
 import { NotificationService } from '../notifications/notifications.service';
+import { onlyRow } from '../platform/database/only-row';
 import { Hook } from '../platform/hook';
 import { againstRule, found } from '../platform/http/refusals';
 import { LiveEvents } from '../platform/live-events';
@@ -45,12 +46,14 @@ export class ChatService {
   }
 
   async get(userId: string, threadId: string): Promise<ThreadWithPresence> {
-    return this.withPresence(found(await this.queries.view(userId, threadId), 'conversation'));
+    return onlyRow(
+      await this.withPresence([found(await this.queries.view(userId, threadId), 'conversation')]),
+    );
   }
 
   async listOf(userId: string, query: PageQuery): Promise<Page<ThreadWithPresence>> {
     const page = await this.queries.listOf(userId, query);
-    return { ...page, items: page.items.map((view) => this.withPresence(view)) };
+    return { ...page, items: await this.withPresence(page.items) };
   }
 
   unreadCount(userId: string): Promise<number> {
@@ -130,8 +133,9 @@ export class ChatService {
   }
 
   /** Opening an empty thread with someone is not enough to watch them come and go. */
-  private withPresence(view: ThreadView): ThreadWithPresence {
-    const mayKnow = view.reachable && view.lastMessage !== null;
-    return { ...view, online: mayKnow && this.live.isListening(view.member.id) };
+  private async withPresence(views: ThreadView[]): Promise<ThreadWithPresence[]> {
+    const known = views.filter(({ reachable, lastMessage }) => reachable && lastMessage);
+    const online = await this.live.online(known.map(({ member }) => member.id));
+    return views.map((view) => ({ ...view, online: online.has(view.member.id) }));
   }
 }

@@ -20,6 +20,8 @@ export interface Output {
 export interface OperatorCommand {
   name: string;
   summary: string;
+  /** It is never handed to a running server. */
+  needsServerStopped?: true;
   /** Adds the command's arguments and options. */
   declare(command: Command): void;
   run(invocation: Invocation, services: INestApplicationContext, output: Output): Promise<void>;

@@ -1,4 +1,6 @@
 import type { INestApplicationContext } from '@nestjs/common';
+import { backupCommand } from '../backups/backup.command';
+import { restoreCommand } from '../backups/restore.command';
 import { moderatorCommand } from '../moderation/moderator.command';
 import { verifyOrganizationCommand } from '../organizations/verify-organization.command';
 import { OperatorError } from '../platform/operator-error';
@@ -12,6 +14,8 @@ export const OPERATOR_COMMANDS: OperatorCommand[] = [
   verifyOrganizationCommand,
   moderatorCommand,
   resetLinkCommand,
+  backupCommand,
+  restoreCommand,
 ];
 
 export function carryOut(

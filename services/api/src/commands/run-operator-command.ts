@@ -1,9 +1,9 @@
 import { createServer } from '../create-server';
+import { OperatorError } from '../platform/operator-error';
 import { Settings } from '../platform/settings';
 import { sendCommand } from './control-channel';
 import { lockDataFolder } from './data-lock';
-import type { Invocation, Output } from './operator-command';
-import { carryOut } from './operator-commands';
+import type { Invocation, OperatorCommand, Output } from './operator-command';
 
 const terminal: Output = {
   print: (line) => console.log(line),
@@ -14,14 +14,16 @@ const terminal: Output = {
 };
 
 /** Carries a command out here, or hands it to the server that has the embedded database open. */
-export async function runOperatorCommand(invocation: Invocation): Promise<void> {
+export async function runOperatorCommand(command: OperatorCommand, invocation: Invocation): Promise<void> {
   const settings = new Settings(process.env);
   if (!settings.databaseUrl && !lockDataFolder(settings.dataDir)) {
+    if (command.needsServerStopped)
+      throw new OperatorError(`Stop the server that is using ${settings.dataDir} first.`);
     return sendCommand(settings.dataDir, invocation, terminal);
   }
   const services = await createServer(settings);
   try {
-    await carryOut(invocation, services, terminal);
+    await command.run(invocation, services, terminal);
   } finally {
     await services.close();
   }

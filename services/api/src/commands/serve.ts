@@ -1,6 +1,7 @@
 import type { AddressInfo } from 'node:net';
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import { createServer } from '../create-server';
+import { serveMetrics } from '../platform/http/metrics';
 import { asRefusal } from '../platform/http/refusal.filter';
 import { Log } from '../platform/log';
 import { OperatorError } from '../platform/operator-error';
@@ -46,6 +47,8 @@ export async function serve(flags: ServeFlags): Promise<void> {
   try {
     if (settings.sample) await plantSampleWorld(app);
     if (embedded) await takeCommands(app, settings.dataDir);
+    const { METRICS_PORT, METRICS_HOST } = settings.env;
+    if (METRICS_PORT) await serveMetrics(app.getHttpServer(), METRICS_PORT, METRICS_HOST);
     const address = await listen(app, settings);
     app.get(Scheduler).start();
     for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void app.close());

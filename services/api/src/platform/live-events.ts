@@ -1,6 +1,6 @@
-import { EventEmitter } from 'node:events';
 import { Injectable } from '@nestjs/common';
 import type { ServerEvents } from '@rung/shared/chat';
+import { EventBus } from './bus/event-bus';
 import { Database } from './database/database';
 
 interface Events extends ServerEvents {
@@ -13,24 +13,29 @@ export type LiveFrame = { [Event in keyof Events]: { event: Event; data: Events[
 /** Carries events to members' open apps, once the change that they tell of has committed. */
 @Injectable()
 export class LiveEvents {
-  private readonly emitter = new EventEmitter().setMaxListeners(0);
-
-  constructor(private readonly db: Database) {}
+  constructor(
+    private readonly db: Database,
+    private readonly bus: EventBus,
+  ) {}
 
   publish<Event extends keyof Events>(userIds: readonly string[], event: Event, data: Events[Event]): void {
     this.db.afterCommit(() => {
-      for (const userId of new Set(userIds)) this.emitter.emit(userId, { event, data });
+      const frame = JSON.stringify({ event, data });
+      for (const userId of new Set(userIds)) this.bus.publish(userId, frame);
     });
   }
 
-  /** Returns the function that unsubscribes. */
-  subscribe(userId: string, listener: (frame: LiveFrame) => void): () => void {
-    this.emitter.on(userId, listener);
-    return () => this.emitter.off(userId, listener);
+  /** Resolves to the function that unsubscribes. */
+  subscribe(userId: string, listener: (frame: LiveFrame) => void): Promise<() => Promise<void>> {
+    return this.bus.subscribe(userId, (frame) => listener(JSON.parse(frame) as LiveFrame));
   }
 
-  /** Whether the member has the app open. */
-  isListening(userId: string): boolean {
-    return this.emitter.listenerCount(userId) > 0;
+  /** Those of the members who have the app open. */
+  online(userIds: string[]): Promise<Set<string>> {
+    return this.bus.listenedTo(userIds);
+  }
+
+  onGap(callback: () => void): void {
+    this.bus.onGap(callback);
   }
 }

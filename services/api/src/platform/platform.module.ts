@@ -4,7 +4,6 @@ import { type DynamicModule, Module, type OnApplicationShutdown } from '@nestjs/
 import { APP_FILTER, APP_INTERCEPTOR, DiscoveryModule } from '@nestjs/core';
 import { JwtModule } from '@nestjs/jwt';
 import { Database } from './database/database';
-import { openDatabase } from './database/open-database';
 import { EndpointInterceptor } from './http/endpoint.interceptor';
 import { Idempotency } from './http/idempotency';
 import { RefusalFilter } from './http/refusal.filter';
@@ -13,11 +12,10 @@ import { UploadReceiver } from './http/upload-receiver';
 import { LinkTokens } from './link-tokens';
 import { LiveEvents } from './live-events';
 import { Log } from './log';
+import { OUTSIDE_NEEDS } from './outside-needs';
 import { RateLimits } from './rate-limits';
 import { Scheduler } from './scheduler';
 import { Settings } from './settings';
-import { FileStore } from './storage/file-store';
-import { FolderStore } from './storage/folder-store';
 
 /** What every domain may use without importing it. */
 @Module({})
@@ -31,8 +29,7 @@ export class PlatformModule implements OnApplicationShutdown {
     const secretKey = createSecretKey(settings.tokenSecret, 'utf8');
     const shared = [
       { provide: Settings, useValue: settings },
-      { provide: Database, useFactory: openDatabase, inject: [Settings, Log, Scheduler] },
-      { provide: FileStore, useClass: FolderStore },
+      ...OUTSIDE_NEEDS,
       Idempotency,
       LinkTokens,
       LiveEvents,

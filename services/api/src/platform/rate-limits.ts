@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
-import { type RateLimiterAbstract, RateLimiterMemory } from 'rate-limiter-flexible';
+import { type RateLimiterAbstract, RateLimiterMemory, RateLimiterRedis } from 'rate-limiter-flexible';
 import { tooOften } from './http/refusals';
+import { RedisLink } from './redis';
 import { Settings } from './settings';
 
 export interface RateLimit {
@@ -15,7 +16,10 @@ export class RateLimits {
   /** Off for benchmarks. A daily quota that is counted in the database checks this too. */
   readonly enforced: boolean;
 
-  constructor(settings: Settings) {
+  constructor(
+    private readonly redis: RedisLink,
+    settings: Settings,
+  ) {
     this.enforced = settings.env.RATE_LIMITS === 'on';
   }
 
@@ -31,11 +35,17 @@ export class RateLimits {
     if (this.enforced) await this.limiter(limit).reward(key);
   }
 
-  private limiter({ name, times, perSeconds }: RateLimit): RateLimiterAbstract {
-    const limiter =
-      this.limiters.get(name) ??
-      new RateLimiterMemory({ keyPrefix: name, points: times, duration: perSeconds });
-    this.limiters.set(name, limiter);
+  private limiter(limit: RateLimit): RateLimiterAbstract {
+    const limiter = this.limiters.get(limit.name) ?? this.newLimiter(limit);
+    this.limiters.set(limit.name, limiter);
     return limiter;
+  }
+
+  /** Nodes count together in Redis, and each by itself while Redis is away. */
+  private newLimiter({ name, times, perSeconds }: RateLimit): RateLimiterAbstract {
+    const options = { keyPrefix: name, points: times, duration: perSeconds };
+    const local = new RateLimiterMemory(options);
+    const storeClient = this.redis.connections?.commands;
+    return storeClient ? new RateLimiterRedis({ ...options, storeClient, insuranceLimiter: local }) : local;
   }
 }

@@ -10,12 +10,22 @@ function address(protocol: RegExp, example: string): z.ZodOptional<z.ZodURL> {
   return z.url({ protocol, error: `Use an address such as ${example}.` }).optional();
 }
 
+const port = z.coerce.number().int().min(0).max(65_535);
+
 const environment = z.object({
-  PORT: z.coerce.number().int().min(0).max(65_535).default(3001),
+  PORT: port.default(3001),
   HOST: z.string().default('127.0.0.1'),
   DATA_DIR: z.string().optional(),
   PUBLIC_URL: address(/^https?$/, 'https://jobs.example.com'),
   DATABASE_URL: address(/^postgres(ql)?$/, 'postgres://user:password@host/rung'),
+  REDIS_URL: address(/^rediss?$/, 'redis://host:6379'),
+  S3_BUCKET: z.string().optional(),
+  S3_ENDPOINT: address(/^https?$/, 'https://s3.example.com'),
+  S3_REGION: z.string().default('us-east-1'),
+  S3_ACCESS_KEY_ID: z.string().optional(),
+  S3_SECRET_ACCESS_KEY: z.string().optional(),
+  METRICS_PORT: port.optional(),
+  METRICS_HOST: z.string().default('127.0.0.1'),
   SMTP_URL: address(/^smtps?$/, 'smtps://user:password@mail.example.com'),
   MAIL_FROM: z.string().optional(),
   TERMS_URL: address(/^https?$/, 'https://example.com/terms'),
@@ -37,6 +47,9 @@ function readEnvironment(variables: NodeJS.ProcessEnv): Environment {
   const parsed = environment.safeParse(
     Object.fromEntries(Object.entries(variables).filter(([, value]) => value)),
   );
+  if (parsed.data?.REDIS_URL && !parsed.data.TOKEN_SECRET) {
+    throw new OperatorError('With REDIS_URL, set TOKEN_SECRET too: every node needs the same one.');
+  }
   if (parsed.success) return parsed.data;
   const faults = Object.entries(messagesByField(parsed.error)).map(([name, fault]) => `${name}: ${fault}`);
   throw new OperatorError(`Check these settings. ${faults.join(' ')}`);
@@ -68,7 +81,7 @@ export class Settings {
   readonly publicUrl: string;
 
   constructor(variables: NodeJS.ProcessEnv, { sample = false, memory = false }: ServeFlags = {}) {
-    const env = readEnvironment(variables);
+    const env = readEnvironment(memory ? { ...variables, REDIS_URL: '', S3_BUCKET: '' } : variables);
     this.env = env;
     this.sample = sample;
     this.scratchDir = memory ? mkdtempSync(join(tmpdir(), 'rung-')) : null;

@@ -43,6 +43,7 @@ export class SocketConnection {
   refuse({ status, body }: Refusal, clientId?: string): void {
     this.send('error', { ...body, status, clientId });
     if (status === 401) this.signOut();
+    else if (!this.caller) this.socket.close();
   }
 
   signOut(): void {

@@ -31,7 +31,7 @@ export class SocketServer implements OnModuleInit, BeforeApplicationShutdown {
     maxPayload: MAX_FRAME_BYTES,
   });
   private readonly handlers = new Map<string, Handler>();
-  private readonly connections = new Map<SocketConnection, (() => void) | undefined>();
+  private readonly connections = new Map<SocketConnection, (() => Promise<void>) | undefined>();
   private stopping = false;
 
   constructor(
@@ -43,6 +43,8 @@ export class SocketServer implements OnModuleInit, BeforeApplicationShutdown {
     scheduler: Scheduler,
   ) {
     sessions.ended.listen(({ id, userId }) => live.publish([userId], 'session.ended', { sessionId: id }));
+    // An app that reconnects reads again whatever it missed.
+    live.onGap(() => this.dropAll());
     scheduler.every(PULSE_SECONDS, 'Checking sockets', () => {
       for (const connection of this.connections.keys()) connection.checkPulse();
       return Promise.resolve();
@@ -69,7 +71,15 @@ export class SocketServer implements OnModuleInit, BeforeApplicationShutdown {
   beforeApplicationShutdown(): void {
     this.stopping = true;
     this.sockets.close();
+    this.dropAll();
+  }
+
+  private dropAll(): void {
     for (const socket of this.sockets.clients) socket.terminate();
+  }
+
+  private async isOnline(userId: string): Promise<boolean> {
+    return (await this.live.online([userId])).has(userId);
   }
 
   private accept(socket: WebSocket): void {
@@ -100,22 +110,22 @@ export class SocketServer implements OnModuleInit, BeforeApplicationShutdown {
     const caller = event === 'auth' ? await this.sessions.callerOf(String(data.accessToken)) : undefined;
     if (!caller) throw notSignedIn();
     const { userId, sessionId } = caller;
-    const wasOnline = this.live.isListening(userId);
-    connection.caller = caller;
-    const unsubscribe = this.live.subscribe(userId, (live) => {
+    const wasOnline = await this.isOnline(userId);
+    const unsubscribe = await this.live.subscribe(userId, (live) => {
       if (live.event !== 'session.ended') connection.send(live.event, live.data);
       else if (live.data.sessionId === sessionId) connection.signOut();
     });
+    connection.caller = caller;
     this.connections.set(connection, unsubscribe);
     connection.send('ready', { userId });
     if (!wasOnline) await this.presenceChanged.run({ userId, online: true });
   }
 
   private async leave(connection: SocketConnection): Promise<void> {
-    this.connections.get(connection)?.();
+    await this.connections.get(connection)?.();
     this.connections.delete(connection);
     const userId = connection.caller?.userId;
-    if (!userId || this.stopping || this.live.isListening(userId)) return;
+    if (!userId || this.stopping || (await this.isOnline(userId))) return;
     await this.presenceChanged
       .run({ userId, online: false })
       .catch((error: unknown) => this.log.failure('Announcing presence', error));

@@ -1,11 +1,9 @@
 import { open, readFile, rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
-import { Injectable } from '@nestjs/common';
 import type { Response } from 'express';
-import { Settings } from '../settings';
+import type { Settings } from '../settings';
 import { FileStore } from './file-store';
 
-@Injectable()
 export class FolderStore extends FileStore {
   private readonly root: string;
 
