@@ -4,6 +4,8 @@ import { ApplicationsModule } from './applications/applications.module';
 import { BlocksModule } from './blocks/blocks.module';
 import { CandidatesModule } from './candidates/candidates.module';
 import { ChatModule } from './chat/chat.module';
+import { CvExportModule } from './cv-export/cv-export.module';
+import { CvImportModule } from './cv-import/cv-import.module';
 import { CvsModule } from './cvs/cvs.module';
 import { FollowsModule } from './follows/follows.module';
 import { GroupsModule } from './groups/groups.module';
@@ -64,6 +66,8 @@ import { VacancyImportModule } from './vacancy-import/vacancy-import.module';
     VocabularyModule,
     MatchingModule,
     CvsModule,
+    CvExportModule,
+    CvImportModule,
     OpportunitiesModule,
     TrackerFilesModule,
     SearchIndexModule,

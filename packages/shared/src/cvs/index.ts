@@ -1,2 +1,3 @@
 export * from './cvs';
+export * from './imports';
 export * from './routes';

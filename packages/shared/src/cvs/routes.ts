@@ -1,5 +1,7 @@
+import { z } from 'zod';
 import { pageOf, route } from '../core';
 import { cvChanges, cvInput, savedCv } from './cvs';
+import { CV_IMPORT_LIMITS, profilePreview, reviewedImport } from './imports';
 
 export const cvRoutes = {
   mine: route({
@@ -32,5 +34,50 @@ export const cvRoutes = {
     path: '/me/cvs/:id',
     summary: 'Remove a CV from your list. Employers keep what was sent to them',
     access: 'owner',
+  }),
+};
+
+export const cvImportRoutes = {
+  preview: route({
+    method: 'POST',
+    path: '/me/imports',
+    summary: "Read a PDF or DOCX CV, a JSON Resume or LinkedIn's archive. Nothing is saved",
+    access: 'member',
+    upload: { maxBytes: CV_IMPORT_LIMITS.archiveBytes },
+    response: profilePreview,
+    ownTransactions: true,
+  }),
+  save: route({
+    method: 'POST',
+    path: '/me/imports/reviewed',
+    summary: 'Save what was read, each entry to its field. One that the field already has is skipped',
+    access: 'member',
+    body: reviewedImport,
+    response: z.object({ created: z.int(), skipped: z.int() }),
+  }),
+};
+
+export const cvExportRoutes = {
+  pdf: route({
+    method: 'GET',
+    path: '/me/fields/:id/export.pdf',
+    summary: 'A field as a one-column PDF CV',
+    access: 'owner',
+    response: 'file',
+  }),
+  jsonResume: route({
+    method: 'GET',
+    path: '/me/fields/:id/export.json',
+    summary: 'A field as JSON Resume',
+    access: 'owner',
+    response: 'file',
+  }),
+  keep: route({
+    method: 'POST',
+    path: '/me/fields/:id/cv',
+    summary: "Add a field's PDF to your CVs, ready to attach to an application",
+    access: 'owner',
+    response: savedCv,
+    status: 201,
   }),
 };

@@ -16,17 +16,19 @@ export const ENTRY_KIND_HEADINGS: Record<EntryKind, string> = {
   certificate: 'Certificates',
 };
 
+export const ENTRY_LENGTHS = { title: 200, organization: 200, description: 5000 };
+
 export const fieldName = line(1, 60);
 
 export const entryInput = z
   .object({
     kind: z.enum(ENTRY_KINDS),
-    title: line(1, 200),
-    organization: clearable(line(1, 200)),
+    title: line(1, ENTRY_LENGTHS.title),
+    organization: clearable(line(1, ENTRY_LENGTHS.organization)),
     orgId: clearable(recordId),
     startDate: clearable(calendarDate),
     endDate: clearable(calendarDate),
-    description: clearable(prose(1, 5000)),
+    description: clearable(prose(1, ENTRY_LENGTHS.description)),
     fileUrl: clearable(mediaUrl),
   })
   .refine(({ startDate, endDate }) => !startDate || !endDate || !endsBeforeStart(startDate, endDate), {

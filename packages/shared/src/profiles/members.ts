@@ -5,13 +5,15 @@ import { entry, MAX_FIELDS, professionalField } from './entries';
 
 export const MAX_INTERESTS = 20;
 export const MAX_LINKS = 5;
+export const MAX_HEADLINE = 120;
+export const MAX_SUMMARY = 2600;
 
 /** What a member mainly came for. It picks their tabs and hides nothing. */
 export const AUDIENCES = ['seeker', 'professional', 'employer'] as const;
 export type Audience = (typeof AUDIENCES)[number];
 
 const displayName = line(2, 60);
-const headline = line(0, 120);
+const headline = line(0, MAX_HEADLINE);
 const interests = nameList(MAX_INTERESTS);
 
 export const onboardingInput = z.object({
@@ -30,7 +32,7 @@ export const memberChanges = z.object({
   audience: z.enum(AUDIENCES).optional(),
   photoUrl: clearable(mediaUrl),
   location: clearable(line(1, 120)),
-  summary: clearable(prose(1, 2600)),
+  summary: clearable(prose(1, MAX_SUMMARY)),
   links: z.array(webLink).max(MAX_LINKS).optional(),
   phone: clearable(line(1, 40).regex(/(\d\D*){4}/, 'Enter a phone number.')),
   contactEmail: clearable(emailAddress),

@@ -98,5 +98,14 @@ export const entryRoutes = {
     access: 'owner',
     body: newOrder,
   }),
+  copy: route({
+    method: 'POST',
+    path: '/me/entries/:id/copy',
+    summary: 'Copy an entry to another of your fields',
+    access: 'owner',
+    body: z.object({ fieldId: recordId }),
+    response: entry,
+    status: 201,
+  }),
   remove: route({ method: 'DELETE', path: '/me/entries/:id', summary: 'Delete an entry', access: 'owner' }),
 };

@@ -1,9 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import { rm, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import { Injectable } from '@nestjs/common';
 import type { MediaType } from '@rung/shared/media';
 import type { ReceivedFile } from '../platform/http/endpoint';
 import { found, invalid, notFound, notSignedIn } from '../platform/http/refusals';
 import { type RateLimit, RateLimits } from '../platform/rate-limits';
+import { Settings } from '../platform/settings';
 import { FileStore } from '../platform/storage/file-store';
 import { MediaQueries } from './media.queries';
 import { fileIdOf, fileUrlOf, type StoredFile } from './media.tables';
@@ -39,6 +42,7 @@ export class MediaService {
     private readonly queries: MediaQueries,
     private readonly store: FileStore,
     private readonly limits: RateLimits,
+    private readonly settings: Settings,
   ) {}
 
   /** Lets a domain open the private files that it refers to, such as a CV to the admins it was sent to. */
@@ -54,6 +58,13 @@ export class MediaService {
     await this.store.put(storageKey(url), path);
     if (thumbnailPath) await this.store.put(storageKey(url, true), thumbnailPath);
     return this.queries.insert({ ...details, url, ownerId });
+  }
+
+  /** Keeps a file that the server made, as if the member had uploaded it. */
+  async saveMade(ownerId: string, name: string, content: Buffer): Promise<StoredFile> {
+    const path = join(this.settings.folder('incoming'), randomUUID());
+    await writeFile(path, content);
+    return this.save(ownerId, { path, name, bytes: content.length }).finally(() => rm(path, { force: true }));
   }
 
   /** Checks that a member is attaching a file of their own, and of the right kind. */

@@ -1,8 +1,8 @@
 import { parse } from 'node:path';
 import { MEDIA_LIMITS, type MediaType } from '@rung/shared/media';
-import { fileTypeFromFile } from 'file-type';
 import type { ReceivedFile } from '../platform/http/endpoint';
 import { fileTooLarge, wrongFile } from '../platform/http/refusals';
+import { contentOf } from './content-of';
 import { measureVideo } from './measure-video';
 import { preparePhoto } from './prepare-photo';
 
@@ -33,7 +33,7 @@ function nameEndingIn(extension: string, name: string): string {
 
 /** Decides what an upload is from its content, never from its name, and readies it for storage. */
 export async function prepareUpload(file: ReceivedFile): Promise<PreparedUpload> {
-  const content = await fileTypeFromFile(file.path).catch(() => undefined);
+  const content = await contentOf(file);
   const kind = ACCEPTED.find(({ extensions }) => extensions.includes(content?.ext ?? ''));
   if (!content || !kind) throw wrongFile('Use a PDF, a Word document (.docx), a photo or a video.');
   if (file.bytes > kind.maxBytes) throw fileTooLarge(kind.maxBytes);

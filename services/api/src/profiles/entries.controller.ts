@@ -18,6 +18,11 @@ export class EntriesController {
     return this.entries.replace(userId, params.id, body);
   }
 
+  @Endpoint(routes.copy)
+  copy({ userId, params, body }: Call<typeof routes.copy>): Promise<Answer<typeof routes.copy>> {
+    return this.entries.copy(userId, params.id, body.fieldId);
+  }
+
   @Endpoint(routes.reorder)
   reorder({ userId, params, body }: Call<typeof routes.reorder>): Promise<void> {
     return this.entries.reorder(userId, params.id, body.ids);

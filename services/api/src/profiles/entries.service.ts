@@ -1,9 +1,11 @@
 import { Injectable } from '@nestjs/common';
-import { type EntryInput, MAX_ENTRIES_PER_FIELD } from '@rung/shared/profiles';
+import { entryInput, type EntryInput, MAX_ENTRIES_PER_FIELD } from '@rung/shared/profiles';
 import { MediaService } from '../media/media.service';
 import { againstRule, found, invalid } from '../platform/http/refusals';
 import { EntryQueries } from './entries.queries';
+import { identityOf } from './entry-identity';
 import { FieldService } from './fields.service';
+import { MemberQueries } from './members.queries';
 import type { EntryRow } from './profiles.tables';
 import { nextPlace } from './reordering';
 
@@ -21,6 +23,7 @@ export class EntryService {
   constructor(
     private readonly queries: EntryQueries,
     private readonly fields: FieldService,
+    private readonly members: MemberQueries,
     private readonly media: MediaService,
   ) {
     // A certificate's file is part of the profile, which every member may read.
@@ -49,6 +52,25 @@ export class EntryService {
         inputs.map((input, index) => ({ ...input, userId, fieldId, order: first + index })),
       );
     });
+  }
+
+  /** As `add`, leaving out what the field already has. */
+  async addMissing(userId: string, fieldId: string, inputs: EntryInput[]): Promise<EntryRow[]> {
+    await this.members.lock(userId);
+    await this.fields.owned(userId, fieldId);
+    const seen = new Set((await this.ofField(fieldId)).map(identityOf));
+    const missing = inputs.filter((input) => !seen.has(identityOf(input)) && seen.add(identityOf(input)));
+    return missing.length > 0 ? this.add(userId, fieldId, missing) : [];
+  }
+
+  async copy(userId: string, id: string, fieldId: string): Promise<EntryRow> {
+    const original = found(
+      (await this.ofMember(userId)).find((entry) => entry.id === id),
+      'entry',
+    );
+    const [copy] = await this.addMissing(userId, fieldId, [entryInput.parse(original)]);
+    if (!copy) throw againstRule('entry_exists', 'That field already has this entry.');
+    return copy;
   }
 
   replace(userId: string, id: string, input: EntryInput): Promise<EntryRow> {
