@@ -118,7 +118,13 @@ export function ApplicantListHeader({
         />
       )}
       {sheet === 'funnel' && <FunnelSheet vacancyId={vacancyId} onClose={onClose} />}
-      {sheet === 'close' && vacancy && <CloseVacancySheet vacancy={vacancy} onClose={onClose} />}
+      {sheet === 'close' && vacancy && (
+        <CloseVacancySheet
+          vacancy={vacancy}
+          onClose={onClose}
+          onShowWaiting={() => onView({ status: 'undecided' })}
+        />
+      )}
     </>
   );
 }

@@ -19,6 +19,7 @@ import {
   Text,
 } from '@/components/kit';
 import { FileRow } from '@/components/kit/fields';
+import { ShortlistPanel } from '@/components/tracker/shortlist-panel';
 import { saveFile } from '@/lib/files';
 import { useNameMask, useNamesHidden, useShownPerson } from '@/lib/hiring/hidden-names';
 import { openPath } from '@/lib/navigation';
@@ -83,6 +84,7 @@ export function ApplicationReview({
           />
         ) : null}
       </Card>
+      <ShortlistPanel applicationId={application.id} />
       {answers.length > 0 && (
         <Card>
           <SectionHeading title="Answers" />

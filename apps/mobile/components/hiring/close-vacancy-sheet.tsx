@@ -26,10 +26,16 @@ const WAYS = [
 interface CloseVacancySheetProps {
   vacancy: { id: string; title: string };
   onClose: () => void;
+  /** In place of opening the list of those waiting, for a screen that has it already. */
+  onShowWaiting?: () => void;
 }
 
 /** Closes a vacancy, and leads the admin through answering whoever is still waiting. It never stands in the way. */
-export function CloseVacancySheet({ vacancy: { id, title }, onClose }: CloseVacancySheetProps): ReactElement {
+export function CloseVacancySheet({
+  vacancy: { id, title },
+  onClose,
+  onShowWaiting = () => openPath(`${appLinks.applicants(id)}?status=undecided`),
+}: CloseVacancySheetProps): ReactElement {
   const waiting = useApplicants(id, WAITING);
   const close = useWrite(vacancyRoutes.close, { invalidates: ['/vacancies', '/hiring', '/organizations'] });
   const { control, submit, formState } = useMessageForm(id, 'rejected');
@@ -49,7 +55,7 @@ export function CloseVacancySheet({ vacancy: { id, title }, onClose }: CloseVaca
     await close.submit({ params: { id } });
     onClose();
     toast(`${title} is closed.`);
-    if (undecided > 0 && way !== 'later') openPath(`${appLinks.applicants(id)}?status=undecided`);
+    if (undecided > 0 && way !== 'later') onShowWaiting();
     if (applicationIds.length === 0) return;
     decide({
       vacancyId: id,

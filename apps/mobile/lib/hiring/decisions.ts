@@ -52,16 +52,17 @@ function requestsFor({
   }));
 }
 
-function showExceptions(parts: DecisionsReport[]): void {
+/** One that already stands as decided is no exception: this verdict may have been sent twice. */
+function showExceptions(verdict: Verdict, parts: DecisionsReport[]): void {
   const report = {
     moved: parts.flatMap(({ moved }) => moved),
-    skipped: parts.flatMap(({ skipped }) => skipped),
+    skipped: parts.flatMap(({ skipped }) => skipped).filter(({ status }) => status !== verdict.status),
     unmessaged: parts.flatMap(({ unmessaged }) => unmessaged),
   };
   if (report.skipped.length + report.unmessaged.length > 0) useDecisionsReport.setState(report, true);
 }
 
-async function queueVerdict(verdict: Verdict): Promise<DecisionsReport[]> {
+async function queueVerdict(verdict: Verdict): Promise<void> {
   useUnderway.setState(({ verdicts }) => ({ verdicts: [...verdicts, verdict] }));
   const options = {
     label: `Your decision on ${verdict.who}`,
@@ -72,7 +73,10 @@ async function queueVerdict(verdict: Verdict): Promise<DecisionsReport[]> {
     requestsFor(verdict).map((request) => enqueue(hiringRoutes.decide, request, options)),
   );
   useUnderway.setState(({ verdicts }) => ({ verdicts: verdicts.filter((other) => other !== verdict) }));
-  return outcomes.flatMap((outcome) => (outcome.status === 'sent' ? outcome.answer : []));
+  showExceptions(
+    verdict,
+    outcomes.flatMap((outcome) => (outcome.status === 'sent' ? outcome.answer : [])),
+  );
 }
 
 /** Drops the held decision unsent, and gives it. */
@@ -94,25 +98,20 @@ export function undoDecision(): void {
 
 function sendHeldDecision(): void {
   const held = takeBackDecision();
-  if (held) void queueVerdict(held).then(showExceptions);
+  if (held) void queueVerdict(held);
 }
 
 /**
- * A closing tab has no time for the outbox, so the requests also leave at once, in a form that outlives the page.
- * Deciding twice moves and messages nobody twice, and if both fail the draft is there at the next start.
+ * A closing tab has no time for the outbox, so what is unsent also leaves at once, in a form that outlives the page.
+ * Deciding twice moves and messages nobody twice, and what fails here still goes through the outbox.
  */
 async function sendBeforeLeaving(): Promise<void> {
   const held = readDraft(HELD) as Verdict | undefined;
-  if (!held) return;
-  try {
-    const reports = await Promise.all(
-      requestsFor(held).map((request) => call(hiringRoutes.decide, request, { keepalive: true })),
-    );
-    showExceptions(reports);
-  } finally {
-    if (readDraft(HELD) === held) takeBackDecision();
-    await queueVerdict(held);
-  }
+  const unsent = [...useUnderway.getState().verdicts, ...(held ? [held] : [])];
+  await Promise.allSettled(
+    unsent.flatMap(requestsFor).map((request) => call(hiringRoutes.decide, request, { keepalive: true })),
+  );
+  if (readDraft(HELD) === held) sendHeldDecision();
 }
 
 /** Shows a decision as made, and sends it once the time to take it back has passed or another is made. */
@@ -134,7 +133,7 @@ export function useHeldDecisionDelivery(): void {
   useEffect(() => {
     sendHeldDecision();
     const watch = AppState.addEventListener('change', (state) => {
-      if (state === 'background') sendBeforeLeaving().catch(() => undefined);
+      if (state === 'background') void sendBeforeLeaving();
     });
     return () => watch.remove();
   }, []);

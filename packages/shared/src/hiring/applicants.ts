@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { application, APPLICATION_STATUSES, type ApplicationStatus, MAX_TEXT_ANSWER } from '../applications';
 import { line, pageOf, pageQuery, queryFlag, queryNumber } from '../core';
+import { match } from '../matching';
 import { memberSummary } from '../profiles';
 import { MAX_STARS } from './team';
 
@@ -9,11 +10,12 @@ export const UNDECIDED: readonly ApplicationStatus[] = ['submitted', 'viewed'];
 /** Statuses in which an applicant is still waiting for the outcome. */
 export const IN_PLAY: readonly ApplicationStatus[] = [...UNDECIDED, 'shortlisted'];
 
-export const APPLICANT_ORDERS = ['newest', 'rating', 'due'] as const;
+export const APPLICANT_ORDERS = ['newest', 'fit', 'rating', 'due'] as const;
 export type ApplicantOrder = (typeof APPLICANT_ORDERS)[number];
 
 export const APPLICANT_ORDER_LABELS: Record<ApplicantOrder, string> = {
   newest: 'Newest',
+  fit: 'Best fit',
   rating: 'Best rated',
   due: 'Reply due',
 };
@@ -58,6 +60,8 @@ export const listedApplicant = application.extend({
   /** The mean of the team's ratings. */
   rating: z.number().nullable(),
   noteCount: z.int(),
+  /** How what they sent fits the vacancy as it is now. */
+  match,
 });
 export type ListedApplicant = z.output<typeof listedApplicant>;
 

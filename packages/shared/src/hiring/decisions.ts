@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { type Decision, DECISIONS } from '../applications';
+import { APPLICATION_STATUSES, type Decision, DECISIONS } from '../applications';
 import { clearable, prose, recordId } from '../core';
 
 /** One request is one transaction, so the app sends a larger selection in several. */
@@ -75,7 +75,7 @@ const exception = z.object({ id: z.string(), name: z.string().nullable(), reason
 
 export const decisionsReport = z.object({
   moved: z.array(z.string()),
-  skipped: z.array(exception),
+  skipped: z.array(exception.extend({ status: z.enum(APPLICATION_STATUSES).nullable() })),
   /** These moved, but did not get the message. */
   unmessaged: z.array(exception),
 });

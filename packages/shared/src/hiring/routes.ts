@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { recordId, route } from '../core';
+import { match } from '../matching';
 import { applicantFilters, applicantPage, applicantQuery } from './applicants';
 import { decisionsInput, decisionsReport, MAX_SELECTION } from './decisions';
 import { hiringOverview, replyRecord, vacancyFunnel } from './figures';
@@ -28,6 +29,13 @@ export const hiringRoutes = {
     summary: 'The applicants that match the filters, as a spreadsheet',
     query: applicantFilters,
     response: 'file',
+  }),
+  fit: route({
+    method: 'GET',
+    path: '/applications/:id/fit',
+    summary: 'How what was sent fits the vacancy, criterion by criterion',
+    access: 'party',
+    response: match,
   }),
   decide: route({
     method: 'POST',

@@ -1,17 +1,17 @@
 import { APPLICATION_STATUS_LABELS, formatAnswer } from '@rung/shared/applications';
 import type { Question } from '@rung/shared/vacancies';
 import { writeCsv } from '../tables';
-import type { ExportedApplicant } from './applicants.queries';
+import type { ApplicantRow } from './applicants.queries';
 
-type Cell = (row: ExportedApplicant) => string | number | Date | null;
+type Cell = (row: ApplicantRow) => string | number | Date | null;
 
 const COLUMNS: [string, Cell][] = [
   ['Name', ({ applicant }) => applicant.displayName],
   ['Headline', ({ applicant }) => applicant.headline],
   ['Field', ({ fieldName }) => fieldName],
-  ['Location', ({ location }) => location],
-  ['E-mail', ({ contactEmail }) => contactEmail],
-  ['Phone', ({ phone }) => phone],
+  ['Location', ({ snapshot }) => snapshot.location],
+  ['E-mail', ({ snapshot }) => snapshot.contactEmail],
+  ['Phone', ({ snapshot }) => snapshot.phone],
   ['Status', ({ status }) => APPLICATION_STATUS_LABELS[status]],
   ['Applied', ({ createdAt }) => createdAt],
   ['Reply due', ({ replyDueAt }) => replyDueAt],
@@ -29,7 +29,7 @@ function answerColumn({ text }: Question, place: number): [string, Cell] {
   return [text, cell];
 }
 
-export function applicantsCsv(questions: Question[], applicants: ExportedApplicant[]): string {
+export function applicantsCsv(questions: Question[], applicants: ApplicantRow[]): string {
   const columns = [...COLUMNS, ...questions.map(answerColumn)];
   return writeCsv(
     columns.map(([heading]) => heading),

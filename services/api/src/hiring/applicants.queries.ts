@@ -12,6 +12,7 @@ import type { MemberSummary } from '@rung/shared/profiles';
 import { and, count, desc, eq, getTableColumns, inArray, type SQL, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { type ApplicationRow, applications, applicationSnapshots } from '../applications/applications.tables';
+import { applicationFits } from '../matching/matching.tables';
 import { Database } from '../platform/database/database';
 import { creationOf, cutPage, readCursor, TimeOrder } from '../platform/database/paging';
 import { members, memberSummaryColumns } from '../profiles/profiles.tables';
@@ -19,8 +20,11 @@ import { type ApplicantScope, countsFrom, matching, replyOwed, teamRating } from
 import { teamNotes } from './hiring.tables';
 
 export type NamedApplication = ApplicationRow & { applicant: MemberSummary };
-export type ApplicantRow = NamedApplication & { rating: number | null; noteCount: number };
-export type ExportedApplicant = ApplicantRow & Pick<ProfileSnapshot, 'phone' | 'contactEmail' | 'location'>;
+export type ApplicantRow = NamedApplication & {
+  rating: number | null;
+  noteCount: number;
+  snapshot: ProfileSnapshot;
+};
 
 const newestFirst = new TimeOrder(applications.createdAt, applications.id);
 const ofItsApplicant = eq(members.id, applications.userId);
@@ -29,12 +33,14 @@ const rankPosition = z.tuple([z.number(), recordId]);
 const namedColumns = { ...getTableColumns(applications), applicant: memberSummaryColumns };
 const applicantColumns = {
   ...namedColumns,
+  snapshot: sql<ProfileSnapshot>`(select snapshot from ${applicationSnapshots} where application_id = applications.id)`,
   rating: teamRating,
   noteCount: sql<number>`(select count(*)::int from ${teamNotes} where application_id = applications.id)`,
 };
 
 /** Highest first. */
 const RANKS: Record<Exclude<ApplicantOrder, 'newest'>, SQL<number>> = {
+  fit: sql`coalesce((select score from ${applicationFits} where application_id = applications.id), 0)`,
   rating: sql`coalesce(${teamRating}, 0)`,
   due: sql`(case when ${replyOwed} then -extract(epoch from ${applications.replyDueAt}) else -1e12 end)::float8`,
 };
@@ -67,19 +73,11 @@ export class ApplicantQueries {
     return rows.map(({ id }) => id);
   }
 
-  forExport(scope: ApplicantScope, filters: ApplicantFilters): Promise<ExportedApplicant[]> {
-    const sent = (key: keyof ProfileSnapshot): SQL<string | null> =>
-      sql`${applicationSnapshots.snapshot} ->> ${key}::text`;
+  all(scope: ApplicantScope, filters: ApplicantFilters): Promise<ApplicantRow[]> {
     return this.db.orm
-      .select({
-        ...applicantColumns,
-        phone: sent('phone'),
-        contactEmail: sent('contactEmail'),
-        location: sent('location'),
-      })
+      .select(applicantColumns)
       .from(applications)
       .innerJoin(members, ofItsApplicant)
-      .innerJoin(applicationSnapshots, eq(applicationSnapshots.applicationId, applications.id))
       .where(matching(scope, filters))
       .orderBy(...newestFirst.columns);
   }

@@ -60,6 +60,26 @@ describe('the applicant list', () => {
     expect(await listed('status=undecided&hasCv=false')).toEqual(['Di', 'Cy', 'Bo']);
   });
 
+  test('the order by fit follows what the vacancy asks for now, and both sides read the same criteria', async () => {
+    const { admin, vacancy, path, listed } = await vacancyWith(server, [], { mustHave: ['Triage'] });
+    const applyWith = async (displayName, title) => {
+      const member = await server.member({ displayName });
+      await member.ok('POST', `/me/fields/${member.fieldId}/entries`, { kind: 'skill', title });
+      return { member, fit: `/applications/${(await member.apply(vacancy)).id}/fit` };
+    };
+    const ann = await applyWith('Ann', 'Triage');
+    const bo = await applyWith('Bo', 'Payroll');
+
+    expect(await listed('sort=fit&limit=1')).toEqual(['Ann', 'Bo']);
+    expect((await admin.get(ann.fit)).criteria).toContainEqual(
+      expect.objectContaining({ label: 'Triage', state: 'met' }),
+    );
+    expect(await ann.member.get(ann.fit)).toEqual(await admin.get(ann.fit));
+    expect((await bo.member.send('GET', ann.fit)).status).toBe(404);
+    await admin.ok('PATCH', path, { mustHave: ['Payroll'] });
+    expect(await listed('sort=fit&limit=1')).toEqual(['Bo', 'Ann']);
+  });
+
   test('the export has a column for each question, and no formulas', async () => {
     const { admin, vacancy, path } = await vacancyWith(server, [], { questions: QUESTIONS });
     const member = await server.member({ displayName: 'Zoë "Z", Jr' });

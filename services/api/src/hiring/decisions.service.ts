@@ -23,7 +23,7 @@ export class DecisionService {
     const missing = [...new Set(input.applicationIds)].filter((id) => !held.some((row) => row.id === id));
     const report: DecisionsReport = {
       moved: [],
-      skipped: missing.map((id) => ({ id, name: null, reason: 'Could not be found' })),
+      skipped: missing.map((id) => ({ id, name: null, status: null, reason: 'Could not be found' })),
       unmessaged: [],
     };
 
@@ -32,7 +32,7 @@ export class DecisionService {
       const name = application.applicant.displayName;
       if (!canDecide(status, input.status)) {
         const reason = status === 'withdrawn' ? 'Withdrew their application' : `Already ${status}`;
-        report.skipped.push({ id, name, reason });
+        report.skipped.push({ id, name, status, reason });
         continue;
       }
       await this.applications.move(application, stepsToDecide(status, input.status), adminId);

@@ -40,6 +40,11 @@ export class HiringController {
     sendCsv(response, 'applicants.csv', await this.applicants.csv(userId, params.id, query));
   }
 
+  @Endpoint(routes.fit)
+  fit({ userId, params }: Call<typeof routes.fit>): Promise<Answer<typeof routes.fit>> {
+    return this.applicants.fit(userId, params.id);
+  }
+
   @Endpoint(routes.decide)
   decide({ userId, params, body }: Call<typeof routes.decide>): Promise<Answer<typeof routes.decide>> {
     return this.decisions.decide(userId, params.id, body);

@@ -2,6 +2,7 @@ import { Module } from '@nestjs/common';
 import { ApplicationsModule } from '../applications/applications.module';
 import { ChatModule } from '../chat/chat.module';
 import { MailModule } from '../mail/mail.module';
+import { MatchingModule } from '../matching/matching.module';
 import { NotificationsModule } from '../notifications/notifications.module';
 import { OrganizationsModule } from '../organizations/organizations.module';
 import { ProfilesModule } from '../profiles/profiles.module';
@@ -29,6 +30,7 @@ import { ViewCounter } from './view-counter';
     OrganizationsModule,
     VacanciesModule,
     ApplicationsModule,
+    MatchingModule,
   ],
   controllers: [HiringController, TeamReviewController],
   providers: [
