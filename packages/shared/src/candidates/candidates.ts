@@ -2,21 +2,11 @@ import { z } from 'zod';
 import { APPLICATION_STATUSES } from '../applications';
 import { instant } from '../core';
 import { INVITATION_STATUSES } from '../invitations';
+import { match } from '../matching';
 import { memberSummary } from '../profiles';
 import { EMPLOYMENT_TYPES } from '../vacancies';
 
 export const MAX_COMPARED = 3;
-
-const match = z.object({
-  score: z.number(),
-  criteria: z.array(
-    z.object({
-      label: z.string(),
-      state: z.enum(['met', 'related', 'missing']),
-      evidence: z.string().nullable(),
-    }),
-  ),
-});
 
 /** A member as one organization sees them, under one of their fields. */
 export const candidate = z.object({

@@ -2,7 +2,6 @@ import type { CandidateCriteria } from '@rung/shared/candidates';
 import { type AnyColumn, and, not, type SQL, sql } from 'drizzle-orm';
 import { now } from '../platform/clock';
 import type { EmployerView } from '../preferences/employer-view';
-import { criteriaQuery } from './candidate-lexemes';
 import { candidateEntries, setAsideCandidates } from './candidates.tables';
 
 const SECONDS_PER_YEAR = 365.25 * 24 * 3600;
@@ -28,10 +27,6 @@ export function passes(alias: string, view: EmployerView, { minYears, openToWork
 
 export function holds(alias: string, query: string | null): SQL {
   return query === null ? sql`true` : sql`${sql.identifier(alias)}.lexemes @@ ${query}::tsquery`;
-}
-
-export function meets(alias: string, view: EmployerView, criteria: CandidateCriteria): SQL {
-  return sql`${holds(alias, criteriaQuery(criteria))} and ${passes(alias, view, criteria)}`;
 }
 
 /** The id of the field to show a member under: `preferredId` if it is in discovery, or else the first that is. */

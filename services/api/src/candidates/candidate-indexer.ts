@@ -8,8 +8,11 @@ import { MemberService } from '../profiles/members.service';
 import { ProfileHooks } from '../profiles/profile-hooks';
 import type { EntryRow, FieldRow } from '../profiles/profiles.tables';
 import { tsvectorOf } from '../text';
+import type { SkillBook } from '../vocabulary/skill-book';
+import { VocabularyService } from '../vocabulary/vocabulary.service';
 import { filterLexeme, lexemesOf, type NamedFilter, placesIn, ROLE } from './candidate-lexemes';
 import { type CandidateEntry, candidateEntries } from './candidates.tables';
+import { mainName } from './search-syntax';
 
 /** Names, employers and schools are never searched. */
 export const SEARCHED_KINDS: EntryKind[] = ['experience', 'skill', 'certificate', 'qualification'];
@@ -20,14 +23,16 @@ export function candidateEntryOf(
   field: FieldRow,
   entries: SearchedEntry[],
   location: string | null,
+  skills: SkillBook,
 ): CandidateEntry {
   const titles = (...kinds: EntryKind[]): string[] =>
     entries.filter(({ kind }) => kinds.includes(kind)).map(({ title }) => title);
   const labelled = (filter: NamedFilter, values: string[]): [string, string][] =>
     values.map((value) => [filterLexeme(filter, value), value]);
+  const skillNames = titles('skill').map((title) => mainName(skills, title));
   const labels = Object.fromEntries([
     ...labelled('field', [field.name]),
-    ...labelled('skill', titles('skill')),
+    ...labelled('skill', skillNames),
     ...labelled('location', placesIn(location ?? '')),
   ]);
   return {
@@ -38,7 +43,7 @@ export function candidateEntryOf(
     ongoing: entries.some(({ kind, startDate, endDate }) => kind === 'experience' && startDate && !endDate),
     labels,
     lexemes: tsvectorOf([
-      ...[field.name, ...titles(...SEARCHED_KINDS)].flatMap((text) => lexemesOf(text)),
+      ...[field.name, ...titles(...SEARCHED_KINDS), ...skillNames].flatMap((text) => lexemesOf(text)),
       ...[field.name, ...titles('experience')].flatMap((text) => lexemesOf(text, ROLE)),
       ...Object.keys(labels),
     ]),
@@ -52,6 +57,7 @@ export class CandidateIndexer {
     private readonly db: Database,
     private readonly members: MemberService,
     private readonly entries: EntryService,
+    private readonly vocabulary: VocabularyService,
     profiles: ProfileHooks,
   ) {
     profiles.changed.listen(({ userId }) => this.index(userId));
@@ -63,7 +69,7 @@ export class CandidateIndexer {
     const editedAt = now();
     const rows = fields.map((field) => {
       const own = entries.filter(({ fieldId }) => fieldId === field.id);
-      return { ...candidateEntryOf(field, own, location), editedAt };
+      return { ...candidateEntryOf(field, own, location, this.vocabulary.current.skills), editedAt };
     });
     await this.db.orm.delete(candidateEntries).where(eq(candidateEntries.userId, userId));
     if (rows.length > 0) await this.db.orm.insert(candidateEntries).values(rows);

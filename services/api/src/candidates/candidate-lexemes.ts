@@ -1,7 +1,8 @@
 import type { CandidateCriteria } from '@rung/shared/candidates';
 import { allOf, anyOf } from '../search-index/lexemes';
 import { mayBeUnfinished, startingWith, stem, terms } from '../text';
-import { parseSearch, type Phrase } from './search-syntax';
+import type { SkillBook } from '../vocabulary/skill-book';
+import { mainName, parseSearch, type Phrase } from './search-syntax';
 
 // Tags are capitals, which no term holds, so a half-typed word never matches one. A phrase is found by its pairs of
 // neighbouring terms, which the GIN index can answer alone; positions would have to be read from each row.
@@ -41,31 +42,30 @@ function phraseQuery({ words, unfinished }: Phrase, tag = ''): string {
   return unfinished && mayBeUnfinished(word) ? startingWith(word, tag) : `'${tag}${stem(word)}'`;
 }
 
-function wantedQueries(q: string, tag = ''): string[] {
-  return parseSearch(q).wanted.map((group) => anyOf(group.map((phrase) => phraseQuery(phrase, tag))));
+function groupQueries(wanted: Phrase[][], tag = ''): string[] {
+  return wanted.map((group) => anyOf(group.map((phrase) => phraseQuery(phrase, tag))));
 }
 
 /** The tsquery for the words and named filters, or null when there are none. Text such as `%` matches nothing. */
-export function criteriaQuery({
-  q = '',
-  field,
-  skill = [],
-  location = '',
-}: CandidateCriteria): string | null {
-  const typed = [...wantedQueries(q), ...parseSearch(q).unwanted.map((phrase) => `!${phraseQuery(phrase)}`)];
-  const filters = [
-    ...(field ? [filterLexeme('field', field)] : []),
-    ...skill.map((name) => filterLexeme('skill', name)),
-    ...placesIn(location).map((place) => filterLexeme('location', place)),
+export function criteriaQuery(criteria: CandidateCriteria, skills: SkillBook): string | null {
+  const { q = '', field, skill = [], location = '' } = criteria;
+  const { wanted, unwanted } = parseSearch(q, skills);
+  if (q && wanted.length + unwanted.length === 0) return NOTHING;
+  const named = (filter: NamedFilter, ...names: string[]): string =>
+    anyOf(names.map((name) => `'${filterLexeme(filter, name)}'`));
+  const parts = [
+    ...groupQueries(wanted),
+    ...unwanted.map((phrase) => `!${phraseQuery(phrase)}`),
+    ...(field ? [named('field', field)] : []),
+    ...skill.map((name) => named('skill', name, mainName(skills, name))),
+    ...placesIn(location).map((place) => named('location', place)),
   ];
-  if (q && typed.length === 0) return NOTHING;
-  const parts = [...typed, ...filters.map((lexeme) => `'${lexeme}'`)];
   return parts.length > 0 ? allOf(parts) : null;
 }
 
 /** Queries that share out a search's matches, best first: all its words in a role, some of them, and none. */
-export function rankQueries(q = ''): string[] {
-  const inRole = wantedQueries(q, ROLE);
+export function rankQueries(q: string, skills: SkillBook): string[] {
+  const inRole = groupQueries(parseSearch(q, skills).wanted, ROLE);
   if (inRole.length === 0) return [];
   const [all, some] = [allOf(inRole), anyOf(inRole)];
   return [all, ...(inRole.length > 1 ? [allOf([some, `!${all}`])] : []), `!${some}`];

@@ -6,14 +6,15 @@ import {
   YEAR_STEPS,
 } from '@rung/shared/candidates';
 import { type Page, type PageQuery, recordId } from '@rung/shared/core';
-import { type SQL, sql } from 'drizzle-orm';
+import { type AnyColumn, type SQL, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { Database } from '../platform/database/database';
 import { onlyRow } from '../platform/database/only-row';
 import { cutPage, readCursor, TimeOrder, writeCursor } from '../platform/database/paging';
 import type { EmployerView } from '../preferences/employer-view';
 import { allOf, anyOf } from '../search-index/lexemes';
-import { holds, meets, passes, shownField, yearsNow } from './candidate-conditions';
+import { VocabularyService } from '../vocabulary/vocabulary.service';
+import { holds, passes, shownField, yearsNow } from './candidate-conditions';
 import { criteriaQuery, FILTER_TAGS, type NamedFilter, rankQueries } from './candidate-lexemes';
 import { candidateEntries } from './candidates.tables';
 
@@ -31,12 +32,21 @@ const position = z.object({ rank: z.int().min(0), after: z.tuple([z.string(), re
 
 @Injectable()
 export class CandidateSearchQueries {
-  constructor(private readonly db: Database) {}
+  constructor(
+    private readonly db: Database,
+    private readonly vocabulary: VocabularyService,
+  ) {}
+
+  /** The condition that a field may be shown to the viewer and meets the criteria. */
+  fieldMeets(fieldId: AnyColumn, view: EmployerView, criteria: CandidateCriteria): SQL {
+    return sql`exists (select from ${candidateEntries} found
+      where found.field_id = ${fieldId} and ${this.meets(view, criteria)})`;
+  }
 
   /** Each member once, under their best field: by rank, and within a rank the latest edited profile first. */
   async page(view: EmployerView, query: CandidateCriteria & PageQuery): Promise<Page<FoundField>> {
     const from = query.cursor ? readCursor(query.cursor, position) : undefined;
-    const ranks = rankQueries(query.q);
+    const ranks = rankQueries(query.q ?? '', this.vocabulary.current.skills);
     const found: Ranked[] = [];
     for (
       let rank = from?.rank ?? 0;
@@ -72,7 +82,7 @@ export class CandidateSearchQueries {
       await this.db.rows(sql`
         with counted as materialized (
           select user_id, labels, ${yearsNow('found')} as years from ${candidateEntries} found
-          where ${meets('found', view, criteria)} limit ${MAX_COUNTED_CANDIDATES}),
+          where ${this.meets(view, criteria)} limit ${MAX_COUNTED_CANDIDATES}),
         people as (select user_id, max(years) as years from counted group by user_id),
         tallies as (
           select lexeme, min(label collate "C") as label, count(*) from (
@@ -88,13 +98,18 @@ export class CandidateSearchQueries {
     );
   }
 
+  private meets(view: EmployerView, criteria: CandidateCriteria): SQL {
+    const asked = criteriaQuery(criteria, this.vocabulary.current.skills);
+    return sql`${holds('found', asked)} and ${passes('found', view, criteria)}`;
+  }
+
   private inRank(
     view: EmployerView,
     query: CandidateCriteria & PageQuery,
     rank: string | undefined,
     betterRanks: string[],
   ): Promise<Omit<Ranked, 'rank'>[]> {
-    const asked = criteriaQuery(query);
+    const asked = criteriaQuery(query, this.vocabulary.current.skills);
     const thisRank = asked && rank ? allOf([asked, rank]) : asked;
     const betterRank =
       asked && betterRanks.length > 0 ? holds('other', allOf([asked, anyOf(betterRanks)])) : sql`false`;

@@ -1,8 +1,10 @@
 import { Module } from '@nestjs/common';
+import { MatchingModule } from '../matching/matching.module';
 import { NotificationsModule } from '../notifications/notifications.module';
 import { PreferencesModule } from '../preferences/preferences.module';
 import { ProfilesModule } from '../profiles/profiles.module';
 import { VacanciesModule } from '../vacancies/vacancies.module';
+import { VocabularyModule } from '../vocabulary/vocabulary.module';
 import { CandidateFactQueries } from './candidate-facts.queries';
 import { CandidateIndexer } from './candidate-indexer';
 import { CandidateSearchQueries } from './candidate-search.queries';
@@ -17,9 +19,17 @@ import { CandidateNoteService } from './notes.service';
 import { SavedCandidateSearchesController } from './saved-searches.controller';
 import { SavedCandidateSearchQueries } from './saved-searches.queries';
 import { SavedCandidateSearchService } from './saved-searches.service';
+import { VacancyMatchService } from './vacancy-matches.service';
 
 @Module({
-  imports: [NotificationsModule, PreferencesModule, ProfilesModule, VacanciesModule],
+  imports: [
+    MatchingModule,
+    NotificationsModule,
+    PreferencesModule,
+    ProfilesModule,
+    VacanciesModule,
+    VocabularyModule,
+  ],
   controllers: [
     CandidatesController,
     CandidateListsController,
@@ -37,6 +47,7 @@ import { SavedCandidateSearchService } from './saved-searches.service';
     CandidateNoteService,
     SavedCandidateSearchQueries,
     SavedCandidateSearchService,
+    VacancyMatchService,
   ],
   exports: [CandidateService],
 })

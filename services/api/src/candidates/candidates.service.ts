@@ -1,11 +1,12 @@
 import { Injectable } from '@nestjs/common';
 import type { Candidate, CandidateCounts, CandidateCriteria } from '@rung/shared/candidates';
 import type { Page, PageQuery } from '@rung/shared/core';
+import type { Match } from '@rung/shared/matching';
 import { Hook } from '../platform/hook';
 import { found } from '../platform/http/refusals';
 import type { EmployerView } from '../preferences/employer-view';
 import { PreferenceService } from '../preferences/preferences.service';
-import { VacancyService } from '../vacancies/vacancies.service';
+import { VocabularyService } from '../vocabulary/vocabulary.service';
 import { CandidateFactQueries } from './candidate-facts.queries';
 import { CandidateSearchQueries, type FoundField } from './candidate-search.queries';
 import { searchMatch } from './search-match';
@@ -13,7 +14,7 @@ import { searchMatch } from './search-match';
 const SKILLS_SHOWN = 8;
 
 type Search = CandidateCriteria & { orgId: string };
-type DetailQuery = Pick<Search, 'orgId' | 'q'> & { fieldId?: string; vacancyId?: string };
+type DetailQuery = Pick<Search, 'orgId' | 'q'> & { fieldId?: string };
 
 @Injectable()
 export class CandidateService {
@@ -24,7 +25,7 @@ export class CandidateService {
     private readonly facts: CandidateFactQueries,
     private readonly searches: CandidateSearchQueries,
     private readonly preferences: PreferenceService,
-    private readonly vacancies: VacancyService,
+    private readonly vocabulary: VocabularyService,
   ) {}
 
   async search(viewerId: string, query: Search & PageQuery): Promise<Page<Candidate>> {
@@ -45,17 +46,6 @@ export class CandidateService {
     return found(candidate, 'candidate');
   }
 
-  async setAside(adminId: string, vacancyId: string, userId: string): Promise<void> {
-    const { orgId } = await this.vacancies.administered(adminId, vacancyId);
-    await this.discover(await this.preferences.employerView(adminId, orgId), userId);
-    await this.facts.setAside(vacancyId, userId);
-  }
-
-  async restore(adminId: string, vacancyId: string, userId: string): Promise<void> {
-    await this.vacancies.administered(adminId, vacancyId);
-    await this.facts.restore(vacancyId, userId);
-  }
-
   /** The field to show a member under. One who may not be discovered is refused as if they did not exist. */
   async discover(view: EmployerView, userId: string, preferredFieldId?: string): Promise<FoundField> {
     return {
@@ -64,10 +54,10 @@ export class CandidateService {
     };
   }
 
-  /** Makes rows of fields, in the same order. */
+  /** Makes rows of fields, in the same order. One that comes without a match is matched against `q`. */
   async describe(
     view: EmployerView,
-    fields: FoundField[],
+    fields: { fieldId: string; match?: Match }[],
     { q = '', vacancyId }: { q?: string; vacancyId?: string } = {},
   ): Promise<Candidate[]> {
     const fieldIds = fields.map(({ fieldId }) => fieldId);
@@ -80,7 +70,8 @@ export class CandidateService {
           .flatMap(({ kind, title }) => (kind === 'skill' ? [title] : []))
           .slice(0, SKILLS_SHOWN),
         openToWork: row.wants !== null,
-        match: searchMatch(q, row),
+        match:
+          fields[fieldIds.indexOf(row.fieldId)]?.match ?? searchMatch(q, row, this.vocabulary.current.skills),
         isNew: false,
       }));
   }

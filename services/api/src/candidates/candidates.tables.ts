@@ -46,7 +46,7 @@ export const candidateEntries = pgTable(
     years: real().notNull(),
     ongoing: boolean().notNull(),
     lexemes: tsvectorColumn().notNull(),
-    /** The member's own spelling of each filter's lexeme. */
+    /** How to spell each filter's lexeme. */
     labels: jsonb().$type<Record<string, string>>().notNull(),
   },
   (table) => [

@@ -1,4 +1,5 @@
 import { isStopWord, words } from '../text';
+import type { SkillBook } from '../vocabulary/skill-book';
 
 const MAX_PHRASES = 16;
 const TOKEN = /(?<minus>-)?(?:["“”„](?<quoted>[^"“”]*)["“”]?|(?<bare>[^\s"“”„]+))/g;
@@ -17,8 +18,13 @@ export interface ParsedSearch {
   unwanted: Phrase[];
 }
 
+/** The name that the vocabulary prefers for a skill: PostgreSQL for postgres. */
+export function mainName(skills: SkillBook, name: string): string {
+  return skills.named(name)?.name ?? name;
+}
+
 /** Reads `"intensive care" nurse OR midwife -student`. OR and NOT are capitals, and OR binds its neighbours. */
-export function parseSearch(q: string): ParsedSearch {
+export function parseSearch(q: string, skills: SkillBook): ParsedSearch {
   const search: ParsedSearch = { wanted: [], unwanted: [] };
   let operator: string | undefined;
   let room = MAX_PHRASES;
@@ -33,12 +39,14 @@ export function parseSearch(q: string): ParsedSearch {
     if (phrase.words.length === 0 || (quoted === undefined && phrase.words.every(isStopWord))) continue;
     if (room-- === 0) break;
 
-    if (minus !== undefined || operator === 'NOT') search.unwanted.push(phrase);
+    const meant = quoted ?? mainName(skills, typed);
+    const spellings = meant === typed ? [phrase] : [phrase, { ...phrase, words: words(meant) }];
+    if (minus !== undefined || operator === 'NOT') search.unwanted.push(...spellings);
     else {
       phrase.unfinished = quoted === undefined && index + token.length === q.length;
       const group = operator === 'OR' ? search.wanted.at(-1) : undefined;
-      if (group) group.push(phrase);
-      else search.wanted.push([phrase]);
+      if (group) group.push(...spellings);
+      else search.wanted.push(spellings);
     }
     operator = undefined;
   }

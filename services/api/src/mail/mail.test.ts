@@ -33,6 +33,12 @@ test('publishing needs a confirmed address', async () => {
   expect((await publish()).status).toBe(200);
 });
 
+test('discovery needs a confirmed address', async () => {
+  const search = (admin) => admin.send('GET', `/candidates?orgId=${admin.orgId}`);
+  expect((await search(await server.employer())).body.code).toBe('address_unconfirmed');
+  expect((await search(await confirmedEmployer())).status).toBe(200);
+});
+
 test('a status change is mailed as plain text, with a link and a one-click opt-out', async () => {
   const admin = await confirmedEmployer('<b>Café</b>\nBcc: x@example.com');
   const { application, news } = await applicantOf(admin);
