@@ -1,4 +1,4 @@
-import { APPLICATION_STATUS_LABELS } from '@rung/shared/applications';
+import { statusForApplicant } from '@rung/shared/applications';
 import type { JobDetail } from '@rung/shared/jobs';
 import { appLinks } from '@rung/shared/links';
 import type { ReactElement } from 'react';
@@ -26,7 +26,7 @@ export function ApplyObstacle({ job }: { job: JobDetail }): ReactElement {
           icon="checkmark-circle"
           tone="success"
           title="Already applied"
-          message={`You applied on ${formatDay(sent.createdAt)}. Status: ${APPLICATION_STATUS_LABELS[sent.status]}.`}
+          message={`You applied on ${formatDay(sent.createdAt)}. Status: ${statusForApplicant(sent).label}.`}
           action={{ label: 'View application', onPress: () => openPath(appLinks.application(sent.id)) }}
         />
       ) : (

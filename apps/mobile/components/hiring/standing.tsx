@@ -33,6 +33,9 @@ export function Standing({
   return (
     <>
       <StatusPill label={APPLICATION_STATUS_LABELS[status]} tone={STATUS_TONES[status]} />
+      {status === 'shortlisted' && application.steppedBackAt ? (
+        <Chip label="Said no" icon="exit-outline" tone="warning" />
+      ) : null}
       {UNDECIDED.includes(status) &&
         (application.repliedAt ? (
           <Chip label="Messaged" icon="chatbubble-outline" />

@@ -1,4 +1,4 @@
-import { APPLICATION_STATUS_LABELS } from '@rung/shared/applications';
+import { statusForApplicant } from '@rung/shared/applications';
 import type { JobDetail } from '@rung/shared/jobs';
 import { appLinks } from '@rung/shared/links';
 import { VACANCY_STATUS_LABELS } from '@rung/shared/vacancies';
@@ -14,11 +14,12 @@ import { SaveButton } from './save-button';
 export function JobActions({ job }: { job: JobDetail }): ReactElement {
   const unsent = useUnsentApplication(job.id);
   if (job.myApplication) {
-    const { id, status, createdAt } = job.myApplication;
+    const { id, createdAt } = job.myApplication;
+    const { label, shownAs } = statusForApplicant(job.myApplication);
     return (
       <>
         <View className="flex-1 gap-1">
-          <StatusPill label={APPLICATION_STATUS_LABELS[status]} tone={STATUS_TONES[status]} />
+          <StatusPill label={label} tone={STATUS_TONES[shownAs]} />
           <Text variant="small">Already applied on {formatDay(createdAt)}</Text>
         </View>
         <Button

@@ -1,4 +1,4 @@
-import { APPLICATION_STATUS_LABELS } from '@rung/shared/applications';
+import { statusForApplicant } from '@rung/shared/applications';
 import type { ListedJob } from '@rung/shared/jobs';
 import { EMPLOYMENT_TYPE_LABELS, formatPay, formatPlace, type VacancySummary } from '@rung/shared/vacancies';
 import type { ReactElement, ReactNode } from 'react';
@@ -20,11 +20,11 @@ interface JobCardProps {
 
 export function JobCard({ job, onPress, selected, footer }: JobCardProps): ReactElement {
   const { id, title, organization, publishedAt, saved } = job;
-  const status = job.myApplication?.status;
+  const status = job.myApplication && statusForApplicant(job.myApplication);
   const byline = [organization.name, formatPlace(job)].filter(Boolean).join(' · ');
   const pay = formatPay(job);
-  const standing = status ? APPLICATION_STATUS_LABELS[status] : job.status === 'closed' && 'Closed';
-  const tone = status ? STATUS_TONES[status] : standing ? 'muted' : 'accent';
+  const standing = status ? status.label : job.status === 'closed' && 'Closed';
+  const tone = status ? STATUS_TONES[status.shownAs] : standing ? 'muted' : 'accent';
   return (
     <Card
       label={[title, byline, pay, standing].filter(Boolean).join(', ')}

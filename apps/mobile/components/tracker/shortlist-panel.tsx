@@ -193,10 +193,12 @@ function Progress({
 }
 
 /** The employer's side of an applicant's interviews and offer. Before shortlisting it shows nothing. */
-export function ShortlistPanel({ applicationId }: { applicationId: string }): ReactElement {
+export function ShortlistPanel({ applicationId }: { applicationId: string }): ReactElement | null {
   const read = useRead(shortlistRoutes.progress, { params: { id: applicationId } });
+  // Most applicants are not shortlisted, so a skeleton would mostly stand for nothing.
+  if (read.isPending) return null;
   return (
-    <Loaded read={read} skeletonRows={0}>
+    <Loaded read={read}>
       {(progress) => <Progress key={applicationId} applicationId={applicationId} progress={progress} />}
     </Loaded>
   );

@@ -1,10 +1,11 @@
+import { STEPPED_BACK_LABEL } from '@rung/shared/applications';
 import { OPPORTUNITY_STATUS_LABELS, type NextStep, type Opportunity } from '@rung/shared/opportunities';
 import { differenceInCalendarDays } from 'date-fns';
 import { formatDaysAway, formatUpcoming } from '../time';
 
 /** A member who said no sees that, and never the rejection that the employer closed it with. */
 export function standingOf({ steppedBack, status, invitedAt, saved }: Opportunity): string {
-  if (steppedBack) return 'You said no';
+  if (steppedBack) return STEPPED_BACK_LABEL;
   return status === 'saved' && invitedAt && !saved ? 'Invited' : OPPORTUNITY_STATUS_LABELS[status];
 }
 

@@ -17,6 +17,21 @@ export const APPLICATION_STATUS_LABELS: Record<ApplicationStatus, string> = {
   withdrawn: 'Withdrawn',
 };
 
+export const STEPPED_BACK_LABEL = 'You said no';
+
+/** How an application reads to its applicant. One who said no sees that, not the rejection that closed it. */
+export function statusForApplicant({
+  status,
+  steppedBackAt,
+}: {
+  status: ApplicationStatus;
+  steppedBackAt: string | null;
+}): { label: string; shownAs: ApplicationStatus } {
+  return steppedBackAt && status !== 'hired'
+    ? { label: STEPPED_BACK_LABEL, shownAs: 'withdrawn' }
+    : { label: APPLICATION_STATUS_LABELS[status], shownAs: status };
+}
+
 export const DECISIONS = ['shortlisted', 'rejected', 'hired'] as const;
 export type Decision = (typeof DECISIONS)[number];
 

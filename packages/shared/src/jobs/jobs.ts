@@ -6,7 +6,9 @@ import { vacancy, vacancySummary } from '../vacancies';
 const ownStanding = {
   saved: z.boolean(),
   /** The reader's live application. Once it is withdrawn this is null again, and they may apply anew. */
-  myApplication: application.pick({ id: true, status: true, createdAt: true }).nullable(),
+  myApplication: application
+    .pick({ id: true, status: true, steppedBackAt: true, createdAt: true })
+    .nullable(),
 };
 
 /** A vacancy in a list, as one member sees it. */

@@ -13,7 +13,12 @@ import { vacancies, type VacancyRow, vacancySummaryColumns } from '../vacancies/
 /** Where one member stands with a vacancy. */
 export interface Standing {
   saved: boolean;
-  myApplication: { id: string; status: ApplicationStatus; createdAt: Date } | null;
+  myApplication: {
+    id: string;
+    status: ApplicationStatus;
+    steppedBackAt: Date | null;
+    createdAt: Date;
+  } | null;
 }
 export type ListedJobRecord = VacancyBrief & Standing;
 
@@ -28,7 +33,12 @@ const readersLiveApplication = and(
 const standingColumns = {
   saved: sql<boolean>`exists (select from ${opportunities} own
     where own.user_id = ${reader} and own.vacancy_id = ${vacancies.id} and own.saved)`,
-  myApplication: { id: applications.id, status: applications.status, createdAt: applications.createdAt },
+  myApplication: {
+    id: applications.id,
+    status: applications.status,
+    steppedBackAt: applications.steppedBackAt,
+    createdAt: applications.createdAt,
+  },
 };
 
 const FILTER_VALUES = { field: sql`unnest(${vacancies.fieldTags})`, location: vacancies.location };
