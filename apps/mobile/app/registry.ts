@@ -7,15 +7,19 @@ import { searchScreens } from './search/screens';
 import { trackerScreens } from './tracker/screens';
 import { groupScreens } from './groups/screens';
 import { notificationScreens } from './notifications/screens';
+import { organizationScreens } from './organizations/screens';
 import { recommendationScreens } from './recommendations/screens';
 import { safetyScreens } from './safety/screens';
 import { selfServiceScreens } from './self-service/screens';
+import { vacancyScreens } from './vacancies/screens';
 
 /** Every screen of the app, a line per feature. Menu entries appear in this order within their section. */
 export const SCREENS = {
   ...feedScreens,
   ...jobScreens,
   ...trackerScreens,
+  ...vacancyScreens,
+  ...organizationScreens,
   ...hiringScreens,
   ...searchScreens,
   ...chatScreens,

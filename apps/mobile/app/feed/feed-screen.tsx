@@ -2,6 +2,7 @@ import type { Post } from '@rung/shared/posts';
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { OrganizationsToFollow, PeopleToFollow } from '@/components/follows/follow-suggestions';
+import { ArrivalOffer } from '@/components/jobs/arrival-offer';
 import { Banner, PagedList, Screen, ScreenHeading } from '@/components/kit';
 import { PostCard } from '@/components/posts/post-card';
 import { PostStarter } from '@/components/posts/post-starter';
@@ -36,6 +37,7 @@ export default function FeedScreen(): ReactElement {
         header={
           <>
             <ScreenHeading eyebrow="Feed" title={`Hello, ${displayName}`} />
+            <ArrivalOffer />
             <PostStarter />
           </>
         }

@@ -1,6 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Button, PagedList, Screen, ScreenHeading, SegmentedTabs } from '@/components/kit';
 import { optionsFrom } from '@/components/kit/fields';
+import { VerificationQueue } from '@/components/organizations/verification-queue';
 import { MemberRowCard } from '@/components/safety/member-row-card';
 import { ReportCard } from '@/components/safety/report-card';
 import { useModerationWrite, useReportQueue, useSuspendedMembers } from '@/lib/safety';
@@ -55,8 +56,12 @@ function SuspendedTab({ header }: TabProps): ReactElement {
   );
 }
 
-const TABS = { reports: ReportsTab, suspended: SuspendedTab };
-const OPTIONS = optionsFrom<keyof typeof TABS>({ reports: 'Reports', suspended: 'Suspended' });
+const TABS = { reports: ReportsTab, verification: VerificationQueue, suspended: SuspendedTab };
+const OPTIONS = optionsFrom<keyof typeof TABS>({
+  reports: 'Reports',
+  verification: 'Verification',
+  suspended: 'Suspended',
+});
 
 export default function ModerationScreen(): ReactElement {
   const [tab, setTab] = useState<keyof typeof TABS>('reports');

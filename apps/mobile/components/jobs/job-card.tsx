@@ -4,6 +4,7 @@ import { EMPLOYMENT_TYPE_LABELS, formatPay, formatPlace, type VacancySummary } f
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Avatar, Card, Chip, STATUS_TONES, StatusPill, Text } from '@/components/kit';
+import { VerifiedMark } from '@/components/organizations/verified-mark';
 import { go } from '@/lib/navigation';
 import { formatAgo } from '@/lib/time';
 import { SaveIconButton } from './save-button';
@@ -27,7 +28,7 @@ export function JobCard({ job, onPress, selected, footer }: JobCardProps): React
   const tone = status ? STATUS_TONES[status.shownAs] : standing ? 'muted' : 'accent';
   return (
     <Card
-      label={[title, byline, pay, standing].filter(Boolean).join(', ')}
+      label={[title, byline, organization.verified && 'Verified', pay, standing].filter(Boolean).join(', ')}
       onPress={onPress ?? (() => go('JobDetail', { vacancyId: id }))}
       stripe={tone}
       selected={selected}
@@ -40,9 +41,12 @@ export function JobCard({ job, onPress, selected, footer }: JobCardProps): React
           <Text variant="heading" numberOfLines={2}>
             {title}
           </Text>
-          <Text variant="caption" numberOfLines={2}>
-            {byline}
-          </Text>
+          <View className="flex-row items-center gap-1">
+            <VerifiedMark verified={organization.verified} />
+            <Text variant="caption" numberOfLines={2} className="shrink">
+              {byline}
+            </Text>
+          </View>
         </View>
       </View>
       <View className="flex-row items-center gap-2">

@@ -1,6 +1,11 @@
-import type { JobDetail } from '@rung/shared/jobs';
 import { appLinks } from '@rung/shared/links';
-import { asYearlyPay, EMPLOYMENT_TYPE_LABELS, formatPay, formatPlace } from '@rung/shared/vacancies';
+import {
+  asYearlyPay,
+  EMPLOYMENT_TYPE_LABELS,
+  formatPay,
+  formatPlace,
+  type Vacancy,
+} from '@rung/shared/vacancies';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { ReplyShare } from '@/components/hiring/reply-share';
@@ -26,7 +31,7 @@ function Fact({ icon, text, note }: { icon: IconName; text: string; note?: strin
 }
 
 /** The head of Job Detail: who is hiring, for what, where, for how much and until when. */
-export function JobSummary({ job }: { job: JobDetail }): ReactElement {
+export function JobSummary({ job }: { job: Vacancy }): ReactElement {
   const { organization, publishedAt, closesAt, status } = job;
   const pay = formatPay(job);
   const place = formatPlace(job);

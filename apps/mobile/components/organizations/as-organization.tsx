@@ -4,6 +4,7 @@ import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { EmptyCard, Loaded, Screen } from '@/components/kit';
 import { openPath } from '@/lib/navigation';
 import { useCurrentOrganization } from '@/lib/organizations';
+import { TeamInvitations } from './team-invitations';
 
 interface AsOrganizationProps {
   title: string;
@@ -17,6 +18,7 @@ export function AsOrganization({ title, children }: AsOrganizationProps): ReactE
   if (organization) return <Fragment key={organization.id}>{children(organization)}</Fragment>;
   return (
     <Screen eyebrow="Hire" title={title}>
+      <TeamInvitations />
       <Loaded read={read}>
         {() => (
           <EmptyCard

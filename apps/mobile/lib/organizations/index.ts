@@ -1,1 +1,2 @@
 export * from './current-organization';
+export * from './organizations';

@@ -2,11 +2,13 @@ import { z } from 'zod';
 import { clearable, instant, line, prose, webLink } from '../core';
 import { mediaUrl } from '../media';
 
+export const MAX_ORGANIZATION_DESCRIPTION = 5000;
+
 export const organizationName = line(2, 120);
 
 export const organizationChanges = z.object({
   name: organizationName.optional(),
-  description: prose(0, 5000).optional(),
+  description: prose(0, MAX_ORGANIZATION_DESCRIPTION).optional(),
   logoUrl: clearable(mediaUrl),
   location: clearable(line(1, 120)),
   website: clearable(webLink),

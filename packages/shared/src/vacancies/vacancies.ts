@@ -31,6 +31,7 @@ export const VACANCY_MOVES = {
 export type VacancyMove = keyof typeof VACANCY_MOVES;
 
 export const DEFAULT_REPLY_DAYS = 14;
+export const MAX_AD_TEXT = 20_000;
 export const MAX_FIELD_TAGS = 20;
 export const MAX_WANTED_SKILLS = 30;
 
@@ -39,8 +40,8 @@ export const vacancyTitle = line(2, 200);
 export const vacancyContent = z
   .object({
     title: vacancyTitle,
-    description: prose(0, 20_000),
-    requirements: prose(0, 20_000),
+    description: prose(0, MAX_AD_TEXT),
+    requirements: prose(0, MAX_AD_TEXT),
     fieldTags: nameList(MAX_FIELD_TAGS, 100),
     location: line(0, 200),
     remote: z.boolean(),
