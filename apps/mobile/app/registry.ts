@@ -1,4 +1,5 @@
 import { accountScreens } from './account/screens';
+import { candidateScreens } from './candidates/screens';
 import { chatScreens } from './chat/screens';
 import { feedScreens } from './feed/screens';
 import { hiringScreens } from './hiring/screens';
@@ -8,6 +9,7 @@ import { trackerScreens } from './tracker/screens';
 import { groupScreens } from './groups/screens';
 import { notificationScreens } from './notifications/screens';
 import { organizationScreens } from './organizations/screens';
+import { preferenceScreens } from './preferences/screens';
 import { recommendationScreens } from './recommendations/screens';
 import { safetyScreens } from './safety/screens';
 import { selfServiceScreens } from './self-service/screens';
@@ -21,6 +23,8 @@ export const SCREENS = {
   ...vacancyScreens,
   ...organizationScreens,
   ...hiringScreens,
+  ...candidateScreens,
+  ...preferenceScreens,
   ...searchScreens,
   ...chatScreens,
   ...groupScreens,

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { UnsentNote } from '@/components/apply/unsent-note';
+import { InvitationNotice } from '@/components/invitations/invitation-notice';
 import { JobActions, NotOpenBanner } from '@/components/jobs/job-actions';
 import { JobAd } from '@/components/jobs/job-ad';
 import { JobSummary } from '@/components/jobs/job-summary';
@@ -18,6 +19,7 @@ export default function JobDetailScreen({ vacancyId }: { vacancyId: string }): R
           <>
             <NotOpenBanner job={job} />
             {job.status === 'closed' && <UnsentNote vacancyId={job.id} />}
+            <InvitationNotice vacancyId={job.id} />
             <JobSummary job={job} />
             <JobAd job={job} />
           </>

@@ -6,7 +6,15 @@ import { FilterBar } from '@/components/jobs/filter-bar';
 import { JobCard } from '@/components/jobs/job-card';
 import { NoJobsCard } from '@/components/jobs/no-jobs-card';
 import { SaveSearchButton } from '@/components/jobs/save-search-button';
-import { Button, ListDetail, PagedList, Screen, ScreenHeading, SectionHeading } from '@/components/kit';
+import {
+  Button,
+  IconButton,
+  ListDetail,
+  PagedList,
+  Screen,
+  ScreenHeading,
+  SectionHeading,
+} from '@/components/kit';
 import { CorrectionNote } from '@/components/search/correction-note';
 import { LiveSearchBox } from '@/components/search/live-search-box';
 import { useJobChoices, useJobSearch, type JobsLink } from '@/lib/jobs';
@@ -28,14 +36,22 @@ export default function JobsScreen(link: JobsLink): ReactElement {
       <ScreenHeading
         title="Jobs"
         action={
-          <Button
-            label="My Applications"
-            icon="documents-outline"
-            variant="ghost"
-            size="small"
-            className="-mr-3"
-            onPress={() => openPath(appLinks.applications)}
-          />
+          <View className="shrink flex-row items-center">
+            <IconButton
+              label="Job preferences"
+              icon="options-outline"
+              tone="accent"
+              onPress={() => go('JobPreferences')}
+            />
+            <Button
+              label="My Applications"
+              icon="documents-outline"
+              variant="ghost"
+              size="small"
+              className="-mr-3"
+              onPress={() => openPath(appLinks.applications)}
+            />
+          </View>
         }
       />
       <LiveSearchBox

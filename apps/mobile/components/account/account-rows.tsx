@@ -10,6 +10,12 @@ export function AccountRows(): ReactElement {
   return (
     <>
       <IconRow
+        icon="options-outline"
+        label="Preferences and privacy"
+        detail="Open to work, and who can find you"
+        onPress={() => go('JobPreferences')}
+      />
+      <IconRow
         icon="mail-outline"
         label="Email"
         detail="Choose what we send you"

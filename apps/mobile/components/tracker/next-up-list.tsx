@@ -1,6 +1,7 @@
 import type { Side } from '@rung/shared/applications';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { InvitationAnswers } from '@/components/invitations/invitation-notice';
 import { Button, Card, IconRow, SectionHeading } from '@/components/kit';
 import { openPath } from '@/lib/navigation';
 import { describeStep, useNextUp } from '@/lib/tracker';
@@ -48,6 +49,9 @@ export function NextUpList({
                 detail={side === 'admin' ? `${item.party} · ${item.title}` : `${item.title} · ${item.party}`}
                 onPress={() => openPath(item.targetPath)}
               />
+              {item.kind === 'invitation' && item.vacancyId ? (
+                <InvitationAnswers vacancyId={item.vacancyId} className="pb-2 pl-16 pr-4" />
+              ) : null}
             </View>
           ))}
         </View>

@@ -1,6 +1,7 @@
 import type { Opportunity } from '@rung/shared/opportunities';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { DeclineButton } from '@/components/invitations/invitation-notice';
 import { Avatar, Button, Card, Chip, ChipRow, Icon, STATUS_TONES, StatusPill, Text } from '@/components/kit';
 import { go } from '@/lib/navigation';
 import { formatDay } from '@/lib/time';
@@ -59,6 +60,9 @@ export function OpportunityCard({
           <Text variant="small" className="flex-1">
             {whenAndWhere(job)}
           </Text>
+          {job.vacancyId && job.invitedAt ? (
+            <DeclineButton vacancyId={job.vacancyId} className="-mx-2 -my-1.5" />
+          ) : null}
           {action && (
             <Button
               {...action}

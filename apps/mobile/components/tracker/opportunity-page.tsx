@@ -1,6 +1,7 @@
 import type { OpportunityDetail } from '@rung/shared/opportunities';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { InvitationNotice } from '@/components/invitations/invitation-notice';
 import { isFinal, Loaded, Prose, Screen } from '@/components/kit';
 import type { Read } from '@/lib/api';
 import { useWide } from '@/lib/theme';
@@ -30,6 +31,7 @@ function Sections({ detail }: { detail: OpportunityDetail }): ReactElement {
   return (
     <View className="gap-3">
       <OpportunityHeader job={job} />
+      {job.vacancyId && job.invitedAt ? <InvitationNotice vacancyId={job.vacancyId} /> : null}
       <FollowUpCard job={job} />
       <View className={wide ? 'flex-row items-start gap-3' : 'gap-3'}>
         <View className={column}>

@@ -39,6 +39,8 @@ export const nextUpItem = nextStep.extend({
   title: z.string(),
   /** The other side: the organization for a member, the applicant for an admin. */
   party: z.string(),
+  /** Null for an outside job. */
+  vacancyId: z.string().nullable(),
   targetPath: z.string(),
 });
 export type NextUpItem = z.output<typeof nextUpItem>;

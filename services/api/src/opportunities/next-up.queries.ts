@@ -18,7 +18,7 @@ export interface Step {
   title: string;
   party: string;
 }
-export type OwnStep = Step & { opportunityId: string };
+export type OwnStep = Step & { opportunityId: string; vacancyId: string | null };
 export type AdminStep = Step & { vacancyId: string; applicationId: string };
 
 const stillAhead = (): SQL => sql`i.starts_at + i.minutes * interval '1 minute' > ${now()}`;
@@ -71,7 +71,7 @@ function stepsOf(chosen: SQL): SQL {
       where o.live and o.replied_at is null and o.reply_due_at is not null
     )
     select s.kind, s.id, to_json(s.at) as at, s.detail, s.rank, s.at as due,
-      o.id as "opportunityId", o.title, o.organization as party
+      o.id as "opportunityId", o.vacancy_id as "vacancyId", o.title, o.organization as party
     from steps s join own o on o.id = s.opportunity_id`;
 }
 

@@ -5,7 +5,7 @@ import { appLinks } from '@rung/shared/links';
 import { pageByRank } from '../platform/database/ranked-paging';
 import { NextUpQueries, type Step } from './next-up.queries';
 
-export type LinkedStep = Step & { targetPath: string };
+export type LinkedStep = Step & { vacancyId: string | null; targetPath: string };
 
 @Injectable()
 export class NextUpService {

@@ -4,6 +4,7 @@ import { OperatorError } from '../platform/operator-error';
 import { MemberService } from '../profiles/members.service';
 import { members } from '../profiles/profiles.tables';
 import { plantApplications } from './plant-applications';
+import { plantCandidates } from './plant-candidates';
 import { plantCorrespondence } from './plant-correspondence';
 import { plantEmployers } from './plant-employers';
 import { plantHiring, plantQuestions } from './plant-hiring';
@@ -28,6 +29,7 @@ const PLANTERS: Planter[] = [
   plantHiring,
   plantSavedSearches,
   plantTeams,
+  plantCandidates,
 ];
 
 /** Fills an empty database, all or nothing. One that already has the sample world is left as it is. */

@@ -1,0 +1,112 @@
+import { snapshotOf } from '@rung/shared/applications';
+import type { Candidate } from '@rung/shared/candidates';
+import { EMPLOYMENT_TYPE_LABELS } from '@rung/shared/vacancies';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { SnapshotView } from '@/components/applications/snapshot-view';
+import { ContactActions, SortingActions } from '@/components/candidates/candidate-actions';
+import { CandidateHistory } from '@/components/candidates/candidate-history';
+import { CandidateMarks, describeCandidate } from '@/components/candidates/candidate-marks';
+import { CandidateNotes } from '@/components/candidates/candidate-notes';
+import { MatchCriteria } from '@/components/candidates/match-parts';
+import { Avatar, Card, isFinal, Loaded, Screen, Text } from '@/components/kit';
+import { useCandidate, useCandidateProfile, type CandidateLink, type Yardstick } from '@/lib/candidates';
+import { useNameMask, useShownPerson } from '@/lib/hiring/hidden-names';
+
+function describeWants({ wants }: Candidate): string {
+  if (!wants) return '';
+  const types = wants.types.map((type) => EMPLOYMENT_TYPE_LABELS[type]);
+  return [...wants.places, ...(wants.remote ? ['Remote'] : []), ...types].join(' · ');
+}
+
+function Summary({ candidate, ...yardstick }: Yardstick & { candidate: Candidate }): ReactElement {
+  const { displayName, photoUrl, headline } = useShownPerson(candidate.member);
+  const wants = describeWants(candidate);
+  return (
+    <Card stripe="accent">
+      <View className="flex-row items-center gap-3">
+        <Avatar name={displayName} url={photoUrl} size={56} />
+        <View className="flex-1">
+          <Text variant="title" level={1}>
+            {displayName}
+          </Text>
+          {headline ? <Text>{headline}</Text> : null}
+          <Text variant="caption">{describeCandidate(candidate)}</Text>
+        </View>
+      </View>
+      <CandidateMarks candidate={candidate} vacancyId={yardstick.vacancyId} />
+      {wants ? (
+        <Text variant="caption" tone="body">
+          Looking for: {wants}
+        </Text>
+      ) : null}
+      <SortingActions candidate={candidate} {...yardstick} />
+    </Card>
+  );
+}
+
+function Field({
+  candidate: { userId, fieldId, fieldName, member },
+}: {
+  candidate: Candidate;
+}): ReactElement {
+  const read = useCandidateProfile(userId);
+  const mask = useNameMask(member);
+  return (
+    <Loaded read={read} skeletonRows={1}>
+      {({ fields, summary }) => {
+        const entries = fields.find(({ id }) => id === fieldId)?.entries ?? [];
+        const details = {
+          headline: '',
+          location: null,
+          links: [],
+          phone: null,
+          contactEmail: null,
+          summary: summary && mask(summary),
+        };
+        return (
+          <Card>
+            <Text variant="heading" level={2}>
+              {fieldName}
+            </Text>
+            <SnapshotView snapshot={snapshotOf(details, fieldName, entries)} />
+            {entries.length === 0 && <Text tone="muted">They have added nothing to this field yet.</Text>}
+          </Card>
+        );
+      }}
+    </Loaded>
+  );
+}
+
+export default function CandidateScreen(link: CandidateLink): ReactElement {
+  const read = useCandidate(link);
+  const { orgId, vacancyId } = link;
+  return (
+    <Screen
+      footer={
+        read.data &&
+        !isFinal(read.error) && <ContactActions candidate={read.data} orgId={orgId} vacancyId={vacancyId} />
+      }
+      onRefresh={read.refetch}
+    >
+      <Loaded read={read}>
+        {(candidate) => (
+          <>
+            <Summary candidate={candidate} orgId={orgId} vacancyId={vacancyId} />
+            {candidate.match.criteria.length > 0 && (
+              <Card>
+                <Text variant="heading" level={2}>
+                  {vacancyId ? 'How they match' : 'What your search found'}
+                </Text>
+                <MatchCriteria criteria={candidate.match.criteria} />
+              </Card>
+            )}
+            <CandidateHistory candidate={candidate} />
+            <Field candidate={candidate} />
+            <CandidateNotes orgId={orgId} userId={candidate.userId} />
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,10 @@
+import { screen } from '@/lib/navigation';
+
+export const preferenceScreens = {
+  JobPreferences: screen({
+    path: '/settings/job-preferences',
+    title: 'Preferences and privacy',
+    menu: { section: 'Find work', icon: 'options' },
+    load: () => import('./preferences-screen'),
+  }),
+};
