@@ -29,7 +29,7 @@ test('acceptance 6: opening makes an application viewed, and shortlisting tells 
   const { admin, vacancy, applicants, list } = await vacancyWith(world, ['Ann Reed']);
   const [ann] = applicants;
   const page = await openAs(admin, list);
-  const card = page.getByRole('button', { name: 'Review Ann Reed' });
+  const card = page.getByRole('button', { name: /^Ann Reed/ });
   await expect(card).toContainText('Submitted');
   await expectAccessible(page);
   expect(await ann.status()).toBe('submitted');
@@ -50,7 +50,7 @@ test('everyone waiting is answered at once, after a first try is taken back', as
   const [ann, bo, cy] = applicants;
   const page = await openAs(admin, list);
   const press = (name: string) => page.getByRole('button', { name, exact: true }).click();
-  await page.getByRole('button', { name: 'Review Cy Dunn' }).waitFor();
+  await page.getByRole('button', { name: /^Cy Dunn/ }).waitFor();
   // The time to undo must not run out on a slow machine.
   await page.clock.install();
 
@@ -85,7 +85,7 @@ test('at a desk, keys review one after another, and leaving the app sends the la
   const page = await openAs(admin, `${list}?status=submitted`, WIDE);
   await page.getByRole('button', { name: 'Start reviewing' }).click();
   await expect(page.getByRole('heading', { name: 'Bo Chen' })).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Review Bo Chen' })).toBeHidden();
+  await expect(page.getByRole('button', { name: /^Bo Chen/ })).toBeHidden();
 
   await page.keyboard.press('s');
   await expect(page.getByRole('heading', { name: 'Ann Reed' })).toBeVisible();
@@ -96,4 +96,25 @@ test('at a desk, keys review one after another, and leaving the app sends the la
   await page.goto('about:blank');
 
   await expect.poll(() => Promise.all([ann.status(), bo.status()])).toEqual(['rejected', 'shortlisted']);
+});
+
+test('a note and a rating show on the card, and closing answers whoever still waits', async ({
+  world,
+  openAs,
+}) => {
+  const { admin, applicants, list } = await vacancyWith(world, ['Ann Reed']);
+  const page = await openAs(admin, `${list}/${applicants[0].applicationId}`, WIDE);
+  await page.getByRole('radio', { name: '4 stars' }).click();
+  await page.getByRole('textbox', { name: 'Note for the team' }).pressSequentially('Ask for references');
+  await page.getByRole('button', { name: 'Add note' }).click();
+  await expect(page.getByRole('button', { name: /^Ann Reed/ })).toContainText(/Viewed.*4\.0.*1 note/);
+
+  await page.getByRole('button', { name: 'More for this vacancy' }).click();
+  await shown(page, 'Close vacancy').click();
+  await expect(page.getByRole('dialog')).toContainText('1 applicant still waiting');
+  await page.getByRole('radio', { name: 'Reject them all' }).click();
+  await page.getByRole('button', { name: 'Close and reject 1' }).click();
+
+  await expect(shown(page, 'Nothing left to decide')).toBeVisible();
+  expect(await applicants[0].status()).toBe('rejected');
 });

@@ -870,8 +870,8 @@ CREATE INDEX "application_moves_actor_id_index" ON "application_moves" USING btr
 CREATE UNIQUE INDEX "applications_one_live_index" ON "applications" USING btree ("user_id","vacancy_id") WHERE "applications"."status" <> 'withdrawn';--> statement-breakpoint
 CREATE INDEX "applications_user_id_created_at_id_index" ON "applications" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "applications_vacancy_id_created_at_id_index" ON "applications" USING btree ("vacancy_id","created_at","id");--> statement-breakpoint
-CREATE INDEX "applications_vacancy_id_status_index" ON "applications" USING btree ("vacancy_id","status");--> statement-breakpoint
-CREATE INDEX "applications_org_id_status_index" ON "applications" USING btree ("org_id","status");--> statement-breakpoint
+CREATE INDEX "applications_vacancy_id_status_user_id_index" ON "applications" USING btree ("vacancy_id","status","user_id");--> statement-breakpoint
+CREATE INDEX "applications_org_id_status_user_id_index" ON "applications" USING btree ("org_id","status","user_id");--> statement-breakpoint
 CREATE INDEX "applications_field_id_index" ON "applications" USING btree ("field_id");--> statement-breakpoint
 CREATE INDEX "applications_remind_at_index" ON "applications" USING btree ("remind_at") WHERE "applications"."remind_at" is not null;--> statement-breakpoint
 CREATE INDEX "applications_reply_due_at_index" ON "applications" USING btree ("reply_due_at") WHERE not "applications"."reply_tallied";--> statement-breakpoint

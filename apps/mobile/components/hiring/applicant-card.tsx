@@ -61,7 +61,6 @@ export function ApplicantCard({
   );
   return (
     <Card
-      label={`Review ${who}`}
       onPress={onOpen}
       stripe={STATUS_TONES[status]}
       selected={isOpen}

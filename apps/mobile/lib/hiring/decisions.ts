@@ -6,7 +6,7 @@ import {
   type Decision,
 } from '@rung/shared/applications';
 import type { RouteInput } from '@rung/shared/core';
-import { type DecisionsReport, hiringRoutes, MAX_DECISIONS } from '@rung/shared/hiring';
+import { type DecisionsReport, hiringRoutes } from '@rung/shared/hiring';
 import { useCallback, useEffect } from 'react';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
@@ -17,6 +17,8 @@ import { enqueue, useQueued } from '../outbox';
 import { pathsAfterMove } from '.';
 
 const UNDO_MS = 6000;
+/** A request is one transaction, and a short one keeps the server answering others. */
+const BATCH = 25;
 /** The decision that can still be taken back is kept as a draft, so that it outlives the app. */
 const HELD = 'held-decision';
 
@@ -42,10 +44,10 @@ function requestsFor({
   status,
   message,
 }: Verdict): RouteInput<typeof hiringRoutes.decide>[] {
-  return Array.from({ length: Math.ceil(applicationIds.length / MAX_DECISIONS) }, (_, part) => ({
+  return Array.from({ length: Math.ceil(applicationIds.length / BATCH) }, (_, part) => ({
     params: { id: vacancyId },
     body: {
-      applicationIds: applicationIds.slice(part * MAX_DECISIONS, (part + 1) * MAX_DECISIONS),
+      applicationIds: applicationIds.slice(part * BATCH, (part + 1) * BATCH),
       status,
       message,
     },

@@ -1,7 +1,13 @@
-import { applicationRoutes } from '@rung/shared/applications';
-import { type applicantQuery, hiringRoutes, teamReviewRoutes } from '@rung/shared/hiring';
-import type { HiringOverview, ReplyRecord, TeamRecord, VacancyFunnel } from '@rung/shared/hiring';
-import type { ApplicationDetail } from '@rung/shared/applications';
+import { type ApplicationDetail, applicationRoutes } from '@rung/shared/applications';
+import {
+  type applicantQuery,
+  type HiringOverview,
+  hiringRoutes,
+  type ReplyRecord,
+  type TeamRecord,
+  teamReviewRoutes,
+  type VacancyFunnel,
+} from '@rung/shared/hiring';
 import type { z } from 'zod';
 import {
   call,

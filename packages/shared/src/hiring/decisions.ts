@@ -2,7 +2,6 @@ import { z } from 'zod';
 import { APPLICATION_STATUSES, type Decision, DECISIONS } from '../applications';
 import { clearable, prose, recordId } from '../core';
 
-/** One request is one transaction, so the app sends a larger selection in several. */
 export const MAX_DECISIONS = 100;
 export const MAX_SELECTION = 5000;
 export const MAX_DECISION_MESSAGE = 2000;

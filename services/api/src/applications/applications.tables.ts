@@ -49,8 +49,8 @@ export const applications = pgTable(
       .where(sql`${table.status} <> 'withdrawn'`),
     index().on(table.userId, table.createdAt, table.id),
     index().on(table.vacancyId, table.createdAt, table.id),
-    index().on(table.vacancyId, table.status),
-    index().on(table.orgId, table.status),
+    index().on(table.vacancyId, table.status, table.userId),
+    index().on(table.orgId, table.status, table.userId),
     index().on(table.fieldId),
     index()
       .on(table.remindAt)

@@ -1,9 +1,9 @@
 import { APPLICATION_STATUS_LABELS, formatAnswer } from '@rung/shared/applications';
 import type { Question } from '@rung/shared/vacancies';
 import { writeCsv } from '../tables';
-import type { ApplicantRow } from './applicants.queries';
+import type { ApplicantRecord } from './applicants.queries';
 
-type Cell = (row: ApplicantRow) => string | number | Date | null;
+type Cell = (row: ApplicantRecord) => string | number | Date | null;
 
 const COLUMNS: [string, Cell][] = [
   ['Name', ({ applicant }) => applicant.displayName],
@@ -29,7 +29,7 @@ function answerColumn({ text }: Question, place: number): [string, Cell] {
   return [text, cell];
 }
 
-export function applicantsCsv(questions: Question[], applicants: ApplicantRow[]): string {
+export function applicantsCsv(questions: Question[], applicants: ApplicantRecord[]): string {
   const columns = [...COLUMNS, ...questions.map(answerColumn)];
   return writeCsv(
     columns.map(([heading]) => heading),

@@ -20,7 +20,7 @@ import { type ApplicantScope, countsFrom, matching, replyOwed, teamRating } from
 import { teamNotes } from './hiring.tables';
 
 export type NamedApplication = ApplicationRow & { applicant: MemberSummary };
-export type ApplicantRow = NamedApplication & {
+export type ApplicantRecord = NamedApplication & {
   rating: number | null;
   noteCount: number;
   snapshot: ProfileSnapshot;
@@ -49,7 +49,7 @@ const RANKS: Record<Exclude<ApplicantOrder, 'newest'>, SQL<number>> = {
 export class ApplicantQueries {
   constructor(private readonly db: Database) {}
 
-  page(scope: ApplicantScope, query: ApplicantQuery): Promise<Page<ApplicantRow>> {
+  page(scope: ApplicantScope, query: ApplicantQuery): Promise<Page<ApplicantRecord>> {
     return query.sort === 'newest' ? this.newest(scope, query) : this.ranked(scope, query, RANKS[query.sort]);
   }
 
@@ -73,7 +73,7 @@ export class ApplicantQueries {
     return rows.map(({ id }) => id);
   }
 
-  all(scope: ApplicantScope, filters: ApplicantFilters): Promise<ApplicantRow[]> {
+  all(scope: ApplicantScope, filters: ApplicantFilters): Promise<ApplicantRecord[]> {
     return this.db.orm
       .select(applicantColumns)
       .from(applications)
@@ -93,7 +93,7 @@ export class ApplicantQueries {
       .for('no key update', { of: applications });
   }
 
-  private async newest(scope: ApplicantScope, query: ApplicantQuery): Promise<Page<ApplicantRow>> {
+  private async newest(scope: ApplicantScope, query: ApplicantQuery): Promise<Page<ApplicantRecord>> {
     const rows = await this.db.orm
       .select(applicantColumns)
       .from(applications)
@@ -109,7 +109,7 @@ export class ApplicantQueries {
     scope: ApplicantScope,
     query: ApplicantQuery,
     rank: SQL<number>,
-  ): Promise<Page<ApplicantRow>> {
+  ): Promise<Page<ApplicantRecord>> {
     const last = query.cursor ? readCursor(query.cursor, rankPosition) : undefined;
     const after = last && sql`(${rank}, ${applications.id}) < (${last[0]}::float8, ${last[1]}::uuid)`;
     const top = this.db.orm

@@ -7,7 +7,7 @@ import { ApplicationFits } from '../matching/application-fits';
 import { Matcher } from '../matching/matcher';
 import { VacancyService } from '../vacancies/vacancies.service';
 import { applicantsCsv } from './applicants-csv';
-import { ApplicantQueries, type ApplicantRow } from './applicants.queries';
+import { ApplicantQueries, type ApplicantRecord } from './applicants.queries';
 
 @Injectable()
 export class ApplicantService {
@@ -23,7 +23,7 @@ export class ApplicantService {
     adminId: string,
     vacancyId: string,
     query: ApplicantQuery,
-  ): Promise<Page<ApplicantRow & { match: Match }> & { counts: StatusCounts }> {
+  ): Promise<Page<ApplicantRecord & { match: Match }> & { counts: StatusCounts }> {
     const scope = { adminId, vacancy: await this.vacancies.administered(adminId, vacancyId) };
     if (query.sort === 'fit') await this.fits.refresh(scope.vacancy);
     const [page, counts] = await Promise.all([
