@@ -20,6 +20,7 @@
       body {
         overflow: hidden;
         background: rgb(var(--page));
+        word-spacing: 0.05em;
         -webkit-font-smoothing: antialiased;
       }
       #root {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
-import { CountBadge, Icon, labelWithBadge, Text } from '@/components/kit';
+import { CountBadge, Icon, Text } from '@/components/kit';
 import { goToDestination } from '@/lib/navigation';
 import type { MenuScreen } from './menu-entries';
 
@@ -29,7 +29,6 @@ export function ScreenLink({
   );
   const control = {
     role,
-    'aria-label': labelWithBadge(title, badge),
     'aria-selected': role === 'tab' ? selected : undefined,
     onPress: () => {
       onOpen?.();
@@ -56,7 +55,6 @@ export function ScreenLink({
     >
       <View className={`h-7 w-14 items-center justify-center rounded-full ${selected ? 'bg-accent/10' : ''}`}>
         {glyph}
-        <CountBadge count={badge} className="absolute -top-1 left-8" />
       </View>
       <Text
         variant="small"
@@ -67,6 +65,7 @@ export function ScreenLink({
       >
         {title}
       </Text>
+      <CountBadge count={badge} className="absolute left-1/2 top-0.5 ml-1" />
     </Pressable>
   );
 }

@@ -5,7 +5,7 @@ import { CountBadge, Icon, labelWithBadge, type IconName } from './icon';
 import { Text, type TextTone } from './text';
 
 const VARIANTS = {
-  primary: ['border-accent bg-accent hover:opacity-90', 'on-accent'],
+  primary: ['border-accent bg-accent hover:border-heading', 'on-accent'],
   secondary: ['border-line bg-card hover:bg-field', 'heading'],
   tinted: ['border-transparent bg-accent/10 hover:border-accent', 'accent'],
   ghost: ['border-transparent hover:bg-accent/10', 'accent'],

@@ -39,19 +39,19 @@ export function Card({
       className={`overflow-hidden rounded-lg border bg-card ${selected ? 'border-accent' : 'border-line'} ${className}`}
     >
       {stripe && <View className={`h-[3px] ${TONE_FILLS[stripe]}`} />}
-      {onPress ? (
-        <Pressable
-          role="button"
-          aria-label={label}
-          onPress={onPress}
-          className={`${body} hover:bg-accent/5 active:bg-accent/10`}
-        >
-          {children}
-        </Pressable>
-      ) : (
-        <View className={body}>{children}</View>
-      )}
-      {corner ? <View className="absolute right-1.5 top-2 flex-row">{corner}</View> : null}
+      <View className={body}>
+        {/* Laid over the content, not around it: a screen reader skips whatever is inside a labelled button. */}
+        {onPress && (
+          <Pressable
+            role="button"
+            aria-label={label}
+            onPress={onPress}
+            className="absolute inset-0 z-10 hover:bg-accent/5 active:bg-accent/10"
+          />
+        )}
+        {children}
+      </View>
+      {corner ? <View className="absolute right-1.5 top-2 z-20 flex-row">{corner}</View> : null}
       {footer ? (
         <View className="min-h-11 flex-row flex-wrap items-center justify-between gap-2 border-t border-line px-4 py-1.5">
           {footer}

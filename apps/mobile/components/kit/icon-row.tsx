@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
-import { CountBadge, Icon, IconTile, labelWithBadge, type IconName } from './icon';
+import { CountBadge, Icon, IconTile, type IconName } from './icon';
 import { Text } from './text';
 import type { Tone } from './tones';
 
@@ -47,7 +47,6 @@ export function IconRow({
       {onPress ? (
         <Pressable
           role="button"
-          aria-label={labelWithBadge(detail ? `${label}, ${detail}` : label, badge)}
           onPress={() => void onPress()}
           className={`${layout} hover:bg-accent/5 active:bg-accent/10`}
         >

@@ -39,6 +39,9 @@ export function IconTile({
   );
 }
 
+const badgeFigure = (count: number): string => (count > 99 ? '99+' : String(count));
+const unreadWords = (count: number): string => `${badgeFigure(count)} unread`;
+
 export function CountBadge({
   count,
   className = '',
@@ -48,14 +51,18 @@ export function CountBadge({
 }): ReactElement | null {
   if (!count) return null;
   return (
-    <View aria-hidden className={`min-w-[18px] items-center rounded-full bg-danger px-1 py-px ${className}`}>
+    <View
+      role="img"
+      aria-label={unreadWords(count)}
+      className={`min-w-[18px] items-center rounded-full bg-danger px-1 py-px ${className}`}
+    >
       <Text variant="small" weight="bold" tone="on-accent" maxFontSizeMultiplier={1.2}>
-        {count > 99 ? '99+' : count}
+        {badgeFigure(count)}
       </Text>
     </View>
   );
 }
 
 export function labelWithBadge(label: string, count: number | undefined): string {
-  return count ? `${label}, ${count} unread` : label;
+  return count ? `${label}, ${unreadWords(count)}` : label;
 }

@@ -26,8 +26,8 @@ const WEIGHTS = {
 type Weight = keyof typeof WEIGHTS;
 
 const VARIANTS = {
-  display: ['text-[30px] leading-[36px] tracking-[-0.5px]', 'extrabold', 'heading'],
-  title: ['text-[24px] leading-[30px] tracking-[-0.3px]', 'extrabold', 'heading'],
+  display: ['text-[30px] leading-[36px]', 'extrabold', 'heading'],
+  title: ['text-[24px] leading-[30px]', 'extrabold', 'heading'],
   heading: ['text-[17px] leading-[23px]', 'bold', 'heading'],
   strong: ['text-[15px] leading-[21px]', 'semibold', 'heading'],
   body: ['text-[15px] leading-[22px]', 'regular', 'body'],
