@@ -6,6 +6,8 @@ packages:
 
 # `pnpm run` installs first, so one npm command works on a fresh clone.
 verifyDepsBeforeRun: install
+# An install from Git starts with npm's own node_modules, which pnpm must replace unasked.
+confirmModulesPurge: false
 savePrefix: ''
 
 # Each of these ships its binary in the package, or only phones home.

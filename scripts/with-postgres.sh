@@ -18,4 +18,6 @@ postgres_tool initdb -D data -U rung -A trust -E UTF8 --locale=C.UTF-8 --no-sync
 postgres_tool pg_ctl -D data -l log -w start \
   -o "-p $port -k $folder -c listen_addresses=127.0.0.1 -c max_connections=200 -c shared_buffers=512MB"
 
-TEST_DATABASE_URL="postgres://rung@127.0.0.1:$port/postgres" "$@"
+export TEST_DATABASE_URL="postgres://rung@127.0.0.1:$port/postgres"
+export TEST_DATABASE_RESTART="cd $folder && ${as_owner[*]-} $programs/pg_ctl -D data -l log -m immediate -w restart"
+"$@"

@@ -17,7 +17,14 @@ function refuseDamaged(): never {
 
 async function unpack(file: string, cwd: string): Promise<Manifest> {
   const { extract } = await import('tar');
-  await extract({ file, cwd, strict: true, filter: (_, entry) => 'type' in entry && entry.type === 'File' });
+  // Synchronous, so that nothing is still being written when a damaged file is cleared away.
+  extract({
+    sync: true,
+    file,
+    cwd,
+    strict: true,
+    filter: (_, entry) => 'type' in entry && entry.type === 'File',
+  });
   return manifest.parse(JSON.parse(await readFile(join(cwd, MANIFEST), 'utf8')));
 }
 

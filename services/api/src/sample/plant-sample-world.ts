@@ -11,6 +11,7 @@ import { plantHiring, plantQuestions } from './plant-hiring';
 import { plantMailChoices } from './plant-mail-choices';
 import { plantOpportunities } from './plant-opportunities';
 import { plantMembers } from './plant-members';
+import { plantReports } from './plant-reports';
 import { plantSavedSearches } from './plant-saved-searches';
 import { plantPosts } from './plant-posts';
 import { plantTeams } from './plant-teams';
@@ -23,6 +24,7 @@ const PLANTERS: Planter[] = [
   plantEmployers,
   plantPosts,
   plantCorrespondence,
+  plantReports,
   plantQuestions,
   plantApplications,
   plantOpportunities,

@@ -4,6 +4,7 @@ import { sql } from 'drizzle-orm';
 import { strFromU8, unzipSync } from 'fflate';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { Member, SMALL_PDF } from '../../test/client';
+import { sampleMember } from '../../test/route-examples';
 import { useServer } from '../../test/test-server';
 import { Database } from '../platform/database/database';
 import { Settings } from '../platform/settings';
@@ -16,11 +17,6 @@ const storedFiles = () => readdirSync(server.app.get(Settings).folder('files'));
 
 // The sample accounts have used every feature, which makes them the hardest to export and to erase.
 beforeAll(() => plantSampleWorld(server.app));
-
-async function sampleMember(audience) {
-  const credentials = { email: SAMPLE_ACCOUNTS[audience].email, password: SAMPLE_PASSWORD };
-  return new Member(server.url, credentials, await server.visitor.ok('POST', '/auth/signin', credentials));
-}
 
 async function tablesMentioning(traces) {
   const mentioning = [];
@@ -58,7 +54,7 @@ test('without a mail server, asking for a reset says so', async () => {
 });
 
 test("the archive holds the member's records and files", async () => {
-  const seeker = await sampleMember('seeker');
+  const seeker = await sampleMember(server, 'seeker');
   const { url } = await seeker.upload(SMALL_PDF, 'Lebenslauf: Ü.pdf');
   const archive = unzipSync(new Uint8Array(await (await seeker.fetch('/me/data.zip')).arrayBuffer()));
   const records = (name) => JSON.parse(strFromU8(archive[`${name}.json`]));
@@ -72,7 +68,7 @@ describe('deleting an account', () => {
   test.each(['seeker', 'professional', 'employer'])(
     'leaves nothing of the %s in any table or file',
     async (audience) => {
-      const member = await sampleMember(audience);
+      const member = await sampleMember(server, audience);
       await member.ok('POST', '/posts', { text: 'Goodbye' }, { 'Idempotency-Key': 'last' });
       await member.upload();
       const ownFiles = await rows(
