@@ -1,5 +1,6 @@
 import { useHeldDecisionDelivery } from '@/lib/hiring/decisions';
 import { useMessageDelivery, useThreadUpdates } from '@/lib/chat';
+import { useReviewAfterOnboarding } from '@/lib/cvs/review-after-onboarding';
 import { useLiveUpdates } from '@/lib/live';
 import { useFreshMember } from '@/lib/session/use-fresh-member';
 import { useDeviceReminders } from '@/lib/tracker/reminders';
@@ -7,6 +8,7 @@ import { useDeviceReminders } from '@/lib/tracker/reminders';
 /** What runs for as long as a member is signed in, whichever screen is showing: a line per hook. */
 export function useMemberServices(): void {
   useFreshMember();
+  useReviewAfterOnboarding();
   useDeviceReminders();
   useHeldDecisionDelivery();
   useLiveUpdates();

@@ -10,6 +10,7 @@ import { groupScreens } from './groups/screens';
 import { notificationScreens } from './notifications/screens';
 import { organizationScreens } from './organizations/screens';
 import { preferenceScreens } from './preferences/screens';
+import { profileScreens } from './profile/screens';
 import { recommendationScreens } from './recommendations/screens';
 import { safetyScreens } from './safety/screens';
 import { selfServiceScreens } from './self-service/screens';
@@ -30,6 +31,7 @@ export const SCREENS = {
   ...groupScreens,
   ...recommendationScreens,
   ...notificationScreens,
+  ...profileScreens,
   ...accountScreens,
   ...selfServiceScreens,
   ...safetyScreens,

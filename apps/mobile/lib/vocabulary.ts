@@ -8,3 +8,4 @@ function completing(kind: (typeof VOCABULARY_KINDS)[number]): (typed: string) =>
 
 export const suggestSkills = completing('skill');
 export const suggestTags = completing('tag');
+export const suggestFields = completing('field');

@@ -2,17 +2,19 @@ import { AUDIENCES, MAX_FIELDS, MAX_INTERESTS, memberRoutes, onboardingInput } f
 import { useState, type ReactElement } from 'react';
 import { AUDIENCE_CHOICES } from '@/components/account/audiences';
 import { WelcomeFrame } from '@/components/account/welcome-frame';
+import { StartFromCv } from '@/components/cvs/start-from-cv';
 import { Button, ProgressBar } from '@/components/kit';
 import { ChoiceField, FormError, TagsField, TextField } from '@/components/kit/fields';
 import { call } from '@/lib/api';
 import { useSchemaForm } from '@/lib/forms';
 import { signOut, updateMember } from '@/lib/session';
+import { suggestFields } from '@/lib/vocabulary';
 
 const AUDIENCE_OPTIONS = AUDIENCES.map((value) => ({ value, ...AUDIENCE_CHOICES[value] }));
 
 export default function OnboardingScreen(): ReactElement {
   const [step, setStep] = useState<1 | 2>(1);
-  const { control, submit, trigger, formState } = useSchemaForm(onboardingInput, {
+  const { control, submit, trigger, setValue, formState } = useSchemaForm(onboardingInput, {
     defaultValues: { displayName: '', headline: '', fields: [], interests: [], audience: 'seeker' },
     draftKey: 'onboarding',
   });
@@ -30,6 +32,12 @@ export default function OnboardingScreen(): ReactElement {
         subtitle="This is how people will see you. You can change all of it later."
       >
         {progress}
+        <StartFromCv
+          onRead={({ displayName, headline }) => {
+            if (displayName) setValue('displayName', displayName, { shouldValidate: true });
+            if (headline) setValue('headline', headline);
+          }}
+        />
         <TextField
           control={control}
           name="displayName"
@@ -63,6 +71,7 @@ export default function OnboardingScreen(): ReactElement {
         name="fields"
         label="Professional fields"
         limit={MAX_FIELDS}
+        suggest={suggestFields}
         placeholder="Nursing, Carpentry, Data Analysis"
         hint="Add at least one. Each gets its own tab on your profile."
       />

@@ -1,0 +1,2 @@
+export * from './import-review';
+export * from './saved-cvs';
