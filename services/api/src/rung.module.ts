@@ -34,6 +34,7 @@ import { SavedSearchesModule } from './saved-searches/saved-searches.module';
 import { SearchIndexModule } from './search-index/search-index.module';
 import { SearchModule } from './search/search.module';
 import { SocketModule } from './socket/socket.module';
+import { TodayModule } from './today/today.module';
 import { TrackerFilesModule } from './tracker-files/tracker-files.module';
 import { TeamsModule } from './teams/teams.module';
 import { SuggestedJobsModule } from './suggested-jobs/suggested-jobs.module';
@@ -79,6 +80,7 @@ import { VacancyImportModule } from './vacancy-import/vacancy-import.module';
     InvitationsModule,
     CandidatesModule,
     PagesModule,
+    TodayModule,
     PublicPagesModule,
     ModerationModule,
     SelfServiceModule,

@@ -3,11 +3,11 @@ import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { OrganizationsToFollow, PeopleToFollow } from '@/components/follows/follow-suggestions';
 import { ArrivalOffer } from '@/components/jobs/arrival-offer';
-import { Banner, PagedList, Screen, ScreenHeading } from '@/components/kit';
+import { Banner, PagedList, Screen } from '@/components/kit';
 import { PostCard } from '@/components/posts/post-card';
 import { PostStarter } from '@/components/posts/post-starter';
+import { TodayPanel } from '@/components/today/today-panel';
 import { useFeed } from '@/lib/posts';
-import { useMember } from '@/lib/session';
 
 type Row = Post | 'people' | 'organizations';
 
@@ -24,7 +24,6 @@ function FeedRow({ row }: { row: Row }): ReactElement {
 }
 
 export default function FeedScreen(): ReactElement {
-  const { displayName } = useMember();
   const feed = useFeed();
   const rows = useMemo(() => withSuggestions(feed.items), [feed.items]);
   return (
@@ -36,8 +35,8 @@ export default function FeedScreen(): ReactElement {
         renderItem={(row) => <FeedRow row={row} />}
         header={
           <>
-            <ScreenHeading eyebrow="Feed" title={`Hello, ${displayName}`} />
             <ArrivalOffer />
+            <TodayPanel />
             <PostStarter />
           </>
         }

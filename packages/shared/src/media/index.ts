@@ -11,6 +11,7 @@ export const MEDIA_LIMITS = {
   documentBytes: 10 * MEGABYTE,
   videoBytes: 200 * MEGABYTE,
   videoSeconds: 120,
+  bytesPerMember: 10 * 1024 * MEGABYTE,
 };
 
 export const MEDIA_TYPES = ['photo', 'video', 'document'] as const;

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { eq } from 'drizzle-orm';
+import { eq, sum } from 'drizzle-orm';
 import { Database } from '../platform/database/database';
 import { onlyRow } from '../platform/database/only-row';
 import { files, type StoredFile } from './media.tables';
@@ -15,6 +15,14 @@ export class MediaQueries {
   async byUrl(url: string): Promise<StoredFile | undefined> {
     const [file] = await this.db.orm.select().from(files).where(eq(files.url, url));
     return file;
+  }
+
+  async bytesOf(ownerId: string): Promise<number> {
+    const rows = await this.db.orm
+      .select({ bytes: sum(files.bytes) })
+      .from(files)
+      .where(eq(files.ownerId, ownerId));
+    return Number(onlyRow(rows).bytes);
   }
 
   async setPublic(url: string, isPublic: boolean): Promise<void> {

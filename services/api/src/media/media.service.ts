@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { Injectable } from '@nestjs/common';
-import type { MediaType } from '@rung/shared/media';
+import { MEDIA_LIMITS, type MediaType } from '@rung/shared/media';
 import type { ReceivedFile } from '../platform/http/endpoint';
-import { found, invalid, notFound, notSignedIn } from '../platform/http/refusals';
+import { found, invalid, notFound, notSignedIn, tooLarge } from '../platform/http/refusals';
 import { type RateLimit, RateLimits } from '../platform/rate-limits';
 import { Settings } from '../platform/settings';
 import { FileStore } from '../platform/storage/file-store';
@@ -53,6 +53,11 @@ export class MediaService {
   async save(ownerId: string, received: ReceivedFile): Promise<StoredFile> {
     await this.limits.spend(UPLOADS, ownerId);
     const { path, thumbnailPath, ...details } = await prepareUpload(received);
+    if ((await this.queries.bytesOf(ownerId)) + details.bytes > MEDIA_LIMITS.bytesPerMember) {
+      throw tooLarge(
+        `You have reached your ${MEDIA_LIMITS.bytesPerMember / 2 ** 30} GB of files. Delete some posts first.`,
+      );
+    }
     // Wholly random, because a public file's address is all that is needed to read it.
     const url = fileUrlOf(randomUUID());
     await this.store.put(storageKey(url), path);

@@ -3,10 +3,13 @@ import type { Route } from '@rung/shared/core';
 import type { Response } from 'express';
 import { from, lastValueFrom, type Observable } from 'rxjs';
 import { Database } from '../database/database';
+import { type RateLimit, RateLimits } from '../rate-limits';
 import { type EndpointRequest, type ReceivedFile, routeOf } from './endpoint';
 import { Idempotency } from './idempotency';
 import { checked } from './refusals';
 import { UploadReceiver } from './upload-receiver';
+
+const SEARCHES: RateLimit = { name: 'searches', times: 1200, perSeconds: 60 };
 
 /** Does what a route's declaration promises: checks its input, makes a write atomic, and trims its answer. */
 @Injectable()
@@ -14,6 +17,7 @@ export class EndpointInterceptor implements NestInterceptor {
   constructor(
     private readonly db: Database,
     private readonly idempotency: Idempotency,
+    private readonly limits: RateLimits,
     private readonly uploads: UploadReceiver,
   ) {}
 
@@ -38,6 +42,7 @@ export class EndpointInterceptor implements NestInterceptor {
     file?: ReceivedFile,
   ): Promise<unknown> {
     response.setHeader('Cache-Control', 'no-store');
+    if (request.user && request.query.q) await this.limits.spend(SEARCHES, request.user.userId);
     request.call = {
       ...request.user,
       params: route.params ? checked(route.params, request.params) : request.params,

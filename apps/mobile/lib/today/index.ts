@@ -1,0 +1,30 @@
+import { suggestedJobRoutes } from '@rung/shared/jobs';
+import { opportunityRoutes } from '@rung/shared/opportunities';
+import { RECENT_DAYS, todayRoutes, type Today } from '@rung/shared/today';
+import { useFocusEffect } from '@react-navigation/native';
+import { differenceInDays } from 'date-fns/differenceInDays';
+import { useCallback } from 'react';
+import { invalidate, useRead, type Read } from '../api';
+import { deviceTimeZone } from '../tracker';
+
+const TOP_MATCHES = 20;
+
+/** Nearly anything that a member does can move these figures, so they are read again on each return to the Feed. */
+export function useToday(): Read<Today> {
+  useFocusEffect(useCallback(() => void invalidate([todayRoutes.summary.path]), []));
+  return useRead(todayRoutes.summary);
+}
+
+/** How many of the best suggested jobs were published this week. */
+export function useNewMatches(): number | undefined {
+  const { data } = useRead(suggestedJobRoutes.list, { query: { limit: TOP_MATCHES } });
+  return data?.items.filter(
+    ({ publishedAt }) => publishedAt && differenceInDays(new Date(), publishedAt) < RECENT_DAYS,
+  ).length;
+}
+
+/** "2 / 5": this week's applications against the member's goal. */
+export function useWeekProgress(): string | undefined {
+  const { data } = useRead(opportunityRoutes.insights, { query: { timeZone: deviceTimeZone() } });
+  return data && `${data.weeks.at(-1)?.applied ?? 0} / ${data.weeklyGoal}`;
+}
