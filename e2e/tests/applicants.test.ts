@@ -29,13 +29,14 @@ test('acceptance 6: opening makes an application viewed, and shortlisting tells 
   const { admin, vacancy, applicants, list } = await vacancyWith(world, ['Ann Reed']);
   const [ann] = applicants;
   const page = await openAs(admin, list);
-  const card = page.getByRole('button', { name: /^Ann Reed/ });
-  await expect(card).toContainText('Submitted');
+  const card = page.getByRole('button', { name: 'Review Ann Reed' });
+  await expect(card.locator('..')).toContainText('Submitted');
   await expectAccessible(page);
   expect(await ann.status()).toBe('submitted');
 
   await card.click();
   await expect(shown(page, /^Viewed by /)).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Fit', exact: true })).toBeVisible();
   expect(await ann.status()).toBe('viewed');
   await expectAccessible(page);
   await page.getByRole('button', { name: 'Shortlist this applicant' }).click();
@@ -50,7 +51,7 @@ test('everyone waiting is answered at once, after a first try is taken back', as
   const [ann, bo, cy] = applicants;
   const page = await openAs(admin, list);
   const press = (name: string) => page.getByRole('button', { name, exact: true }).click();
-  await page.getByRole('button', { name: /^Cy Dunn/ }).waitFor();
+  await page.getByRole('button', { name: 'Review Cy Dunn' }).waitFor();
   // The time to undo must not run out on a slow machine.
   await page.clock.install();
 
@@ -85,7 +86,7 @@ test('at a desk, keys review one after another, and leaving the app sends the la
   const page = await openAs(admin, `${list}?status=submitted`, WIDE);
   await page.getByRole('button', { name: 'Start reviewing' }).click();
   await expect(page.getByRole('heading', { name: 'Bo Chen' })).toBeVisible();
-  await expect(page.getByRole('button', { name: /^Bo Chen/ })).toBeHidden();
+  await expect(page.getByRole('button', { name: 'Review Bo Chen' })).toBeHidden();
 
   await page.keyboard.press('s');
   await expect(page.getByRole('heading', { name: 'Ann Reed' })).toBeVisible();
@@ -107,7 +108,9 @@ test('a note and a rating show on the card, and closing answers whoever still wa
   await page.getByRole('radio', { name: '4 stars' }).click();
   await page.getByRole('textbox', { name: 'Note for the team' }).pressSequentially('Ask for references');
   await page.getByRole('button', { name: 'Add note' }).click();
-  await expect(page.getByRole('button', { name: /^Ann Reed/ })).toContainText(/Viewed.*4\.0.*1 note/);
+  await expect(page.getByRole('button', { name: 'Review Ann Reed' }).locator('..')).toContainText(
+    /Viewed.*4\.0.*1 note/,
+  );
 
   await page.getByRole('button', { name: 'More for this vacancy' }).click();
   await shown(page, 'Close vacancy').click();

@@ -3,6 +3,7 @@ import { counted } from '@rung/shared/core';
 import { IN_PLAY, type ListedApplicant } from '@rung/shared/hiring';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
+import { MatchPill } from '@/components/candidates/match-parts';
 import { openConversation } from '@/components/chat';
 import { Avatar, Card, Chip, ChipRow, Icon, IconButton, STATUS_TONES, Text } from '@/components/kit';
 import { decide } from '@/lib/hiring/decisions';
@@ -61,6 +62,7 @@ export function ApplicantCard({
   );
   return (
     <Card
+      label={`Review ${who}`}
       onPress={onOpen}
       stripe={STATUS_TONES[status]}
       selected={isOpen}
@@ -85,6 +87,7 @@ export function ApplicantCard({
       ) : null}
       <ChipRow>
         <Standing application={application} status={status} />
+        <MatchPill match={application.match} />
         {rating !== null && <Chip icon="star" tone="warning" label={rating.toFixed(1)} />}
         {noteCount > 0 && <Chip icon="create-outline" label={counted(noteCount, 'note')} />}
       </ChipRow>

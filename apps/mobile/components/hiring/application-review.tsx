@@ -24,6 +24,7 @@ import { saveFile } from '@/lib/files';
 import { useNameMask, useNamesHidden, useShownPerson } from '@/lib/hiring/hidden-names';
 import { openPath } from '@/lib/navigation';
 import { formatAgo } from '@/lib/time';
+import { FitCard } from './fit-card';
 import { Standing } from './standing';
 import { TeamCard } from './team-card';
 
@@ -98,6 +99,7 @@ export function ApplicationReview({
           ))}
         </Card>
       )}
+      <FitCard applicationId={application.id} />
       <Card>
         <SectionHeading title="Profile as sent" />
         <SnapshotView snapshot={hidden ? withoutContacts(snapshot, mask) : snapshot} />

@@ -7,6 +7,7 @@ import { BarChart, Card, IconRow, Loaded, SectionHeading, StatTile, STATUS_TONES
 import { useHiringOverview } from '@/lib/hiring';
 import { openPath } from '@/lib/navigation';
 
+const MOST_LISTED = 3;
 const STAGES = APPLICATION_STATUSES.filter((status) => status !== 'withdrawn');
 
 function Figures({ overview }: { overview: HiringOverview }): ReactElement | null {
@@ -42,7 +43,7 @@ function Figures({ overview }: { overview: HiringOverview }): ReactElement | nul
             <View className="px-4 pt-4">
               <SectionHeading title="Waiting for you" />
             </View>
-            {pressing.map((vacancy) => (
+            {pressing.slice(0, MOST_LISTED).map((vacancy) => (
               <IconRow
                 key={vacancy.id}
                 label={vacancy.title}

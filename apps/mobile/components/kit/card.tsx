@@ -4,7 +4,7 @@ import { CARD_SHADOW } from '@/lib/theme';
 import { Text } from './text';
 import { TONE_FILLS, type Tone } from './tones';
 
-interface CardProps {
+type CardProps = {
   children: ReactNode;
   stripe?: Tone;
   /** Under a hairline. A pressable card's buttons go here or in `corner`, never among its children. */
@@ -16,10 +16,7 @@ interface CardProps {
   /** No padding, for rows that run from edge to edge. */
   flush?: boolean;
   className?: string;
-  onPress?: () => void;
-  /** Left out, a pressable card is named by its own text. */
-  label?: string;
-}
+} & ({ onPress: (() => void) | undefined; label: string } | { onPress?: undefined; label?: string });
 
 export function Card({
   children,

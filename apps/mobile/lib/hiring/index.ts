@@ -8,6 +8,7 @@ import {
   teamReviewRoutes,
   type VacancyFunnel,
 } from '@rung/shared/hiring';
+import type { Match } from '@rung/shared/matching';
 import type { z } from 'zod';
 import {
   call,
@@ -64,6 +65,10 @@ export function exportApplicants(vacancyId: string, view: ApplicantView): Promis
 
 export function useApplication(id: string): Read<ApplicationDetail> {
   return useRead(applicationRoutes.detail, { params: { id } });
+}
+
+export function useApplicationFit(id: string): Read<Match> {
+  return useRead(hiringRoutes.fit, { params: { id } });
 }
 
 export function useTeamRecord(id: string): Read<TeamRecord> {
