@@ -11,6 +11,7 @@ import { notificationScreens } from './notifications/screens';
 import { organizationScreens } from './organizations/screens';
 import { preferenceScreens } from './preferences/screens';
 import { profileScreens } from './profile/screens';
+import { presenceScreens } from './presence/screens';
 import { recommendationScreens } from './recommendations/screens';
 import { safetyScreens } from './safety/screens';
 import { selfServiceScreens } from './self-service/screens';
@@ -28,6 +29,7 @@ export const SCREENS = {
   ...preferenceScreens,
   ...searchScreens,
   ...chatScreens,
+  ...presenceScreens,
   ...groupScreens,
   ...recommendationScreens,
   ...notificationScreens,

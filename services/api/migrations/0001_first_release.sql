@@ -574,6 +574,32 @@ CREATE TABLE "preferences" (
 	"workplaces" text[] DEFAULT '{}' NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "featured_picks" (
+	"user_id" uuid NOT NULL,
+	"place" smallint NOT NULL,
+	"post_id" uuid,
+	"entry_id" uuid,
+	CONSTRAINT "featured_picks_user_id_place_pk" PRIMARY KEY("user_id","place"),
+	CONSTRAINT "featured_picks_one_item" CHECK (("featured_picks"."post_id" is null) <> ("featured_picks"."entry_id" is null))
+);
+--> statement-breakpoint
+CREATE TABLE "presence_sights" (
+	"user_id" uuid NOT NULL,
+	"day" date NOT NULL,
+	"kind" text NOT NULL,
+	"subject_id" uuid NOT NULL,
+	"viewer_id" uuid NOT NULL,
+	CONSTRAINT "presence_sights_user_id_day_kind_subject_id_viewer_id_pk" PRIMARY KEY("user_id","day","kind","subject_id","viewer_id")
+);
+--> statement-breakpoint
+CREATE TABLE "public_profiles" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"handle" text NOT NULL,
+	"enabled" boolean NOT NULL,
+	"field_ids" uuid[] NOT NULL,
+	CONSTRAINT "public_profiles_handle_unique" UNIQUE("handle")
+);
+--> statement-breakpoint
 CREATE TABLE "entries" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -838,6 +864,12 @@ ALTER TABLE "posts" ADD CONSTRAINT "posts_user_id_members_id_fk" FOREIGN KEY ("u
 ALTER TABLE "posts" ADD CONSTRAINT "posts_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "posts" ADD CONSTRAINT "posts_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "preferences" ADD CONSTRAINT "preferences_user_id_members_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "featured_picks" ADD CONSTRAINT "featured_picks_user_id_members_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "featured_picks" ADD CONSTRAINT "featured_picks_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "featured_picks" ADD CONSTRAINT "featured_picks_entry_id_entries_id_fk" FOREIGN KEY ("entry_id") REFERENCES "public"."entries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "presence_sights" ADD CONSTRAINT "presence_sights_user_id_members_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "presence_sights" ADD CONSTRAINT "presence_sights_viewer_id_members_id_fk" FOREIGN KEY ("viewer_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "public_profiles" ADD CONSTRAINT "public_profiles_user_id_members_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entries" ADD CONSTRAINT "entries_user_id_members_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entries" ADD CONSTRAINT "entries_field_id_fields_id_fk" FOREIGN KEY ("field_id") REFERENCES "public"."fields"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entries" ADD CONSTRAINT "entries_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -952,6 +984,10 @@ CREATE INDEX "posts_group_id_created_at_id_index" ON "posts" USING btree ("group
 CREATE INDEX "posts_user_id_index" ON "posts" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "preferences_open_index" ON "preferences" USING btree ("user_id") WHERE "preferences"."open_to_work";--> statement-breakpoint
 CREATE INDEX "preferences_withheld_index" ON "preferences" USING btree ("user_id") WHERE not "preferences"."discoverable" or "preferences"."hidden_field_ids" <> '{}';--> statement-breakpoint
+CREATE INDEX "featured_picks_post_id_index" ON "featured_picks" USING btree ("post_id");--> statement-breakpoint
+CREATE INDEX "featured_picks_entry_id_index" ON "featured_picks" USING btree ("entry_id");--> statement-breakpoint
+CREATE INDEX "presence_sights_viewer_id_index" ON "presence_sights" USING btree ("viewer_id");--> statement-breakpoint
+CREATE INDEX "presence_sights_day_index" ON "presence_sights" USING brin ("day");--> statement-breakpoint
 CREATE INDEX "entries_field_id_order_index" ON "entries" USING btree ("field_id","order");--> statement-breakpoint
 CREATE INDEX "entries_user_id_index" ON "entries" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "entries_file_id_index" ON "entries" USING btree ("file_id") WHERE "entries"."file_id" is not null;--> statement-breakpoint

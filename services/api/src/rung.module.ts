@@ -25,6 +25,7 @@ import { PlatformModule } from './platform/platform.module';
 import type { Settings } from './platform/settings';
 import { PostsModule } from './posts/posts.module';
 import { PreferencesModule } from './preferences/preferences.module';
+import { PresenceModule } from './presence/presence.module';
 import { ProfilesModule } from './profiles/profiles.module';
 import { PublicPagesModule } from './public-pages/public-pages.module';
 import { RecommendationsModule } from './recommendations/recommendations.module';
@@ -82,6 +83,8 @@ import { VacancyImportModule } from './vacancy-import/vacancy-import.module';
     PagesModule,
     TodayModule,
     PublicPagesModule,
+    PresenceModule,
+    PagesModule,
     ModerationModule,
     SelfServiceModule,
     SampleModule,

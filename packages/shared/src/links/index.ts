@@ -36,4 +36,5 @@ export const appLinks = {
 export const publicLinks = {
   job: (vacancyId: string): string => `/public/jobs/${vacancyId}`,
   organization: (orgId: string): string => `/public/organizations/${orgId}`,
+  member: (handle: string): string => `/public/people/${handle}`,
 };

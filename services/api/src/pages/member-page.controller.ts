@@ -2,6 +2,7 @@ import { Controller } from '@nestjs/common';
 import { memberRoutes as routes } from '@rung/shared/profiles';
 import { FollowService } from '../follows/follows.service';
 import { type Answer, type Call, Endpoint } from '../platform/http/endpoint';
+import { SightRecorder } from '../presence/sight-recorder';
 import { EntryService } from '../profiles/entries.service';
 import { MemberService } from '../profiles/members.service';
 import { RecommendationService } from '../recommendations/recommendations.service';
@@ -14,6 +15,7 @@ export class MemberPageController {
     private readonly entries: EntryService,
     private readonly follows: FollowService,
     private readonly recommendations: RecommendationService,
+    private readonly sights: SightRecorder,
   ) {}
 
   @Endpoint(routes.profile)
@@ -24,6 +26,7 @@ export class MemberPageController {
       this.recommendations.shown(params.id),
       this.follows.standing(userId, params.id),
     ]);
+    this.sights.note('profileViews', userId, member.id);
     const fields = member.fields.map((field) => ({
       ...field,
       entries: entries.filter(({ fieldId }) => fieldId === field.id),

@@ -17,8 +17,9 @@ a{color:var(--accent);font-weight:600;text-decoration:none}
 a:hover{text-decoration:underline}
 h1,h2,h3{margin:0;color:var(--heading);line-height:1.3}
 h1{font-size:24px;font-weight:800}
-h2{font-size:12px;letter-spacing:1px;text-transform:uppercase;color:var(--muted)}
+h2,h3.label{font-size:12px;letter-spacing:1px;text-transform:uppercase;color:var(--muted)}
 h3{font-size:17px}
+h2.subject{font-size:17px;letter-spacing:0;text-transform:none;color:var(--heading)}
 p,ul{margin:0}
 ul{padding-left:20px}
 li+li{margin-top:4px}

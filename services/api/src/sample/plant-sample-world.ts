@@ -15,6 +15,7 @@ import { plantReports } from './plant-reports';
 import { plantSavedSearches } from './plant-saved-searches';
 import { plantPosts } from './plant-posts';
 import { plantTeams } from './plant-teams';
+import { plantPresence } from './plant-presence';
 import { SAMPLE_ACCOUNTS } from './sample-accounts';
 import type { Planter, SampleWorld } from './sample-world';
 
@@ -32,6 +33,7 @@ const PLANTERS: Planter[] = [
   plantSavedSearches,
   plantTeams,
   plantCandidates,
+  plantPresence,
 ];
 
 /** Fills an empty database, all or nothing. One that already has the sample world is left as it is. */

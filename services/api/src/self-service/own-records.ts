@@ -16,6 +16,8 @@ export function ownRecords(userId: string): Record<string, SQL> {
     fields: by('fields'),
     entries: by('entries'),
     cvs: by('cvs'),
+    featured: by('featured_picks'),
+    'public-page': by('public_profiles'),
     preferences: by('preferences'),
     invitations: sql`select vacancy_id, message, status, created_at, answered_at from invitations where user_id = ${userId}`,
     'candidate-searches': by('candidate_searches', 'admin_id'),

@@ -1,0 +1,12 @@
+import { cleanLine } from '@rung/shared/core';
+
+const LENGTH = 80;
+
+/** Enough of a post to know it by, in a row. */
+export function openingOf(text: string): string {
+  const characters = Array.from(cleanLine(text));
+  if (characters.length === 0) return 'A post with photos or a video';
+  return characters.length > LENGTH
+    ? `${characters.slice(0, LENGTH).join('').trimEnd()}…`
+    : characters.join('');
+}

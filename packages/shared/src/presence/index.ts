@@ -1,0 +1,3 @@
+export * from './figures';
+export * from './routes';
+export * from './showcase';
