@@ -42,7 +42,7 @@ test('acceptance 6: opening makes an application viewed, and shortlisting tells 
   await page.getByRole('button', { name: 'Shortlist this applicant' }).click();
 
   const hers = await openAs(ann, '/notifications');
-  await shown(hers, `shortlisted you for ${vacancy.title}`).click();
+  await hers.getByRole('button', { name: `shortlisted you for ${vacancy.title}` }).click();
   await expect(shown(hers, /^Shortlisted$/).first()).toBeVisible();
 });
 
