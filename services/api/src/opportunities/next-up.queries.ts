@@ -24,58 +24,52 @@ export type AdminStep = Step & { vacancyId: string; applicationId: string };
 const stillAhead = (): SQL => sql`i.starts_at + i.minutes * interval '1 minute' > ${now()}`;
 const hasTimeToPick = (): SQL => sql`i.slots[cardinality(i.slots)]::timestamptz > ${now()}`;
 
-/** Every step ahead on the chosen opportunities. What has a time comes first, then invitations, then waiting. */
+/**
+ * Every step ahead on the chosen opportunities. What has a time comes first, then invitations, then waiting.
+ * Each opportunity looks up its own, so the plan is the same just after an import, when the statistics are stale.
+ */
 function stepsOf(chosen: SQL): SQL {
   const time = now();
+  const live = sql`o.status in ('submitted', 'viewed', 'shortlisted') and a.stepped_back_at is null`;
   return sql`
-    with own as (
-      select o.*, a.reply_due_at, a.replied_at,
-        o.status in ('submitted', 'viewed', 'shortlisted') and a.stepped_back_at is null as live
-      from opportunities o left join applications a on a.id = o.application_id
-      where ${chosen} and not o.archived
-    ), arranged as (
-      select o.id as opportunity_id, i.id, 'interview' as kind, i.starts_at as at, i.place as detail
-      from own o join interviews i on i.opportunity_id = o.id
-      where o.live and i.status = 'scheduled' and ${stillAhead()}
-      union all
-      select o.id, i.id, 'pick_time', i.slots[1]::timestamptz, null
-      from own o join interviews i on i.opportunity_id = o.id where i.status = 'proposed' and ${hasTimeToPick()}
-      union all
-      select o.id, f.id, 'offer', f.deadline, null
-      from own o join offers f on f.opportunity_id = o.id
-      where o.live and f.status = 'open' and (f.deadline is null or f.deadline > ${time})
-    ), steps as (
-      select *, 0 as rank from arranged
-      union all
-      select o.id, t.id, 'task', t.due_at, t.title, 0
-      from own o join opportunity_tasks t on t.opportunity_id = o.id where not t.done
-      union all
-      select o.id, o.id, 'closing', v.closes_at, null, 0 from own o join vacancies v on v.id = o.vacancy_id
-      where o.status = 'saved' and v.status = 'open' and v.closes_at between ${time} and ${addDays(time, CLOSING_SOON_DAYS)}
-      union all
-      select o.id, o.id, 'invitation', o.invited_at, null, 1 from own o join vacancies v on v.id = o.vacancy_id
-      where o.invited_at > coalesce(o.applied_at, '-infinity') and v.status = 'open'
-      union all
-      select o.id, o.id, 'follow_up', silence.since, null, 2
-      from own o, lateral (
-        select greatest(o.applied_at, o.followed_up_at, o.replied_at,
-          case when o.status = 'shortlisted' then o.moved_at end,
-          (select max(coalesce(i.starts_at, i.created_at)) from interviews i where i.opportunity_id = o.id),
-          (select max(coalesce(f.closed_at, f.created_at)) from offers f where f.opportunity_id = o.id)) as since
-      ) silence
-      where o.live and silence.since between ${subDays(time, GONE_COLD_DAYS)} and ${subDays(time, FOLLOW_UP_AFTER_DAYS)}
-        and (o.replied_at is not null or o.reply_due_at is null or o.reply_due_at < ${time})
-        and o.id not in (select opportunity_id from arranged)
-      union all
-      select o.id, o.id, 'reply_due', o.reply_due_at, null, 3 from own o
-      where o.live and o.replied_at is null and o.reply_due_at is not null
-    )
     select s.kind, s.id, to_json(s.at) as at, s.detail, s.rank, s.at as due,
       o.id as "opportunityId", o.vacancy_id as "vacancyId", o.title, o.organization as party
-    from steps s join own o on o.id = s.opportunity_id`;
+    from opportunities o left join applications a on a.id = o.application_id, lateral (
+      with arranged as (
+        select i.id, 'interview' as kind, i.starts_at as at, i.place as detail from interviews i
+        where i.opportunity_id = o.id and ${live} and i.status = 'scheduled' and ${stillAhead()}
+        union all
+        select i.id, 'pick_time', i.slots[1]::timestamptz, null from interviews i
+        where i.opportunity_id = o.id and i.status = 'proposed' and ${hasTimeToPick()}
+        union all
+        select f.id, 'offer', f.deadline, null from offers f
+        where f.opportunity_id = o.id and ${live} and f.status = 'open' and (f.deadline is null or f.deadline > ${time})
+      )
+      select *, 0 as rank from arranged
+      union all
+      select t.id, 'task', t.due_at, t.title, 0 from opportunity_tasks t where t.opportunity_id = o.id and not t.done
+      union all
+      select o.id, 'closing', v.closes_at, null, 0 from vacancies v
+      where v.id = o.vacancy_id and v.status = 'open' and o.status = 'saved'
+        and v.closes_at between ${time} and ${addDays(time, CLOSING_SOON_DAYS)}
+      union all
+      select o.id, 'invitation', o.invited_at, null, 1 from vacancies v
+      where v.id = o.vacancy_id and v.status = 'open' and o.invited_at > coalesce(o.applied_at, '-infinity')
+      union all
+      select o.id, 'follow_up', since, null, 2 from greatest(
+        o.applied_at, o.followed_up_at, a.replied_at, case when o.status = 'shortlisted' then o.moved_at end,
+        (select max(coalesce(i.starts_at, i.created_at)) from interviews i where i.opportunity_id = o.id),
+        (select max(coalesce(f.closed_at, f.created_at)) from offers f where f.opportunity_id = o.id)) since
+      where ${live} and since between ${subDays(time, GONE_COLD_DAYS)} and ${subDays(time, FOLLOW_UP_AFTER_DAYS)}
+        and (a.id is null or a.replied_at is not null or a.reply_due_at < ${time}) and not exists (select from arranged)
+      union all
+      select o.id, 'reply_due', a.reply_due_at, null, 3 where ${live} and a.id is not null and a.replied_at is null
+    ) s
+    where ${chosen} and not o.archived`;
 }
 
-const mostPressingFirst = sql`order by rank, due nulls last, id, kind`;
+/** Of the follow-ups, the freshest is the likeliest to be answered. */
+const mostPressingFirst = sql`order by rank, case when kind = 'follow_up' then due end desc, due nulls last, id, kind`;
 
 @Injectable()
 export class NextUpQueries {
@@ -97,33 +91,27 @@ export class NextUpQueries {
   /** Reads only what has an `application_id`, so never a member's private record. Answers come first. */
   ofAdmin(userId: string, offset: number, limit: number): Promise<AdminStep[]> {
     return this.db.rows(sql`
-      with shortlisted as (
-        select a.id, a.vacancy_id, a.user_id, a.stepped_back_at
-        from organization_admins own join applications a on a.org_id = own.org_id
-        where own.user_id = ${userId} and a.status = 'shortlisted'
-      ), latest_offers as (
-        select distinct on (f.application_id) f.* from shortlisted a join offers f on f.application_id = a.id
-        order by f.application_id, f.id desc
-      ), steps as (
-        select a.id as application_id, i.id, 'interview' as kind, i.starts_at as due, i.place as detail, 1 as rank
-        from shortlisted a join interviews i on i.application_id = a.id where i.status = 'scheduled' and ${stillAhead()}
-        union all
-        select a.id, i.id, 'times_declined', null, null, 0
-        from shortlisted a join interviews i on i.application_id = a.id
-        where i.status = 'declined' and a.stepped_back_at is null
-          and not exists (select from interviews later where later.application_id = a.id and later.id > i.id)
-          and not exists (select from latest_offers f where f.application_id = a.id)
-        union all
-        select f.application_id, f.id, 'offer_accepted', f.closed_at, null, 0 from latest_offers f where f.status = 'accepted'
-        union all
-        select a.id, a.id, case when f.status = 'declined' then 'offer_declined' else 'stepped_back' end, a.stepped_back_at, null, 0
-        from shortlisted a left join latest_offers f on f.application_id = a.id where a.stepped_back_at is not null
-      )
       select * from (
-        select s.kind, s.id, to_json(s.due) as at, s.detail, s.rank, s.due, v.title, m.display_name as party,
-          a.vacancy_id as "vacancyId", a.id as "applicationId"
-        from steps s join shortlisted a on a.id = s.application_id
-          join vacancies v on v.id = a.vacancy_id join members m on m.id = a.user_id
+        select s.kind, s.id, to_json(s.due) as at, s.detail, s.rank, s.due,
+          a.vacancy_id as "vacancyId", a.id as "applicationId",
+          (select title from vacancies where id = a.vacancy_id),
+          (select display_name from members where id = a.user_id) as party
+        from organization_admins own join applications a on a.org_id = own.org_id
+          left join lateral (select * from offers where application_id = a.id order by id desc limit 1) f on true,
+          lateral (
+            select i.id, 'interview' as kind, i.starts_at as due, i.place as detail, 1 as rank from interviews i
+            where i.application_id = a.id and i.status = 'scheduled' and ${stillAhead()}
+            union all
+            select i.id, 'times_declined', null, null, 0
+            from (select * from interviews where application_id = a.id order by id desc limit 1) i
+            where i.status = 'declined' and a.stepped_back_at is null and f.id is null
+            union all
+            select f.id, 'offer_accepted', f.closed_at, null, 0 where f.status = 'accepted'
+            union all
+            select a.id, case when f.status = 'declined' then 'offer_declined' else 'stepped_back' end, a.stepped_back_at, null, 0
+            where a.stepped_back_at is not null
+          ) s
+        where own.user_id = ${userId} and a.status = 'shortlisted'
       ) steps ${mostPressingFirst} limit ${limit} offset ${offset}`);
   }
 }
