@@ -3,7 +3,7 @@ import { useMessageDelivery, useThreadUpdates } from '@/lib/chat';
 import { useReviewAfterOnboarding } from '@/lib/cvs/review-after-onboarding';
 import { useLiveUpdates } from '@/lib/live';
 import { useFreshMember } from '@/lib/session/use-fresh-member';
-import { useDeviceReminders } from '@/lib/tracker/reminders';
+import { useDeviceReminders } from '@/lib/tracker/use-device-reminders';
 
 /** What runs for as long as a member is signed in, whichever screen is showing: a line per hook. */
 export function useMemberServices(): void {

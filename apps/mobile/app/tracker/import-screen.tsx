@@ -28,7 +28,7 @@ const SOURCES = [
   {
     icon: 'albums-outline',
     label: 'Another tracker',
-    detail: 'A CSV export, such as from Teal, Huntr or JobSync',
+    detail: 'Its CSV export. You can map any column or stage that is not recognised',
   },
   {
     icon: 'archive-outline',

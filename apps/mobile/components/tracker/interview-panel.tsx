@@ -1,5 +1,5 @@
 import { interviewRoutes, type Interview, type InterviewStatus } from '@rung/shared/opportunities';
-import { isPast } from 'date-fns';
+import { isPast } from 'date-fns/isPast';
 import type { ReactElement, ReactNode } from 'react';
 import { Button, type Tone } from '@/components/kit';
 import { routeUrl } from '@/lib/api';

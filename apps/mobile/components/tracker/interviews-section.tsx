@@ -1,5 +1,5 @@
 import { interviewRoutes, type Interview, type OpportunityDetail } from '@rung/shared/opportunities';
-import { isPast } from 'date-fns';
+import { isPast } from 'date-fns/isPast';
 import { useState, type ReactElement } from 'react';
 import { Button, Text } from '@/components/kit';
 import { RadioList } from '@/components/kit/fields';

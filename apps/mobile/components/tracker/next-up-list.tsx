@@ -27,7 +27,7 @@ export function NextUpList({
   const [all, setAll] = useState(false);
   if (items.length === 0) return firstPage && empty;
 
-  const toggle = (): ReactElement => (
+  const toggle = (
     <Button
       label={all ? 'Show fewer' : `Show all ${items.length}${hasMore ? '+' : ''}`}
       variant="ghost"
@@ -38,7 +38,7 @@ export function NextUpList({
   );
   return (
     <View className="gap-2">
-      <SectionHeading title="Next up" action={items.length > shown && toggle()} />
+      <SectionHeading title="Next up" action={items.length > shown && toggle} />
       <Card flush>
         <View className="flex-row flex-wrap py-1">
           {(all ? items : items.slice(0, shown)).map((item) => (

@@ -1,7 +1,7 @@
 import { formatCalendarDate } from '@rung/shared/core';
 import type { Offer, OfferStatus } from '@rung/shared/opportunities';
 import { formatMoney, yearlyAmount } from '@rung/shared/vacancies';
-import { isPast } from 'date-fns';
+import { isPast } from 'date-fns/isPast';
 import type { ReactElement, ReactNode } from 'react';
 import type { Tone } from '@/components/kit';
 import { formatDayAndTime } from '@/lib/time';

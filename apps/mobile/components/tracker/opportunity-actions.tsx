@@ -1,5 +1,5 @@
 import { opportunityRoutes, shortlistRoutes, type OpportunityDetail } from '@rung/shared/opportunities';
-import { differenceInCalendarDays } from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import type { ReactElement } from 'react';
 import { MessageButton } from '@/components/chat';
 import { Button, Card, Text } from '@/components/kit';

@@ -1,4 +1,5 @@
 import type { Opportunity } from '@rung/shared/opportunities';
+import { formatPay } from '@rung/shared/vacancies';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { DeclineButton } from '@/components/invitations/invitation-notice';
@@ -28,10 +29,10 @@ function quickAction(job: Opportunity): { label: string; onPress: () => unknown 
   return job.group === 'shortlisted' ? undefined : { label: 'Archive', onPress: () => toggleArchived(job) };
 }
 
-function whenAndWhere({ status, appliedAt, createdAt, vacancyId, invitedAt, saved }: Opportunity): string {
+function latestDate({ status, appliedAt, createdAt, invitedAt, saved }: Opportunity): string {
   if (status === 'saved')
     return invitedAt && !saved ? `Invited ${formatDay(invitedAt)}` : `Saved ${formatDay(createdAt)}`;
-  return `Applied ${vacancyId ? '' : 'elsewhere '}${appliedAt ? formatDay(appliedAt) : ''}`.trim();
+  return appliedAt ? `Applied ${formatDay(appliedAt)}` : 'Applied';
 }
 
 /** `narrow` is for a column of the board, where there is no room for a logo. */
@@ -47,6 +48,7 @@ export function OpportunityCard({
   const tone = STATUS_TONES[job.group];
   const standing = standingOf(job);
   const step = next && { ...lookOf(next), text: describeStep(next) };
+  const pay = !step && !narrow && formatPay(job);
   const action = quickAction(job);
   return (
     <Card
@@ -57,9 +59,12 @@ export function OpportunityCard({
       corner={<StarButton job={job} />}
       footer={
         <>
-          <Text variant="small" className="flex-1">
-            {whenAndWhere(job)}
-          </Text>
+          <View className="min-h-8 flex-1 justify-center">
+            <Text variant="small">
+              {latestDate(job)}
+              {job.vacancyId || narrow ? '' : ` · ${job.source ?? 'Elsewhere'}`}
+            </Text>
+          </View>
           {job.vacancyId && job.invitedAt ? (
             <DeclineButton vacancyId={job.vacancyId} className="-mx-2 -my-1.5" />
           ) : null}
@@ -92,6 +97,7 @@ export function OpportunityCard({
           {job.status === 'saved' && job.vacancyStatus === 'closed' && (
             <StatusPill label="Closed" tone="muted" />
           )}
+          {pay ? <Text variant="label">{pay}</Text> : null}
           {tags.map((tag) => (
             <Chip key={tag} label={tag} />
           ))}

@@ -8,7 +8,8 @@ import {
   type OpportunityDetail,
 } from '@rung/shared/opportunities';
 import { payInOrder } from '@rung/shared/vacancies';
-import { format, min } from 'date-fns';
+import { format } from 'date-fns/format';
+import { min } from 'date-fns/min';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';

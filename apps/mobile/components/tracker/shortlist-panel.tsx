@@ -159,6 +159,7 @@ function Progress({
           <Button
             label="Propose an interview"
             icon="calendar-outline"
+            className="grow"
             variant="tinted"
             size="small"
             onPress={() => setSheet({ kind: 'times' })}
@@ -168,6 +169,7 @@ function Progress({
           <Button
             label="Make an offer"
             icon="gift-outline"
+            className="grow"
             variant="tinted"
             size="small"
             onPress={() => setSheet({ kind: 'offer' })}

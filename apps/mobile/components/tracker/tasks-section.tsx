@@ -1,5 +1,5 @@
 import { taskInput, type OpportunityDetail, type Task } from '@rung/shared/opportunities';
-import { isPast } from 'date-fns';
+import { isPast } from 'date-fns/isPast';
 import { useState, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { Icon, IconButton, Text } from '@/components/kit';

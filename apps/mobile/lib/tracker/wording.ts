@@ -1,6 +1,6 @@
 import { STEPPED_BACK_LABEL } from '@rung/shared/applications';
 import { OPPORTUNITY_STATUS_LABELS, type NextStep, type Opportunity } from '@rung/shared/opportunities';
-import { differenceInCalendarDays } from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatDaysAway, formatUpcoming } from '../time';
 
 /** A member who said no sees that, and never the rejection that the employer closed it with. */

@@ -13,8 +13,8 @@ export type ImportStage = (typeof IMPORT_STAGES)[number];
 
 export const IMPORT_STAGE_LABELS: Record<ImportStage, string> = {
   ...OPPORTUNITY_STATUS_LABELS,
-  interviewed: 'Shortlisted, interviewed',
-  offered: 'Shortlisted, with an offer',
+  interviewed: 'Interviewed',
+  offered: 'Offer received',
   archived: 'Archived',
 };
 

@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 import { ApplicationsModule } from '../applications/applications.module';
+import { ChatModule } from '../chat/chat.module';
 import { NotificationsModule } from '../notifications/notifications.module';
 import { OrganizationsModule } from '../organizations/organizations.module';
 import { ProfilesModule } from '../profiles/profiles.module';
@@ -31,7 +32,14 @@ import { TrackingQueries } from './tracking.queries';
 import { TrackingService } from './tracking.service';
 
 @Module({
-  imports: [ProfilesModule, NotificationsModule, OrganizationsModule, VacanciesModule, ApplicationsModule],
+  imports: [
+    ProfilesModule,
+    NotificationsModule,
+    ChatModule,
+    OrganizationsModule,
+    VacanciesModule,
+    ApplicationsModule,
+  ],
   controllers: [
     InterviewsController,
     OffersController,

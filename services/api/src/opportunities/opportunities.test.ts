@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { addDays, addHours, subDays } from 'date-fns';
 import { describe, expect, test } from 'vitest';
 import { useServer } from '../../test/test-server';
+import { ChatService } from '../chat/chat.service';
+import { Database } from '../platform/database/database';
 
 const server = useServer();
 const track = (member, job = {}) =>
@@ -86,6 +88,16 @@ describe('a vacancy here', () => {
     const opportunity = await member.get(`/applications/${id}/opportunity`);
     expect(opportunity.employerContactId).toBe(admin.id);
     await member.ok('POST', `/opportunities/${opportunity.id}/followed-up`);
+    expect(await nextUp(member)).toEqual([]);
+
+    await server.travelTo(addDays(new Date(), 15));
+    expect(await nextUp(member)).toEqual(['follow_up']);
+    const thread = await member.ok('POST', '/threads', { userId: admin.id });
+    await server.app
+      .get(Database)
+      .transaction(() =>
+        server.app.get(ChatService).send(member.id, { threadId: thread.id, text: 'Any news?' }),
+      );
     expect(await nextUp(member)).toEqual([]);
   });
 

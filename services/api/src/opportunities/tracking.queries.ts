@@ -1,5 +1,9 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq, isNull, type SQL, sql } from 'drizzle-orm';
+import { LIVE_STATUSES } from '@rung/shared/opportunities';
+import { and, eq, inArray, isNull, lt, type SQL, sql } from 'drizzle-orm';
+import { applications } from '../applications/applications.tables';
+import { administeredBy } from '../organizations/organizations.tables';
+import { now } from '../platform/clock';
 import { Database } from '../platform/database/database';
 import { onlyRow } from '../platform/database/only-row';
 import {
@@ -60,6 +64,26 @@ export class TrackingQueries {
     );
     await this.db.orm.delete(opportunities).where(and(loose, sql`not ${holdsOwnWork}`));
     await this.db.orm.update(opportunities).set({ archived: true }).where(loose);
+  }
+
+  /** Marks as followed up the member's overdue applications to the admin's organizations. Says if there were any. */
+  async markFollowedUp(userId: string, adminId: string): Promise<boolean> {
+    const overdue = this.db.orm
+      .select({ id: applications.id })
+      .from(applications)
+      .where(
+        and(
+          eq(applications.userId, userId),
+          inArray(applications.status, LIVE_STATUSES),
+          lt(applications.replyDueAt, now()),
+          administeredBy(adminId, applications.orgId),
+        ),
+      );
+    const { rowCount } = await this.db.orm
+      .update(opportunities)
+      .set({ followedUpAt: now() })
+      .where(and(eq(opportunities.userId, userId), inArray(opportunities.applicationId, overdue)));
+    return Boolean(rowCount);
   }
 
   /** Those not yet applied for follow the vacancy; the rest keep the words that were applied to. */

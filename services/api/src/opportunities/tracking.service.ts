@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import type { ApplicationStatus } from '@rung/shared/applications';
 import { formatPlace } from '@rung/shared/vacancies';
 import { type ApplicationChange, ApplicationHooks } from '../applications/application-hooks';
+import { ChatService } from '../chat/chat.service';
 import { now } from '../platform/clock';
 import { notFound } from '../platform/http/refusals';
 import { LiveEvents } from '../platform/live-events';
@@ -32,7 +33,12 @@ export class TrackingService {
     private readonly vacancies: VacancyService,
     private readonly live: LiveEvents,
     applications: ApplicationHooks,
+    chat: ChatService,
   ) {
+    chat.sent.listen(async ({ senderId, recipientId }) => {
+      if (await queries.markFollowedUp(senderId, recipientId))
+        live.publish([senderId], 'stale', { paths: ['/opportunities', '/applications'] });
+    });
     applications.submitted.listen((change) => this.follow(change, ['submitted']));
     applications.moved.listen((change) => this.follow(change, change.steps));
     vacancies.changed.listen(async (rows) => {

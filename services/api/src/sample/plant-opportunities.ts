@@ -34,6 +34,7 @@ const OUTSIDE_JOBS: [
 
 async function plantOutsideJobs({ services, seeker }: SampleWorld): Promise<void> {
   const jobs = services.get(OutsideJobService);
+  const own = services.get(OwnArrangementService);
   const add = (age: number, job: OutsideJobInput): Promise<string> =>
     daysAgo(age, () => jobs.create(seeker.id, { location: 'Portland, OR', ...job }));
 
@@ -46,6 +47,10 @@ async function plantOutsideJobs({ services, seeker }: SampleWorld): Promise<void
       fieldName,
       status: status === 'saved' ? status : 'submitted',
     });
+    if (status === 'rejected' && age > 40)
+      await daysAgo(age * 0.8, () =>
+        own.addInterview(seeker.id, id, { startsAt: inDays(-Math.round(age * 0.7), 10), minutes: 45 }),
+      );
     await daysAgo(age * 0.6, () => jobs.move(seeker.id, id, status));
   }
 
@@ -60,7 +65,6 @@ async function plantOutsideJobs({ services, seeker }: SampleWorld): Promise<void
     starred: true,
     notes: 'Team of four, two days a week on site. They liked the falls report.\nAsk about the study budget.',
   });
-  const own = services.get(OwnArrangementService);
   await daysAgo(15, () =>
     own.addInterview(seeker.id, id, { startsAt: inDays(-9, 10), minutes: 45, place: 'Video call' }),
   );
