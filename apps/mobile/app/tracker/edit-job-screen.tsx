@@ -4,7 +4,7 @@ import { Loaded, Screen } from '@/components/kit';
 import { OutsideJobForm } from '@/components/tracker/outside-job-form';
 import { useRead } from '@/lib/api';
 
-export default function EditJobScreen({ opportunityId }: { opportunityId: string }): ReactElement {
+export default function EditOutsideJobScreen({ opportunityId }: { opportunityId: string }): ReactElement {
   const read = useRead(opportunityRoutes.detail, { params: { id: opportunityId } });
   if (read.data) return <OutsideJobForm job={read.data} />;
   return (

@@ -47,7 +47,7 @@ function ContactSheet({
   );
 }
 
-function ContactRow({ contact, onEdit }: { contact: Contact; onEdit: () => void }): ReactElement {
+function ContactLine({ contact, onEdit }: { contact: Contact; onEdit: () => void }): ReactElement {
   const { name, role, email, phone } = contact;
   return (
     <View className="-mr-2 flex-row items-center">
@@ -87,7 +87,7 @@ export function ContactsSection({ job }: { job: OpportunityDetail }): ReactEleme
         <Text variant="caption">The recruiter, the manager, or whoever referred you.</Text>
       )}
       {job.contacts.map((contact) => (
-        <ContactRow key={contact.id} contact={contact} onEdit={() => setSheet({ contact })} />
+        <ContactLine key={contact.id} contact={contact} onEdit={() => setSheet({ contact })} />
       ))}
       {sheet && <ContactSheet job={job} contact={sheet.contact} onClose={() => setSheet(undefined)} />}
     </RecordSection>

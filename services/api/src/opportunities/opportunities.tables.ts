@@ -197,7 +197,7 @@ export const opportunityContacts = pgTable(
   },
   (table) => [index().on(table.opportunityId)],
 );
-export type ContactRow = typeof opportunityContacts.$inferSelect;
+export type OwnContactRow = typeof opportunityContacts.$inferSelect;
 
 export const weeklyGoals = pgTable('weekly_goals', {
   userId: memberColumn().primaryKey(),

@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import type { ContactInput, TaskInput } from '@rung/shared/opportunities';
 import { found } from '../platform/http/refusals';
 import { OpportunityService } from './opportunities.service';
-import type { ContactRow, TaskRow } from './opportunities.tables';
+import type { OwnContactRow, TaskRow } from './opportunities.tables';
 import { RecordQueries } from './records.queries';
 import { reminderFor } from './reminder-times';
 
@@ -32,7 +32,7 @@ export class PlannerService {
     opportunityId: string,
     id: string,
     input: ContactInput,
-  ): Promise<ContactRow> {
+  ): Promise<OwnContactRow> {
     await this.opportunities.held(userId, opportunityId);
     const contact = { role: null, email: null, phone: null, ...input, id, opportunityId };
     const row = found(await this.records.putContact(contact), 'contact');

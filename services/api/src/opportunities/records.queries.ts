@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { and, eq } from 'drizzle-orm';
 import { Database } from '../platform/database/database';
 import {
-  type ContactRow,
+  type OwnContactRow,
   type InterviewRow,
   interviews,
   type OfferRow,
@@ -22,7 +22,7 @@ export interface History {
 
 export interface Plans {
   tasks: TaskRow[];
-  contacts: ContactRow[];
+  contacts: OwnContactRow[];
 }
 
 const TABLES = {
@@ -101,7 +101,7 @@ export class RecordQueries {
   }
 
   /** Gives nothing when the id is that of another opportunity's contact. */
-  async putContact(contact: Omit<ContactRow, 'createdAt'>): Promise<ContactRow | undefined> {
+  async putContact(contact: Omit<OwnContactRow, 'createdAt'>): Promise<OwnContactRow | undefined> {
     const [row] = await this.db.orm
       .insert(opportunityContacts)
       .values(contact)
