@@ -1,6 +1,7 @@
 import type { INestApplicationContext } from '@nestjs/common';
 import { backupCommand } from '../backups/backup.command';
 import { restoreCommand } from '../backups/restore.command';
+import { importVocabularyCommand } from '../matching/import-vocabulary.command';
 import { moderatorCommand } from '../moderation/moderator.command';
 import { verifyOrganizationCommand } from '../organizations/verify-organization.command';
 import { OperatorError } from '../platform/operator-error';
@@ -12,6 +13,7 @@ export const OPERATOR_COMMANDS: OperatorCommand[] = [
   // One line a command, in the order of `rung --help`.
   importVacanciesCommand,
   verifyOrganizationCommand,
+  importVocabularyCommand,
   moderatorCommand,
   resetLinkCommand,
   backupCommand,
