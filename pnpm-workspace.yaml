@@ -3,6 +3,7 @@ packages:
   - services/*
   - packages/*
   - e2e
+  - bench
 
 # `pnpm run` installs first, so one npm command works on a fresh clone.
 verifyDepsBeforeRun: install

@@ -62,7 +62,7 @@ function listsOf(vocabulary: Vocabulary, ad: AdDraft): [SkillKind, string[]][] {
     ];
   const mentioned = skillsAskedFor(vocabulary, ad).map(({ name }) => name);
   if (mentioned.length > 0) return [['mentioned', mentioned.slice(0, MAX_MENTIONED)]];
-  return [['typical', vocabulary.typicalSkills(ad.title)]];
+  return [['typical', vocabulary.title(ad.title).typicalSkills]];
 }
 
 export function demandOf(vocabulary: Vocabulary, ad: AdDraft): Demand {

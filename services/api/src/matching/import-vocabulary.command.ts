@@ -13,7 +13,9 @@ export const importVocabularyCommand: OperatorCommand = {
     const releases = await readReleases(resolve(cwd, folder));
     await services.get(VocabularyService).add(releases);
     for (const { source, occupations, skills, credit } of releases.splice(0)) {
-      output.print(`${source}: ${counted(occupations.length, 'occupation')} and ${counted(skills.length, 'skill')}.`);
+      output.print(
+        `${source}: ${counted(occupations.length, 'occupation')} and ${counted(skills.length, 'skill')}.`,
+      );
       output.print(credit);
     }
     await services.get(MatchIndexer).catchUp((done, total) => output.progress(done, total));

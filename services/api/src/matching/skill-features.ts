@@ -14,8 +14,8 @@ export interface SkillFeatures {
   general: boolean;
 }
 
-export function featuresOfSkill({ name, group, general = false }: Skill): SkillFeatures {
-  return { name, identity: `skill ${name}`, kin: [`group ${group}`], general };
+export function featuresOfSkill({ name, group, sector }: Skill): SkillFeatures {
+  return { name, identity: `skill ${name}`, kin: [`group ${group}`], general: sector === 'general' };
 }
 
 /** An unknown skill is kin to the known skills that its name holds, or else to any that shares its words. */

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { PAY_PERIODS } from '@rung/shared/vacancies';
-import { parse } from 'yaml';
+import { CORE_SCHEMA, load } from 'js-yaml';
 import { z } from 'zod';
 import { BUNDLED_DATA_DIR } from '../paths';
 
@@ -31,7 +31,9 @@ export type Employer = z.output<typeof employer>;
 const namePool = z.object({ given: names, family: names, colleges: names });
 
 export function readSampleFile<Content>(name: string, shape: z.ZodType<Content>): Content {
-  return shape.parse(parse(readFileSync(join(BUNDLED_DATA_DIR, 'sample', `${name}.yaml`), 'utf8')));
+  return shape.parse(
+    load(readFileSync(join(BUNDLED_DATA_DIR, 'sample', `${name}.yaml`), 'utf8'), { schema: CORE_SCHEMA }),
+  );
 }
 
 export function readTrades(): Trade[] {

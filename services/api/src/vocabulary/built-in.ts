@@ -1,6 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
-import { parse } from 'yaml';
+import { FAILSAFE_SCHEMA, load } from 'js-yaml';
 import { z } from 'zod';
 import { BUNDLED_DATA_DIR } from '../paths';
 import type { Release } from './release';
@@ -10,7 +10,7 @@ const FOLDER = join(BUNDLED_DATA_DIR, 'vocabulary');
 const names = z.array(z.string());
 
 function readYaml<Content>(path: string, shape: z.ZodType<Content>): Content {
-  return shape.parse(parse(readFileSync(join(FOLDER, path), 'utf8'), { schema: 'failsafe' }));
+  return shape.parse(load(readFileSync(join(FOLDER, path), 'utf8'), { schema: FAILSAFE_SCHEMA }));
 }
 
 /** The entries of a folder that has a file for each sector, and groups of named entries in each file. */
@@ -20,18 +20,16 @@ function readSectors<Entry>(
 ): { sector: string; group: string; name: string; entry: Entry }[] {
   const shape = z.record(z.string(), z.record(z.string(), entry));
   const files = readdirSync(join(FOLDER, folder)).filter((file) => file.endsWith('.yaml'));
-  return files
-    .sort()
-    .flatMap((file) =>
-      Object.entries(readYaml(join(folder, file), shape)).flatMap(([group, entries]) =>
-        Object.entries(entries).map(([name, entry]) => ({
-          sector: basename(file, '.yaml'),
-          group,
-          name,
-          entry,
-        })),
-      ),
-    );
+  return files.sort().flatMap((file) =>
+    Object.entries(readYaml(join(folder, file), shape)).flatMap(([group, entries]) =>
+      Object.entries(entries).map(([name, entry]) => ({
+        sector: basename(file, '.yaml'),
+        group,
+        name,
+        entry,
+      })),
+    ),
+  );
 }
 
 export interface BuiltIn extends Release {
@@ -49,7 +47,8 @@ export function readBuiltIn(): BuiltIn {
         id: name,
         name,
         otherNames,
-        families: [group, sector],
+        family: group,
+        fieldNames: [group, ...sector.split('-and-')],
         related,
         skills,
       }),
@@ -58,7 +57,7 @@ export function readBuiltIn(): BuiltIn {
       name,
       otherNames: entry,
       group: `${sector}/${group}`,
-      general: sector === 'general',
+      sector,
     })),
     ambiguousSkills: readYaml('ambiguous-skills.yaml', names),
   };

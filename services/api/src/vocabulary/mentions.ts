@@ -17,6 +17,8 @@ export interface Mention {
   skill: Skill;
   /** Which of its names was used. */
   name: string;
+  /** Whether it was written with a capital, as the name of a product is. */
+  capitalised: boolean;
 }
 
 const PIECE = /[,;:()•|!?\n]|\.(?=\s|$)|[^\s,;:()•|!?/]*[^\s,;:()•|!?/.]/g;
@@ -99,13 +101,14 @@ export class MentionFinder {
     const mentions: Mention[] = [];
     for (let from = 0; from < tokens.length; from++) {
       let branch: Branch | undefined = this.root;
-      let longest: { found: Mention; to: number } | undefined;
+      let longest: { found: NonNullable<Branch['ends']>; to: number } | undefined;
       for (let at = from; branch && at < tokens.length; at++) {
         branch = branch.next.get(tokens[at]?.term ?? BREAK);
         if (branch?.ends && accepts(branch.ends, from, at + 1)) longest = { found: branch.ends, to: at + 1 };
       }
       if (!longest) continue;
-      mentions.push(longest.found);
+      const { skill, name } = longest.found;
+      mentions.push({ skill, name, capitalised: /\p{Lu}/u.test(tokens[from]?.written ?? '') });
       from = longest.to - 1;
     }
     return mentions;

@@ -7,11 +7,15 @@ const ONET_CREDIT =
   'Includes information from the O*NET Database by the U.S. Department of Labor, Employment and Training ' +
   'Administration (USDOL/ETA). Used under the CC BY 4.0 license. O*NET® is a trademark of USDOL/ETA. ' +
   'Rung has modified all or some of this information. USDOL/ETA has not approved, endorsed, or tested these modifications.';
-const ESCO_CREDIT = 'This service uses the ESCO classification of the European Commission, in a modified form.';
+const ESCO_CREDIT =
+  'This service uses the ESCO classification of the European Commission, in a modified form.';
 
 /** "Chief Diversity Officer (CDO)" is two names. */
 function withAndWithoutBrackets(name: string): string[] {
-  return name.split(/[()]/).map((part) => part.trim()).slice(0, 2);
+  return name
+    .split(/[()]/)
+    .map((part) => part.trim())
+    .slice(0, 2);
 }
 
 function onetFiles(draft: ReleaseDraft): FileKind[] {
@@ -19,12 +23,15 @@ function onetFiles(draft: ReleaseDraft): FileKind[] {
   const occupation = (cells: Cells): Occupation => {
     const found = draft.occupation(cells(CODE));
     found.name ||= draft.own(cells('Title'));
-    found.families = [6, 4].map((length) => draft.own(`SOC ${found.id.slice(0, length)}`));
+    found.family = draft.own(`SOC ${found.id.slice(0, 6)}`);
     return found;
   };
   const titles = (column: string): FileKind => ({
     columns: [CODE, column],
-    take: (cells) => occupation(cells).otherNames.push(...withAndWithoutBrackets(cells(column)).map((name) => draft.own(name))),
+    take: (cells) =>
+      occupation(cells).otherNames.push(
+        ...withAndWithoutBrackets(cells(column)).map((name) => draft.own(name)),
+      ),
   });
   return [
     titles('Alternate Title'),
@@ -36,21 +43,14 @@ function onetFiles(draft: ReleaseDraft): FileKind[] {
     },
     {
       columns: [CODE, 'Example', 'Hot Technology'],
-      take(cells) {
-        const name = cells('Example').replace(/ software$/, '');
-        occupation(cells).skills.push(draft.own(name));
-        draft.addSkill(name, [], cells('Commodity Code'));
-      },
+      take: (cells) =>
+        draft.addSkill(cells('Example').replace(/ software$/, ''), [], cells('Commodity Code')),
     },
   ];
 }
 
 function escoFiles(draft: ReleaseDraft): FileKind[] {
   const lastPart = (uri: string): string => uri.slice(uri.lastIndexOf('/') + 1);
-  const skillOf = (column: string): FileKind => ({
-    columns: ['occupationUri', 'relationType', column],
-    take: (cells) => draft.occupation(lastPart(cells('occupationUri'))).skills.push(draft.own(lastPart(cells(column)))),
-  });
   return [
     {
       columns: ['conceptUri', 'iscoGroup', 'preferredLabel'],
@@ -58,15 +58,18 @@ function escoFiles(draft: ReleaseDraft): FileKind[] {
         Object.assign(draft.occupation(lastPart(cells('conceptUri'))), {
           name: draft.own(cells('preferredLabel')),
           otherNames: namesIn(cells('altLabels')).map((name) => draft.own(name)),
-          families: [4, 3].map((length) => draft.own(`ISCO ${cells('iscoGroup').padStart(4, '0').slice(0, length)}`)),
+          family: draft.own(`ISCO ${cells('iscoGroup').padStart(4, '0')}`),
         });
       },
     },
-    skillOf('skillUri'),
-    skillOf('skillLabel'),
     {
       columns: ['conceptUri', 'skillType', 'preferredLabel'],
-      take: (cells) => draft.addSkill(cells('preferredLabel'), namesIn(cells('altLabels')), namesIn(cells('broaderConceptUri'))[0] ?? ''),
+      take: (cells) =>
+        draft.addSkill(
+          cells('preferredLabel'),
+          namesIn(cells('altLabels')),
+          namesIn(cells('broaderConceptUri'))[0] ?? '',
+        ),
     },
   ];
 }
@@ -77,5 +80,7 @@ export async function readReleases(folder: string): Promise<Release[]> {
   await readFolder(folder, [...onetFiles(onet), ...escoFiles(esco)]);
   const releases = [...onet.finished(), ...esco.finished()];
   if (releases.length > 0) return releases;
-  throw new OperatorError(`${folder} has no O*NET or ESCO files. Use O*NET's text download, or ESCO's CSV download.`);
+  throw new OperatorError(
+    `${folder} has no O*NET or ESCO files. Use O*NET's text download, or ESCO's CSV download.`,
+  );
 }

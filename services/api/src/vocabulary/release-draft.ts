@@ -23,14 +23,25 @@ export class ReleaseDraft {
 
   occupation(id: string): Occupation {
     const key = this.own(id);
-    const occupation = this.occupations.get(key) ?? { id: key, name: '', otherNames: [], families: [], related: [], skills: [] };
+    const occupation = this.occupations.get(key) ?? {
+      id: key,
+      name: '',
+      otherNames: [],
+      family: '',
+      related: [],
+      skills: [],
+    };
     this.occupations.set(key, occupation);
     return occupation;
   }
 
   addSkill(name: string, otherNames: string[], group: string): void {
     if (!name || this.skills.has(name)) return;
-    const skill = { name: this.own(name), otherNames: otherNames.map((other) => this.own(other)), group: this.own(group || name) };
+    const skill = {
+      name: this.own(name),
+      otherNames: otherNames.map((other) => this.own(other)),
+      group: this.own(group || name),
+    };
     this.skills.set(skill.name, skill);
   }
 
@@ -38,7 +49,10 @@ export class ReleaseDraft {
   finished(): Release[] {
     const occupations = [...this.occupations.values()]
       .filter(({ name }) => name !== '')
-      .map((occupation) => ({ ...occupation, otherNames: distinctNames(occupation.otherNames.filter(Boolean)) }));
+      .map((occupation) => ({
+        ...occupation,
+        otherNames: distinctNames(occupation.otherNames.filter(Boolean)),
+      }));
     if (occupations.length + this.skills.size === 0) return [];
     return [{ source: this.source, credit: this.credit, occupations, skills: [...this.skills.values()] }];
   }

@@ -55,5 +55,6 @@ export async function readFolder(folder: string, kinds: FileKind[]): Promise<voi
     throw new OperatorError(`${folder} is not a folder that can be read. Unzip the release first.`);
   });
   const tables = files.filter((file) => !file.isDirectory() && /\.(csv|tsv|txt)$/i.test(file.name));
-  for (const path of tables.map((file) => join(file.parentPath, file.name)).sort()) await readFile(path, kinds);
+  for (const path of tables.map((file) => join(file.parentPath, file.name)).sort())
+    await readFile(path, kinds);
 }

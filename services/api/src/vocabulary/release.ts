@@ -2,10 +2,12 @@ export interface Occupation {
   id: string;
   name: string;
   otherNames: string[];
-  /** What it belongs to, the narrowest first. */
-  families: string[];
+  family: string;
+  /** Broad names that lead to it among others, such as "Nursing" and "health". */
+  fieldNames?: string[];
   /** Ids of near occupations, the nearest first. */
   related: string[];
+  /** Its usual skills, which only the built-in files give. */
   skills: string[];
 }
 
@@ -14,8 +16,8 @@ export interface Skill {
   otherNames: string[];
   /** Having one skill of a group is evidence of being near the others. */
   group: string;
-  /** Asked for in any trade, so it says little about which. */
-  general?: boolean;
+  /** The built-in file that it comes from. A `general` skill is asked for in any trade. */
+  sector?: string;
 }
 
 /** One source of occupations and skills: the built-in files, O*NET or ESCO. */

@@ -1,82 +1,127 @@
-import { isStopWord, terms } from '../text';
-import { NearSpelling } from './near-spelling';
-import { Nearest } from './nearest';
+import { largest, Nearest } from './nearest';
 import type { Occupation } from './release';
-import { addTo, heaviest, raiseTo, scaledTo, type Vector } from './vectors';
+import { titleTerms, TitleWords } from './title-words';
+import { addTo, heaviest, scaledTo, type Vector } from './vectors';
 
-const RANKS = new Set(
-  terms('senior sr junior jr trainee graduate intern entry level experienced i ii iii iv'),
-);
-const ROOT_LENGTH = 5;
-const LINKS = 12;
-const SHARPNESS = 4;
-const SPREAD = 32;
-const OCCUPATION_SHARE = 0.8;
+/** A title is linked to this many occupations, by its nearest name in each and, for this share, by all their names. */
+const LINKS = { count: 20, allNames: 0.3, sharpness: 5 };
+/** Each link spreads to the occupation's family, to those listed as related, and to those with like names. */
+const SPREAD = { family: 0.5, related: 10, alike: 10, flattening: 0.6, kept: 40 };
+/** The occupations' share of a vector, beside the title's own words. A loosely linked title gets less. */
+const OCCUPATION_SHARE = { most: 0.75, fromNearness: 0.6 };
 
-/** The terms that say what a title is, whatever its seniority. */
-export function titleTerms(title: string): string[] {
-  const all = terms(title);
-  const telling = all.filter((term) => !isStopWord(term) && !RANKS.has(term));
-  return telling.length > 0 ? telling : all;
+interface Place {
+  id: string;
+  family: string;
+  typicalSkills: string[];
+  /** The terms of each name, joined by spaces, a name a line. One string takes far less memory than its parts. */
+  names: string;
+  nameCount: number;
+  related: Vector;
+  surroundings?: Vector;
 }
 
-function bagOf(words: string[]): Vector {
-  return new Map(
-    words.flatMap((word) => [
-      [word, 1],
-      [`${word.slice(0, ROOT_LENGTH)}~`, 1],
-    ]),
-  );
+function placesOf(occupations: Occupation[]): Place[] {
+  const places = occupations.map(({ id, name, otherNames, fieldNames = [], family, skills }): Place => {
+    const names = new Set([name, ...otherNames, ...fieldNames].map((each) => titleTerms(each).join(' ')));
+    return {
+      id,
+      family,
+      typicalSkills: skills,
+      names: [...names].join('\n'),
+      nameCount: names.size,
+      related: new Map(),
+    };
+  });
+  const byId = new Map(places.map((place) => [place.id, place.related]));
+  for (const { id, related } of occupations) {
+    for (const [rank, otherId] of related.slice(0, SPREAD.related).entries()) {
+      const [own, others] = [byId.get(id), byId.get(otherId)];
+      if (!own || !others) continue;
+      addTo(own, otherId, 4 / (4 + rank));
+      addTo(others, id, 4 / (4 + rank));
+    }
+  }
+  return places;
+}
+
+function allWords({ names }: Place): string[] {
+  return names.split(/\s/);
+}
+
+function* lazily<Item>(places: Place[], itemsOf: (place: Place) => Item[]): Iterable<Item> {
+  for (const place of places) yield* itemsOf(place);
 }
 
 /** Places any job title or field name among the occupations, so that the dot product of two is how near they are. */
 export class TitleSpace {
-  private readonly labels: { occupation: number; words: string[] }[];
-  private readonly byLabel: Nearest;
-  private readonly spelling: NearSpelling;
+  private readonly places: Place[];
+  private readonly words: TitleWords;
+  private readonly byName: Nearest;
+  private readonly byAllNames: Nearest;
 
-  constructor(private readonly occupations: Occupation[]) {
-    this.labels = occupations.flatMap(({ name, otherNames }, occupation) =>
-      [name, ...otherNames].map((label) => ({ occupation, words: titleTerms(label) })),
+  constructor(occupations: Occupation[]) {
+    const places = placesOf(occupations);
+    const words = new TitleWords(lazily(places, (place) => [allWords(place)]));
+    this.byName = new Nearest(() =>
+      lazily(places, ({ names }) => names.split('\n').map((name) => words.vectorOf(name.split(' ')))),
     );
-    this.byLabel = new Nearest(this.labels.length, (at) => bagOf(this.labels[at]?.words ?? []));
-    this.spelling = new NearSpelling(new Set(this.labels.flatMap(({ words }) => words)));
+    this.byAllNames = new Nearest(() => lazily(places, (place) => [words.vectorOf(allWords(place))]));
+    [this.places, this.words] = [places, words];
   }
 
-  /** The occupations that a title names or nearly names, the nearest first. */
-  occupationsOf(title: string): { occupation: Occupation; nearness: number }[] {
-    return [...this.links(this.bag(title))].flatMap(([at, nearness]) => {
-      const occupation = this.occupations[at];
-      return occupation ? [{ occupation, nearness }] : [];
-    });
-  }
-
-  vectorOf(title: string): Vector {
-    const bag = this.bag(title);
+  /** Where a title lies, and the usual skills of the occupation that it names, if it names one. */
+  locate(terms: string[]): { vector: Vector; typicalSkills: string[] } {
+    const own = this.words.vectorOf(this.words.corrected(terms));
+    const links = this.linksOf(own);
     const spread: Vector = new Map();
-    for (const { occupation, nearness } of this.occupationsOf(title)) {
-      const weight = nearness ** SHARPNESS;
-      addTo(spread, `#${occupation.id}`, weight);
-      addTo(spread, `@${occupation.families[0]}`, weight * 0.7);
-      for (const id of occupation.related) addTo(spread, `#${id}`, weight * 0.5);
+    for (const { place, nearness } of links) {
+      const pull = nearness ** LINKS.sharpness;
+      for (const [feature, weight] of this.surroundings(place)) addTo(spread, feature, weight * pull);
     }
-    const share = spread.size > 0 ? OCCUPATION_SHARE : 0;
-    return new Map([
-      ...scaledTo(this.byLabel.weighed(bag), Math.sqrt(1 - share)),
-      ...scaledTo(heaviest(spread, SPREAD), Math.sqrt(share)),
-    ]);
-  }
-
-  private bag(title: string): Vector {
-    return bagOf(
-      titleTerms(title).map((word) => (this.byLabel.knows(word) ? word : (this.spelling.of(word) ?? word))),
+    const kept = new Map(
+      Array.from(heaviest(spread, SPREAD.kept), ([feature, weight]) => [
+        `#${feature}`,
+        weight ** SPREAD.flattening,
+      ]),
     );
+    const share =
+      OCCUPATION_SHARE.most * Math.min(1, (links[0]?.nearness ?? 0) / OCCUPATION_SHARE.fromNearness) ** 2;
+    const named = links.find(
+      ({ place, nearness }) => nearness >= OCCUPATION_SHARE.fromNearness && place.typicalSkills.length > 0,
+    );
+    return {
+      vector: new Map([...scaledTo(own, Math.sqrt(1 - share)), ...scaledTo(kept, Math.sqrt(share))]),
+      typicalSkills: named?.place.typicalSkills ?? [],
+    };
   }
 
-  private links(bag: Vector): Vector<number> {
-    const links: Vector<number> = new Map();
-    for (const [label, nearness] of this.byLabel.to(bag, 0.25))
-      raiseTo(links, this.labels[label]?.occupation ?? 0, nearness);
-    return heaviest(links, LINKS);
+  private linksOf(own: Vector): { place: Place; nearness: number }[] {
+    const [ofNames, nearness] = [this.byName.productsWith(own), this.byAllNames.productsWith(own)];
+    let name = 0;
+    this.places.forEach(({ nameCount }, at) => {
+      let best = 0;
+      for (const end = name + nameCount; name < end; name++) best = Math.max(best, ofNames[name] ?? 0);
+      nearness[at] = LINKS.allNames * (nearness[at] ?? 0) + (1 - LINKS.allNames) * best;
+    });
+    return this.placesWithMost(nearness, LINKS.count);
+  }
+
+  /** Like names are also what ties an occupation to its counterparts in the other releases. */
+  private surroundings(place: Place): Vector {
+    if (place.surroundings) return place.surroundings;
+    const around = scaledTo(place.related, 1).set(`family ${place.family}`, SPREAD.family);
+    const alike = this.byAllNames.productsWith(this.words.vectorOf(allWords(place)));
+    for (const { place: other, nearness } of this.placesWithMost(alike, SPREAD.alike + 1))
+      addTo(around, other.id, nearness);
+    place.surroundings = scaledTo(around, 1);
+    return place.surroundings;
+  }
+
+  private placesWithMost(values: Float64Array, count: number): { place: Place; nearness: number }[] {
+    return largest(values, count).flatMap(({ at, value }) => {
+      const place = this.places[at];
+      return place ? [{ place, nearness: value }] : [];
+    });
   }
 }

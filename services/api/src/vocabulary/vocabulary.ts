@@ -6,11 +6,12 @@ import { Completions } from './completions';
 import { MentionFinder } from './mentions';
 import type { Release } from './release';
 import { SkillBook } from './skill-book';
-import { TitleSpace, titleTerms } from './title-space';
+import { TitleSpace } from './title-space';
+import { titleTerms } from './title-words';
 import { dot, type Vector } from './vectors';
 
 /** Raise it when a change to the code alters what is indexed, and every instance re-indexes by itself. */
-const METHOD = 1;
+const METHOD = 2;
 
 /** Titles that are less near than this have nothing to do with each other. */
 export const LEAST_NEARNESS = 0.03;
@@ -24,6 +25,8 @@ export interface Title {
   /** The same for titles that differ only in spelling, word order or seniority. */
   key: number;
   vector: Vector;
+  /** The usual skills of the occupation that it names, if it names one. */
+  typicalSkills: string[];
 }
 
 export function nearness(one: Title, other: Title): number {
@@ -40,8 +43,7 @@ export class Vocabulary {
   readonly mentions: MentionFinder;
   private readonly space: TitleSpace;
   private readonly completions: Record<VocabularyKind, Completions>;
-  private readonly titles = new LRUCache<string, Title>({ max: 2000 });
-  private readonly builtInOccupations;
+  private readonly titles = new LRUCache<number, Title>({ max: 1000 });
 
   constructor(builtIn: BuiltIn, imported: Release[]) {
     const releases = [builtIn, ...imported];
@@ -53,9 +55,8 @@ export class Vocabulary {
     // Only the built-in skills say which of their names prose may use in another sense.
     this.mentions = new MentionFinder(builtIn.skills, builtIn.ambiguousSkills);
     this.space = new TitleSpace(releases.flatMap(({ occupations }) => occupations));
-    this.builtInOccupations = new Set(builtIn.occupations);
 
-    const families = builtIn.occupations.map(({ families: [name = ''] }) => ({ name, otherNames: [] }));
+    const families = builtIn.occupations.map(({ family: name }) => ({ name, otherNames: [] }));
     const mainNames = imported.flatMap(({ occupations }) =>
       occupations.map(({ name }) => ({ name, otherNames: [] })),
     );
@@ -68,21 +69,11 @@ export class Vocabulary {
   }
 
   title(text: string): Title {
-    const plain = titleTerms(text).sort().join(' ');
-    const title = this.titles.get(plain) ?? {
-      key: fingerprint(`${this.edition} ${plain}`),
-      vector: this.space.vectorOf(text),
-    };
-    this.titles.set(plain, title);
+    const terms = titleTerms(text).sort();
+    const key = fingerprint([this.edition, ...terms].join(' '));
+    const title = this.titles.get(key) ?? { key, ...this.space.locate(terms) };
+    this.titles.set(key, title);
     return title;
-  }
-
-  /** The usual skills of the occupation that a title names, if it names one. */
-  typicalSkills(title: string): string[] {
-    const named = this.space
-      .occupationsOf(title)
-      .find(({ occupation, nearness }) => nearness >= 0.7 && this.builtInOccupations.has(occupation));
-    return named?.occupation.skills ?? [];
   }
 
   complete(kind: VocabularyKind, typed: string): string[] {
