@@ -1,5 +1,5 @@
 import type { Side } from '@rung/shared/applications';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { InvitationAnswers } from '@/components/invitations/invitation-notice';
 import { Button, Card, IconRow, SectionHeading } from '@/components/kit';
