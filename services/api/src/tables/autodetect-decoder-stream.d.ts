@@ -2,6 +2,6 @@ declare module 'autodetect-decoder-stream' {
   import { Transform } from 'node:stream';
 
   export default class AutoDetectDecoderStream extends Transform {
-    constructor(options: { defaultEncoding: string; minConfidence?: number });
+    constructor(options: { defaultEncoding: string });
   }
 }

@@ -21,7 +21,9 @@ const MAX_LINES = 200_000;
 
 async function delimitedSheet(bytes: Uint8Array): Promise<Sheet> {
   const chunks = Readable.from([bytes.subarray(0, FIRST_CHUNK_BYTES), bytes.subarray(FIRST_CHUNK_BYTES)]);
-  const content = await text(chunks.pipe(new AutoDetectDecoderStream({ defaultEncoding: 'windows-1252' })));
+  const decoded = await text(chunks.pipe(new AutoDetectDecoderStream({ defaultEncoding: 'windows-1252' })));
+  // The parser expects one kind of line end, and a file that was added to may have two.
+  const content = decoded.replace(/\r\n?/g, '\n');
   const { delimiter } = Papa.parse(content, { preview: 1, skipEmptyLines: 'greedy' }).meta;
   // Parsed with its empty rows, so that rows keep the numbers that a spreadsheet shows.
   const { data, errors, meta } = Papa.parse<string[]>(content, { delimiter, preview: MAX_LINES });

@@ -26,6 +26,8 @@ const CLEAN = 'Title,Pay,Date\nCafé cook,1234.5,2026-04-03\nNurse,2000,2026-04-
 
 test.each([
   ['clean', CLEAN],
+  ['with mixed line ends', CLEAN.replace('\n', '\r\n')],
+  ['with exponents', CLEAN.replace('1234.5', '1.2345E+03')],
   ['in Windows-1252', Buffer.from(CLEAN, 'latin1')],
   ['in UTF-16', Buffer.from(`\ufeff${CLEAN.replaceAll(',', '\t')}`, 'utf16le')],
   [
