@@ -25,6 +25,8 @@ test('acceptance 3: an admin creates a vacancy and publishes it, and a member fi
   await expect(shown(page, 'Enter an amount or a range')).toBeVisible();
   await box(page, 'Amount or range').fill('£55-70k');
   await expectAccessible(page);
+  await page.reload();
+  await expect(box(page, 'Currency')).toHaveValue('GBP');
   await button(page, 'Save draft').click();
 
   await button(page, `Edit ${title}`).click();

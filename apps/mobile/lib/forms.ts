@@ -44,7 +44,8 @@ export function useSchemaForm<Values extends FieldValues, Output>(
     if (!draftKey) return;
     return form.subscribe({
       formState: { values: true },
-      callback: ({ values, name }) => name !== undefined && saveDraft(draftKey, values),
+      // The event's own values may predate a field that another subscriber has just filled in.
+      callback: ({ name }) => name !== undefined && saveDraft(draftKey, form.getValues()),
     });
   }, [form, draftKey]);
 

@@ -22,7 +22,8 @@ export function OrganizationSwitcher(): ReactElement | null {
     <>
       <Pressable
         role="button"
-        aria-label={`${organization.name}, switch organization`}
+        aria-haspopup="dialog"
+        accessibilityHint="Switches organization"
         onPress={() => setOpen(true)}
         className="min-h-11 max-w-full shrink flex-row items-center gap-2 self-start rounded-md border border-line bg-card pl-2 pr-3 hover:bg-field active:opacity-70"
       >

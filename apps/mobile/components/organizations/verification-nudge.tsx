@@ -53,7 +53,7 @@ export function VerificationNudge({ orgId }: { orgId: string }): ReactElement | 
         icon="shield-checkmark"
         title="Get the Verified mark"
         message="It shows on your vacancies, and lets you see who is open to work."
-        action={{ label: 'Ask to be verified', onPress: () => setAsking(true) }}
+        action={{ label: 'Request', onPress: () => setAsking(true) }}
       />
       {asking && <RequestSheet orgId={orgId} onClose={() => setAsking(false)} />}
     </>

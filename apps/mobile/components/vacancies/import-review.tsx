@@ -111,7 +111,7 @@ export function ImportReview({ organization, file, onRemove, onDone }: ImportRev
               >
                 <InputBox
                   label="Currency"
-                  placeholder="USD"
+                  placeholder="e.g. USD"
                   autoCapitalize="characters"
                   value={typedCurrency}
                   onChangeText={setTypedCurrency}

@@ -21,11 +21,7 @@ function timing({ status, closesAt, publishedAt, createdAt }: VacancySummary): s
 
 export function OwnVacancyCard({ vacancy }: { vacancy: VacancySummary }): ReactElement {
   const { id, title, status, applicantCount } = vacancy;
-  const facts = [
-    formatPlace(vacancy),
-    EMPLOYMENT_TYPE_LABELS[vacancy.type],
-    formatPay(vacancy) ?? 'Pay not stated',
-  ];
+  const facts = [formatPlace(vacancy), EMPLOYMENT_TYPE_LABELS[vacancy.type]];
   const applicants = counted(applicantCount, 'applicant');
   const edit = (): void => go('EditVacancy', { vacancyId: id });
   const showApplicants = (): void => openPath(appLinks.applicants(id));
@@ -65,6 +61,7 @@ export function OwnVacancyCard({ vacancy }: { vacancy: VacancySummary }): ReactE
           {title}
         </Text>
         <Text variant="caption">{facts.filter(Boolean).join(' · ')}</Text>
+        <Text variant="label">{formatPay(vacancy) ?? 'Pay not stated'}</Text>
       </View>
       <View className="flex-row flex-wrap items-center gap-2">
         <StatusPill label={VACANCY_STATUS_LABELS[status]} tone={STATUS_TONES[status]} />

@@ -54,9 +54,9 @@ export function PaySection({ form: { control, subscribe, setValue } }: { form: A
           control={control}
           name="currency"
           label="Currency"
-          placeholder="USD"
+          placeholder="e.g. USD"
           autoCapitalize="characters"
-          className="w-24"
+          className="w-28"
         />
       </View>
       <ChoiceField control={control} name="salaryPeriod" label="Per" options={PERIOD_OPTIONS} />

@@ -43,17 +43,17 @@ function Proposed({
   );
 }
 
-function FitBanner({ strong, good, partial }: FitCounts): ReactElement {
-  const fitting = strong + good;
+function FitBanner(fits: FitCounts): ReactElement {
+  const fitting = fits.strong + fits.good;
+  const grades = Object.entries(fits).filter(([, count]) => count > 0);
   return (
     <Banner
       icon="people"
       tone={fitting > 0 ? 'success' : 'muted'}
       title={fitting > 0 ? `${counted(fitting, 'member fits', 'members fit')} this ad` : 'No close fits yet'}
       message={
-        fitting + partial > 0
-          ? `${counted(strong, 'strong', 'strong')}, ${counted(good, 'good', 'good')} and ${counted(partial, 'partial', 'partial')}. Fewer must-haves reach more people.`
-          : 'Try a more common title, or add a field.'
+        grades.map(([grade, count]) => counted(count, `${grade} match`, `${grade} matches`)).join(', ') ||
+        'Try a more common title, or add a field.'
       }
     />
   );

@@ -10,7 +10,7 @@ async function visit(path: string) {
 }
 
 const postingIn = (page: string) =>
-  JSON.parse(/<script type="application\/ld\+json">(.*?)<\/script>/.exec(page)![1]!);
+  JSON.parse(/<script type="application\/ld\+json">(.*?)<\/script>/.exec(page)?.[1] ?? '');
 
 test('an open vacancy has a page with a preview, a JobPosting and a way to apply', async () => {
   const admin = await server.employer();

@@ -1,4 +1,4 @@
-import { Readable } from 'node:stream';
+import { Readable, type Transform } from 'node:stream';
 import { text } from 'node:stream/consumers';
 import AutoDetectDecoderStream from 'autodetect-decoder-stream';
 import { zipSync } from 'fflate';
@@ -19,9 +19,12 @@ const MAX_UNPACKED_BYTES = 60 * 2 ** 20;
 /** Sheets are often saved with formatted but empty rows, so this is far above any limit on filled ones. */
 const MAX_LINES = 200_000;
 
+// The library's own declaration has no types.
+const Decoder = AutoDetectDecoderStream as new (options: { defaultEncoding: string }) => Transform;
+
 async function delimitedSheet(bytes: Uint8Array): Promise<Sheet> {
   const chunks = Readable.from([bytes.subarray(0, FIRST_CHUNK_BYTES), bytes.subarray(FIRST_CHUNK_BYTES)]);
-  const decoded = await text(chunks.pipe(new AutoDetectDecoderStream({ defaultEncoding: 'windows-1252' })));
+  const decoded = await text(chunks.pipe(new Decoder({ defaultEncoding: 'windows-1252' })));
   // The parser expects one kind of line end, and a file that was added to may have two.
   const content = decoded.replace(/\r\n?/g, '\n');
   const { delimiter } = Papa.parse(content, { preview: 1, skipEmptyLines: 'greedy' }).meta;
