@@ -79,6 +79,7 @@ export async function routeExamples(server: TestServer) {
     applicationIds: [ids.applications],
     url: `/api/v1/media/${ids.media}`,
     currency: 'USD',
+    criteria: { q: 'nurse' },
     email: 'someone@example.com',
   };
 
