@@ -41,7 +41,7 @@ export default function PresenceScreen(): ReactElement {
           <SkillsInDemand />
         </View>
         <View className={wide ? 'flex-[2] gap-4' : 'gap-4'}>
-          <FeaturedItems userId={member.id} />
+          <FeaturedItems userId={member.id} invites />
           <PublicPageCard />
           <PeopleToAsk />
           <PeopleToFollow limit={3} />

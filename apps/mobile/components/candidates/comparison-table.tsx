@@ -14,18 +14,21 @@ import { CRITERION_LOOKS } from './match-parts';
 function Person({ candidate, ...yardstick }: Yardstick & { candidate: Candidate }): ReactElement {
   const { displayName, photoUrl } = useShownPerson(candidate.member);
   return (
-    <Pressable
-      role="button"
-      aria-label={displayName}
-      onPress={() => go('Candidate', { ...yardstick, userId: candidate.userId, fieldId: candidate.fieldId })}
-      className="gap-1.5 rounded-sm active:opacity-70"
-    >
+    <View>
       <Avatar name={displayName} url={photoUrl} />
-      <Text variant="strong" tone="accent">
-        {displayName}
-      </Text>
+      <Pressable
+        role="button"
+        onPress={() =>
+          go('Candidate', { ...yardstick, userId: candidate.userId, fieldId: candidate.fieldId })
+        }
+        className="min-h-11 justify-center rounded-sm active:opacity-70"
+      >
+        <Text variant="strong" tone="accent">
+          {displayName}
+        </Text>
+      </Pressable>
       <CandidateMarks candidate={candidate} vacancyId={yardstick.vacancyId} />
-    </Pressable>
+    </View>
   );
 }
 

@@ -49,12 +49,18 @@ function ChooseSheet({ featured, onClose }: { featured: FeaturedItem[]; onClose:
   );
 }
 
-/** What a member features. They can change it; for anyone else it takes no room when there is nothing. */
-export function FeaturedItems({ userId }: { userId: string }): ReactElement | null {
+/** What a member features, which they can change. With nothing featured it takes no room, unless it `invites` a choice. */
+export function FeaturedItems({
+  userId,
+  invites = false,
+}: {
+  userId: string;
+  invites?: boolean;
+}): ReactElement | null {
   const own = useMember().id === userId;
   const items = useFeatured(userId).data?.items;
   const [choosing, setChoosing] = useState(false);
-  if (!items || (items.length === 0 && !own)) return null;
+  if (!items || (items.length === 0 && !invites)) return null;
   const choose = (
     <Button
       label="Choose"

@@ -7,6 +7,6 @@ export function openingOf(text: string): string {
   const characters = Array.from(cleanLine(text));
   if (characters.length === 0) return 'A post with photos or a video';
   return characters.length > LENGTH
-    ? `${characters.slice(0, LENGTH).join('').trimEnd()}…`
+    ? `${characters.slice(0, LENGTH).join('').replace(/ \S*$/, '')}…`
     : characters.join('');
 }

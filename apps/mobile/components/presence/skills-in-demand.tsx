@@ -1,15 +1,19 @@
 import { counted } from '@rung/shared/core';
-import { appLinks } from '@rung/shared/links';
 import type { SkillDemand } from '@rung/shared/matching';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { openPath } from '@/lib/navigation';
+import { go } from '@/lib/navigation';
 import { useSkillsInDemand } from '@/lib/presence';
 import { useMember } from '@/lib/session';
 import { BarChart, Button, Card, Loaded, SectionHeading, SegmentedTabs, Text } from '../kit';
 
-function DemandChart({ demand: { skills, vacancyCount } }: { demand: SkillDemand }): ReactElement {
-  const member = useMember();
+function DemandChart({
+  demand: { skills, vacancyCount },
+  fieldId,
+}: {
+  demand: SkillDemand;
+  fieldId: string;
+}): ReactElement {
   if (skills.length === 0)
     return (
       <Card>
@@ -42,7 +46,7 @@ function DemandChart({ demand: { skills, vacancyCount } }: { demand: SkillDemand
           variant="tinted"
           size="small"
           className="mt-2 self-start"
-          onPress={() => openPath(appLinks.member(member.id))}
+          onPress={() => go('ProfileEditor', { fieldId })}
         />
       )}
     </Card>
@@ -52,7 +56,7 @@ function DemandChart({ demand: { skills, vacancyCount } }: { demand: SkillDemand
 function FieldDemand({ fieldId }: { fieldId: string }): ReactElement {
   return (
     <Loaded read={useSkillsInDemand(fieldId)} skeletonRows={1}>
-      {(demand) => <DemandChart demand={demand} />}
+      {(demand) => <DemandChart demand={demand} fieldId={fieldId} />}
     </Loaded>
   );
 }

@@ -1,5 +1,6 @@
 import type { MemberProfile } from '@rung/shared/profiles';
 import { useState, type ReactElement } from 'react';
+import { FeaturedItems } from '@/components/presence/featured-items';
 import { go } from '@/lib/navigation';
 import { fieldOf, useProfile, useStrength, type ProfileField } from '@/lib/profile';
 import { useMember } from '@/lib/session';
@@ -23,6 +24,7 @@ function OwnProfile({ profile, field, onChooseField }: ViewProps): ReactElement 
       <ProfileHeader profile={profile} completion={strength.fraction}>
         <OwnProfileActions fieldId={field.id} />
       </ProfileHeader>
+      <FeaturedItems userId={profile.id} />
       <FieldTabs fields={profile.fields} value={field.id} onChange={onChooseField} />
       <StrengthCard field={field} strength={strength} />
       {field.entries.length === 0 && (
@@ -48,6 +50,7 @@ function OthersProfile({
       <ProfileHeader profile={profile}>
         <MemberActions member={profile} />
       </ProfileHeader>
+      <FeaturedItems userId={profile.id} />
       {field && <FieldTabs fields={profile.fields} value={field.id} onChange={onChooseField} />}
       {!field?.entries.length && (
         <EmptyCard

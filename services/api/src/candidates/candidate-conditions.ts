@@ -25,8 +25,14 @@ export function passes(alias: string, view: EmployerView, { minYears, openToWork
   )}`;
 }
 
+/** For finding rows. The sub-select hides the query from the planner, which then always takes the GIN index. */
 export function holds(alias: string, query: string | null): SQL {
-  return query === null ? sql`true` : sql`${sql.identifier(alias)}.lexemes @@ ${query}::tsquery`;
+  return query === null ? sql`true` : sql`${sql.identifier(alias)}.lexemes @@ (select ${query}::tsquery)`;
+}
+
+/** For testing a row that is already in hand: `@@` as a function, for which no index is ever taken. */
+export function rowHolds(alias: string, query: string | null): SQL {
+  return query === null ? sql`true` : sql`ts_match_vq(${sql.identifier(alias)}.lexemes, ${query}::tsquery)`;
 }
 
 /** The id of the field to show a member under: `preferredId` if it is in discovery, or else the first that is. */

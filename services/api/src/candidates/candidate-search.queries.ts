@@ -6,7 +6,7 @@ import {
   YEAR_STEPS,
 } from '@rung/shared/candidates';
 import { type Page, type PageQuery, recordId } from '@rung/shared/core';
-import { type AnyColumn, type SQL, sql } from 'drizzle-orm';
+import { and, type AnyColumn, type SQL, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { Database } from '../platform/database/database';
 import { onlyRow } from '../platform/database/only-row';
@@ -14,11 +14,13 @@ import { cutPage, readCursor, TimeOrder, writeCursor } from '../platform/databas
 import type { EmployerView } from '../preferences/employer-view';
 import { allOf, anyOf } from '../search-index/lexemes';
 import { VocabularyService } from '../vocabulary/vocabulary.service';
-import { holds, passes, shownField, yearsNow } from './candidate-conditions';
+import { holds, passes, rowHolds, shownField, yearsNow } from './candidate-conditions';
 import { criteriaQuery, FILTER_TAGS, type NamedFilter, rankQueries } from './candidate-lexemes';
 import { candidateEntries } from './candidates.tables';
 
 const VALUES_PER_FILTER = 12;
+/** Up to this many matches are sorted. More are dense enough to find by walking back from the latest edit. */
+const MAX_SORTED = 500;
 
 export interface FoundField {
   userId: string;
@@ -39,8 +41,9 @@ export class CandidateSearchQueries {
 
   /** The condition that a field may be shown to the viewer and meets the criteria. */
   fieldMeets(fieldId: AnyColumn, view: EmployerView, criteria: CandidateCriteria): SQL {
+    const asked = criteriaQuery(criteria, this.vocabulary.current.skills);
     return sql`exists (select from ${candidateEntries} found
-      where found.field_id = ${fieldId} and ${this.meets(view, criteria)})`;
+      where found.field_id = ${fieldId} and ${rowHolds('found', asked)} and ${passes('found', view, criteria)})`;
   }
 
   /** Each member once, under their best field: by rank, and within a rank the latest edited profile first. */
@@ -75,6 +78,7 @@ export class CandidateSearchQueries {
     view: EmployerView,
     criteria: CandidateCriteria,
   ): Promise<Omit<CandidateCounts, 'seesOpenToWork'>> {
+    const asked = criteriaQuery(criteria, this.vocabulary.current.skills);
     const commonest = (filter: NamedFilter): SQL => sql`array(
       select json_build_object('value', label, 'count', count) from tallies
       where left(lexeme, 2) = ${FILTER_TAGS[filter]} order by count desc, label limit ${VALUES_PER_FILTER})`;
@@ -82,7 +86,7 @@ export class CandidateSearchQueries {
       await this.db.rows(sql`
         with counted as materialized (
           select user_id, labels, ${yearsNow('found')} as years from ${candidateEntries} found
-          where ${this.meets(view, criteria)} limit ${MAX_COUNTED_CANDIDATES}),
+          where ${holds('found', asked)} and ${passes('found', view, criteria)} limit ${MAX_COUNTED_CANDIDATES}),
         people as (select user_id, max(years) as years from counted group by user_id),
         tallies as (
           select lexeme, min(label collate "C") as label, count(*) from (
@@ -98,11 +102,6 @@ export class CandidateSearchQueries {
     );
   }
 
-  private meets(view: EmployerView, criteria: CandidateCriteria): SQL {
-    const asked = criteriaQuery(criteria, this.vocabulary.current.skills);
-    return sql`${holds('found', asked)} and ${passes('found', view, criteria)}`;
-  }
-
   private inRank(
     view: EmployerView,
     query: CandidateCriteria & PageQuery,
@@ -111,25 +110,35 @@ export class CandidateSearchQueries {
   ): Promise<Omit<Ranked, 'rank'>[]> {
     const asked = criteriaQuery(query, this.vocabulary.current.skills);
     const thisRank = asked && rank ? allOf([asked, rank]) : asked;
-    const betterRank =
-      asked && betterRanks.length > 0 ? holds('other', allOf([asked, anyOf(betterRanks)])) : sql`false`;
-    // A scalar sub-select stays a look-up by member for each row, where NOT EXISTS could become a second search.
-    const isOutdone = sql`(select count(*) > 0 from ${candidateEntries} other
+    const inBetterRank =
+      asked && betterRanks.length > 0 ? rowHolds('other', allOf([asked, anyOf(betterRanks)])) : sql`false`;
+    // Counting keeps this a look-up by member, where NOT EXISTS could become a second search.
+    const isBestField = sql`(select count(*) = 0 from ${candidateEntries} other
       where other.user_id = found.user_id and other.field_id <> found.field_id
-        and (${betterRank} or (${holds('other', thisRank)} and other.place < found.place))
+        and (${inBetterRank} or (${rowHolds('other', thisRank)} and other.place < found.place))
         and ${passes('other', view, query)})`;
-    const inOrder = sql`(select user_id, field_id, edited_at, place from ${candidateEntries} found
-      where ${holds('found', thisRank)} and ${passes('found', view, query)} and ${latestEdited.after(query) ?? sql`true`}
-      order by ${sql.join(latestEdited.columns, sql`, `)}) found`;
+    // IS TRUE keeps its sub-selects from becoming joins, which would lose the index's order.
+    const passing = sql`(${passes('found', view, query)}) is true`;
+    const latestOf = (source: SQL, condition: SQL): SQL => sql`(
+      select user_id, field_id, edited_at from ${source} found
+      where ${and(condition, latestEdited.after(query), isBestField)}
+      order by ${sql.join(latestEdited.columns, sql`, `)} limit ${query.limit})`;
+    const areFew = sql`(select count(*) < ${MAX_SORTED} from some_matches)`;
     return this.db.orm
       .select({
         userId: sql<string>`found.user_id`,
         fieldId: sql<string>`found.field_id`,
         editedAt: sql`found.edited_at`.mapWith(candidateEntries.editedAt),
       })
-      .from(inOrder)
-      .where(sql`not ${isOutdone}`)
-      .orderBy(...latestEdited.columns)
-      .limit(query.limit);
+      .from(
+        sql`(with some_matches as materialized (
+            select user_id, field_id, edited_at, place from ${candidateEntries} found
+            where ${holds('found', thisRank)} and ${passes('found', view, query)} limit ${MAX_SORTED})
+          ${latestOf(sql`some_matches`, areFew)}
+          union all
+          ${latestOf(sql`${candidateEntries}`, sql`not ${areFew} and ${rowHolds('found', thisRank)} and ${passing}`)}
+        ) found`,
+      )
+      .orderBy(...latestEdited.columns);
   }
 }

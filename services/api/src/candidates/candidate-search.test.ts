@@ -3,6 +3,11 @@ import { beforeAll, describe, expect, test } from 'vitest';
 import type { Member } from '../../test/client';
 import { addEntries, candidateIn, idsOf, rareWord, searchPath, trustedEmployer } from '../../test/discovery';
 import { useServer } from '../../test/test-server';
+import { Database } from '../platform/database/database';
+import { fields, members } from '../profiles/profiles.tables';
+import { VocabularyService } from '../vocabulary/vocabulary.service';
+import { candidateEntryOf } from './candidate-indexer';
+import { candidateEntries } from './candidates.tables';
 
 const server = useServer();
 let admin: Member;
@@ -123,4 +128,30 @@ test('bad input is refused beside its field', async () => {
     const { status, body } = await admin.send('GET', searchPath(admin, { ...query }));
     expect([status, Object.keys(body.fields)]).toEqual([400, Object.keys(query)]);
   }
+});
+
+test('a search with more matches than are sorted or counted still pages through each member once', async () => {
+  const q = rareWord();
+  const { orm } = server.app.get(Database);
+  const { skills } = server.app.get(VocabularyService).current;
+  const crowd = await orm
+    .insert(members)
+    .values(Array.from({ length: 520 }, (_, n) => ({ email: `${q}${n}@example.com` })))
+    .returning();
+  const own = crowd.flatMap(({ id }) =>
+    [0, 1].map((order) => ({ userId: id, name: `${q} ${order}`, order })),
+  );
+  const editedAt = new Date();
+  const rows = await orm.insert(fields).values(own).returning();
+  await orm
+    .insert(candidateEntries)
+    .values(rows.map((field) => ({ ...candidateEntryOf(field, [], null, skills), editedAt })));
+
+  expect(await find({ q, limit: '100' })).toEqual(
+    crowd
+      .map(({ id }) => id)
+      .sort()
+      .reverse(),
+  );
+  expect((await admin.get(searchPath(admin, { q }, '/candidates/counts'))).complete).toBe(false);
 });

@@ -14,7 +14,9 @@ export const plantPresence: Planter = async ({ services, professional, seeker, m
 
   /** Attention that grows towards today, unevenly. */
   function attend(daysBack: number): Promise<void> {
-    const visitors = Math.round(((daysBack * 7) % 4) * (1.6 - daysBack / DAYS));
+    const visitors = Math.round(
+      (2.5 + Math.sin(daysBack / 3) + Math.sin(daysBack * daysBack)) * (1.2 - daysBack / DAYS),
+    );
     for (let visit = 0; visit < visitors; visit++) {
       const { id: viewerId } = cycle(members, daysBack * 5 + visit);
       const { adminId } = cycle(organizations, daysBack + visit);
