@@ -3,6 +3,7 @@ import { AccountRows } from '@/components/account/account-rows';
 import { AudienceSwitch } from '@/components/account/audience-switch';
 import { OperatorLinks } from '@/components/account/operator-links';
 import { Card, IconRow, Screen, SectionHeading, SegmentedTabs, Text } from '@/components/kit';
+import { VocabularyCredits } from '@/components/matching/vocabulary-credits';
 import { signOut, useMember } from '@/lib/session';
 import { chooseScheme, useSchemeChoice } from '@/lib/theme';
 
@@ -36,6 +37,7 @@ export default function SettingsScreen(): ReactElement {
         <AccountRows />
         <IconRow icon="log-out-outline" label="Sign out" onPress={signOut} />
       </Card>
+      <VocabularyCredits />
       <OperatorLinks />
     </Screen>
   );

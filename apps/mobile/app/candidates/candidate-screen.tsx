@@ -8,7 +8,7 @@ import { ContactActions, SortingActions } from '@/components/candidates/candidat
 import { CandidateHistory } from '@/components/candidates/candidate-history';
 import { CandidateMarks, describeCandidate } from '@/components/candidates/candidate-marks';
 import { CandidateNotes } from '@/components/candidates/candidate-notes';
-import { MatchCriteria } from '@/components/candidates/match-parts';
+import { MatchCriteria } from '@/components/matching/match-parts';
 import { Avatar, Card, isFinal, Loaded, Screen, Text } from '@/components/kit';
 import { useCandidate, useCandidateProfile, type CandidateLink, type Yardstick } from '@/lib/candidates';
 import { useNameMask, useShownPerson } from '@/lib/hiring/hidden-names';

@@ -5,6 +5,8 @@ import { JobActions, NotOpenBanner } from '@/components/jobs/job-actions';
 import { JobAd } from '@/components/jobs/job-ad';
 import { JobSummary } from '@/components/jobs/job-summary';
 import { isFinal, Loaded, Screen } from '@/components/kit';
+import { SimilarJobs } from '@/components/matching/similar-jobs';
+import { YourFit } from '@/components/matching/your-fit';
 import { useJob } from '@/lib/jobs';
 
 export default function JobDetailScreen({ vacancyId }: { vacancyId: string }): ReactElement {
@@ -21,7 +23,9 @@ export default function JobDetailScreen({ vacancyId }: { vacancyId: string }): R
             {job.status === 'closed' && <UnsentNote vacancyId={job.id} />}
             <InvitationNotice vacancyId={job.id} />
             <JobSummary job={job} />
+            {job.match && job.status === 'open' && <YourFit match={job.match} />}
             <JobAd job={job} />
+            <SimilarJobs vacancyId={job.id} />
           </>
         )}
       </Loaded>

@@ -4,7 +4,7 @@ import { Pressable, View } from 'react-native';
 import { useShownPerson } from '@/lib/hiring/hidden-names';
 import { Avatar, Card, Chip, ChipRow, Icon, Text } from '../kit';
 import { CandidateMarks, describeCandidate } from './candidate-marks';
-import { CRITERION_LOOKS } from './match-parts';
+import { CRITERION_LOOKS } from '../matching/match-parts';
 
 const REASONS_SHOWN = 4;
 

@@ -3,7 +3,7 @@ import { counted } from '@rung/shared/core';
 import { INVITATION_STATUS_LABELS, type InvitationStatus } from '@rung/shared/invitations';
 import type { ReactElement } from 'react';
 import { ChipRow, StatusPill, type Tone } from '../kit';
-import { MatchPill } from './match-parts';
+import { MatchPill } from '../matching/match-parts';
 
 const INVITATION_TONES: Record<InvitationStatus, Tone> = {
   pending: 'warning',

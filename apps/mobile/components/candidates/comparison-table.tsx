@@ -9,7 +9,7 @@ import { go } from '@/lib/navigation';
 import { useWide } from '@/lib/theme';
 import { Avatar, Card, Icon, Text } from '../kit';
 import { CandidateMarks } from './candidate-marks';
-import { CRITERION_LOOKS } from './match-parts';
+import { CRITERION_LOOKS } from '../matching/match-parts';
 
 function Person({ candidate, ...yardstick }: Yardstick & { candidate: Candidate }): ReactElement {
   const { displayName, photoUrl } = useShownPerson(candidate.member);

@@ -3,7 +3,7 @@ import { counted } from '@rung/shared/core';
 import { IN_PLAY, type ListedApplicant } from '@rung/shared/hiring';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
-import { MatchPill } from '@/components/candidates/match-parts';
+import { MatchPill } from '@/components/matching/match-parts';
 import { openConversation } from '@/components/chat';
 import { Avatar, Card, Chip, ChipRow, Icon, IconButton, STATUS_TONES, Text } from '@/components/kit';
 import { decide } from '@/lib/hiring/decisions';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { MatchCriteria, MatchPill } from '@/components/candidates/match-parts';
+import { MatchCriteria, MatchPill } from '@/components/matching/match-parts';
 import { Card, Loaded, SectionHeading } from '@/components/kit';
 import { useApplicationFit } from '@/lib/hiring';
 

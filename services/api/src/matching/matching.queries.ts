@@ -19,6 +19,7 @@ export interface OwnedField extends ReadField {
 
 /** How near, and how many, the vacancies are whose skills count as a field's demand. */
 const NEAR_A_FIELD = { least: 0.35, vacancies: 500 };
+const FIRST_LEADERS = 2000;
 
 @Injectable()
 export class MatchingQueries {
@@ -53,18 +54,24 @@ export class MatchingQueries {
     return this.byIds.execute({ ids });
   }
 
-  /** The best field of each member, best first. The condition is tried only until the page is full. */
+  /** The best field of each member, best first. */
   async bestFieldIds(demand: Demand, where: SQL, offset: number, limit: number): Promise<string[]> {
-    const rows = await this.db.rows<{ id: string }>(sql`
-      select field_id as id from (
-        select distinct on (user_id) * from (
-          select allowed.*, scored.*
-          from (select * from ${scoredFields(demand, now())} every_field order by points desc, item offset 0) scored,
-            lateral (select field_id, user_id from ${indexedFields} where item = scored.item and ${where} offset 0) allowed
-          order by points desc, item limit ${(offset + limit) * MAX_FIELDS}) leaders
-        order by user_id, points desc, item) best
-      order by points desc, item offset ${offset} limit ${limit}`);
-    return rows.map(({ id }) => id);
+    // The condition is tried only on the leaders, unless it turns so many away that the page is not full.
+    const depth = offset + limit;
+    for (const leaders of [Math.max(depth * 3, FIRST_LEADERS), null]) {
+      const rows = await this.db.rows<{ id: string }>(sql`
+        select field_id as id from (
+          select distinct on (user_id) * from (
+            select allowed.*, scored.*
+            from (select * from ${scoredFields(demand, now())} every_field
+                order by points desc, item limit ${leaders} offset 0) scored,
+              lateral (select field_id, user_id from ${indexedFields} where item = scored.item and ${where} offset 0) allowed
+            order by points desc, item limit ${leaders ? depth * 3 : depth * MAX_FIELDS}) first_allowed
+          order by user_id, points desc, item) best
+        order by points desc, item offset ${offset} limit ${limit}`);
+      if (rows.length === limit || leaders === null) return rows.map(({ id }) => id);
+    }
+    return [];
   }
 
   async countFits(demand: Demand, where: SQL): Promise<FitCounts> {

@@ -32,6 +32,7 @@ function titlesNearAny(topics: Topic[], least?: number): SQL {
     ([key, vector]) =>
       sql`select title, near * ${weights.get(key)}::float8 as near from ${titlesNear(vector, least)} one`,
   );
+  if (each.length === 1) return sql`(${each[0]})`;
   return sql`(select title, max(near) as near from (${sql.join(each, sql` union all `)}) found group by title)`;
 }
 

@@ -15,14 +15,16 @@ export interface SkillFeatures {
 }
 
 export function featuresOfSkill({ name, group, sector }: Skill): SkillFeatures {
-  return { name, identity: `skill ${name}`, kin: [`group ${group}`], general: sector === 'general' };
+  const general = sector === 'general';
+  // French is no evidence of Spanish, nor one soft skill of another.
+  return { name, identity: `skill ${name}`, kin: general ? [] : [`group ${group}`], general };
 }
 
 /** An unknown skill is kin to the known skills that its name holds, or else to any that shares its words. */
 export function featuresOfName(vocabulary: Vocabulary, name: string): SkillFeatures {
   const known = vocabulary.skills.meantBy(name);
   if (known) return featuresOfSkill(known);
-  const inside = vocabulary.mentions.inProse(name).map(({ skill }) => `group ${skill.group}`);
+  const inside = vocabulary.mentions.inProse(name).flatMap(({ skill }) => featuresOfSkill(skill).kin);
   const ownWords = terms(name).flatMap((term) => (isStopWord(term) ? [] : `word ${term}`));
   const kin = [...new Set(inside.length > 0 ? inside : ownWords)];
   return { name, identity: `name ${skillKey(name)}`, kin, general: false };

@@ -6,7 +6,7 @@ import { addTo, heaviest, scaledTo, type Vector } from './vectors';
 /** A title is linked to this many occupations, by its nearest name in each and, for this share, by all their names. */
 const LINKS = { count: 20, allNames: 0.3, sharpness: 5 };
 /** Each link spreads to the occupation's family, to those listed as related, and to those with like names. */
-const SPREAD = { family: 0.5, related: 10, alike: 10, flattening: 0.6, kept: 40 };
+const SPREAD = { family: 0.5, related: 10, alike: 10, flattening: 0.6, kept: 24 };
 /** The occupations' share of a vector, beside the title's own words. A loosely linked title gets less. */
 const OCCUPATION_SHARE = { most: 0.75, fromNearness: 0.6 };
 

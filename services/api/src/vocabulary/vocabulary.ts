@@ -11,10 +11,10 @@ import { titleTerms } from './title-words';
 import { dot, type Vector } from './vectors';
 
 /** Raise it when a change to the code alters what is indexed, and every instance re-indexes by itself. */
-const METHOD = 2;
+const METHOD = 3;
 
 /** Titles that are less near than this have nothing to do with each other. */
-export const LEAST_NEARNESS = 0.03;
+export const LEAST_NEARNESS = 0.05;
 
 /** A number that stands for a text in an index. */
 export function fingerprint(text: string): number {

@@ -17,7 +17,7 @@ async function connectServer(url: string, log: Log): Promise<Connections> {
     max: 16,
     connectionTimeoutMillis: 5000,
     // Compiling a query costs more than any of ours takes to run.
-    options: '-c jit=off -c timezone=UTC',
+    options: '-c jit=off -c work_mem=16MB -c timezone=UTC',
   });
   // Without listeners, a connection that drops while idle or mid-transaction would end the process.
   pool.on('error', (error) => log.failure('An idle database connection', error));
