@@ -1,5 +1,5 @@
 import { namesOrganization, namesRole, titleScore } from './cues';
-import { commaParts, DASH, phrasesOf } from './phrases';
+import { commaParts, DASH, phrasesOf, withoutTown } from './phrases';
 
 export interface JobNames {
   title: string;
@@ -62,5 +62,5 @@ export function jobNames(lines: string[]): JobNames | undefined {
   const read = (keepFirst: boolean): JobNames | undefined =>
     namesAmong(lines.map((line) => phrasesOf(line.replace(LABEL, ''), { keepFirst })));
   const names = read(false);
-  return names?.organization ? names : read(true);
+  return names?.organization ? { ...names, organization: withoutTown(names.organization) } : read(true);
 }

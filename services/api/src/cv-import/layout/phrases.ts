@@ -6,6 +6,7 @@ import {
   namesDegree,
   namesOrganization,
   namesRole,
+  namesSchool,
 } from './cues';
 import { wordCount } from './line';
 
@@ -26,6 +27,12 @@ export function commaParts(text: string): string[] {
 
 function mayBeTown(text: string): boolean {
   return wordCount(text) <= 3 && !namesOrganization(text) && !namesRole(text) && !namesDegree(text);
+}
+
+/** "City Hospital, Leeds" without its town. In "University of California, Berkeley" the town is part of the name. */
+export function withoutTown(organization: string): string {
+  const [name = '', town, ...more] = commaParts(organization);
+  return town && more.length === 0 && mayBeTown(town) && !namesSchool(name) ? name : organization;
 }
 
 /** "Austin, TX" or "Leeds, United Kingdom", and nothing else. */
