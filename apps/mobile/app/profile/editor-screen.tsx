@@ -4,12 +4,12 @@ import { ContactSheet, DetailsSheet } from '@/components/profile/details-sheet';
 import { FieldEditor } from '@/components/profile/field-editor';
 import { FieldTools } from '@/components/profile/field-tools';
 import { go } from '@/lib/navigation';
-import { fieldOf, useProfile } from '@/lib/profile';
+import { fieldOf, useMemberProfile } from '@/lib/profile';
 import { useMember } from '@/lib/session';
 
 export default function EditorScreen({ fieldId }: { fieldId?: string }): ReactElement {
   const member = useMember();
-  const read = useProfile(member.id);
+  const read = useMemberProfile(member.id);
   const [chosenId, setChosenId] = useState(fieldId);
   const [sheet, setSheet] = useState<'details' | 'contact'>();
   const close = (): void => setSheet(undefined);

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { ProfilePage } from '@/components/profile/profile-page';
+import { MemberProfileView } from '@/components/profile/member-profile-view';
 
 export default function MemberScreen(props: { userId: string; fieldId?: string }): ReactElement {
-  return <ProfilePage {...props} />;
+  return <MemberProfileView {...props} />;
 }

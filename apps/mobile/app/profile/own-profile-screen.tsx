@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { ProfilePage } from '@/components/profile/profile-page';
+import { MemberProfileView } from '@/components/profile/member-profile-view';
 import { useMember } from '@/lib/session';
 
 export default function OwnProfileScreen({ fieldId }: { fieldId?: string }): ReactElement {
-  return <ProfilePage key={fieldId} userId={useMember().id} fieldId={fieldId} />;
+  return <MemberProfileView key={fieldId} userId={useMember().id} fieldId={fieldId} />;
 }

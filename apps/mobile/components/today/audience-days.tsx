@@ -5,7 +5,7 @@ import type { Today } from '@rung/shared/today';
 import type { ReactElement } from 'react';
 import { useHiringOverview } from '@/lib/hiring';
 import { go, openPath } from '@/lib/navigation';
-import { useProfile, useStrength, type ProfileField } from '@/lib/profile';
+import { useMemberProfile, useStrength, type ProfileField } from '@/lib/profile';
 import { useMember } from '@/lib/session';
 import { useNewMatches, useWeekProgress } from '@/lib/today';
 import { Banner } from '../kit';
@@ -48,7 +48,7 @@ function SuggestedStep({
 
 export function ProfessionalDay({ today }: { today: Today }): ReactElement {
   const { id } = useMember();
-  const { data: profile } = useProfile(id);
+  const { data: profile } = useMemberProfile(id);
   const field = profile?.fields[0];
   const { postToAnswerId: postId } = today;
   return (

@@ -2,7 +2,7 @@ import { fieldStrength } from '@rung/shared/profiles';
 import type { ReactElement } from 'react';
 import { Pressable } from 'react-native';
 import { go } from '@/lib/navigation';
-import { useProfile } from '@/lib/profile';
+import { useMemberProfile } from '@/lib/profile';
 import { useMember } from '@/lib/session';
 import { useToday } from '@/lib/today';
 import { Avatar, ScreenHeading } from '../kit';
@@ -13,7 +13,7 @@ const DAYS = { seeker: SeekerDay, professional: ProfessionalDay, employer: Emplo
 
 function CompletionRing(): ReactElement {
   const { id, displayName, photoUrl } = useMember();
-  const { data: profile } = useProfile(id);
+  const { data: profile } = useMemberProfile(id);
   const completion = profile?.fields[0] ? fieldStrength(profile, profile.fields[0]).fraction : 0;
   return (
     <Pressable

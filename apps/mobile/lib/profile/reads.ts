@@ -8,7 +8,7 @@ export type ProfileField = MemberProfile['fields'][number];
 
 const SUGGESTED_ORGANIZATIONS = 4;
 
-export function useProfile(userId: string): Read<MemberProfile> {
+export function useMemberProfile(userId: string): Read<MemberProfile> {
   return useRead(memberRoutes.profile, { params: { id: userId } });
 }
 

@@ -2,7 +2,7 @@ import type { MemberProfile } from '@rung/shared/profiles';
 import { useState, type ReactElement } from 'react';
 import { FeaturedItems } from '@/components/presence/featured-items';
 import { go } from '@/lib/navigation';
-import { fieldOf, useProfile, useStrength, type ProfileField } from '@/lib/profile';
+import { fieldOf, useMemberProfile, useStrength, type ProfileField } from '@/lib/profile';
 import { useMember } from '@/lib/session';
 import { EmptyCard, Loaded, Screen } from '../kit';
 import { FieldTabs } from './field-tabs';
@@ -65,8 +65,8 @@ function OthersProfile({
 }
 
 /** `fieldId` is the tab to open first. */
-export function ProfilePage({ userId, fieldId }: { userId: string; fieldId?: string }): ReactElement {
-  const read = useProfile(userId);
+export function MemberProfileView({ userId, fieldId }: { userId: string; fieldId?: string }): ReactElement {
+  const read = useMemberProfile(userId);
   const isOwn = useMember().id === userId;
   const [chosenId, setChosenId] = useState(fieldId);
   return (
