@@ -7,6 +7,7 @@ import { JobSummary } from '@/components/jobs/job-summary';
 import { isFinal, Loaded, Screen } from '@/components/kit';
 import { SimilarJobs } from '@/components/matching/similar-jobs';
 import { YourFit } from '@/components/matching/your-fit';
+import { ReportButton } from '@/components/safety/report-button';
 import { useJob } from '@/lib/jobs';
 
 export default function JobDetailScreen({ vacancyId }: { vacancyId: string }): ReactElement {
@@ -26,6 +27,7 @@ export default function JobDetailScreen({ vacancyId }: { vacancyId: string }): R
             {job.match && job.status === 'open' && <YourFit match={job.match} />}
             <JobAd job={job} />
             <SimilarJobs vacancyId={job.id} />
+            {job.status !== 'draft' && <ReportButton targetType="vacancy" targetId={job.id} />}
           </>
         )}
       </Loaded>

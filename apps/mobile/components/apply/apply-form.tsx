@@ -1,4 +1,5 @@
 import { MAX_COVER_NOTE } from '@rung/shared/applications';
+import type { SavedCv } from '@rung/shared/cvs';
 import type { JobDetail } from '@rung/shared/jobs';
 import { appLinks } from '@rung/shared/links';
 import { useState, type ReactElement } from 'react';
@@ -8,7 +9,7 @@ import { Banner, Button, Card, IconRow, Screen } from '@/components/kit';
 import { ChoiceField, FormError, TextField } from '@/components/kit/fields';
 import { toast } from '@/lib/feedback';
 import { useSchemaForm } from '@/lib/forms';
-import { applyDraftKey, applyForm, sendApplication, useUnsentApplication } from '@/lib/jobs';
+import { applyDraftKey, applyForm, sendApplication, useUnsentApplication, withItsCv } from '@/lib/jobs';
 import { openPath } from '@/lib/navigation';
 import { useMember } from '@/lib/session';
 import { countOf } from '@/lib/words';
@@ -17,18 +18,19 @@ import { CvField } from './cv-field';
 import { PreviewSheet } from './preview-sheet';
 import { ScreeningFields } from './screening-fields';
 
-export function ApplyForm({ job }: { job: JobDetail }): ReactElement {
+export function ApplyForm({ job, cvs }: { job: JobDetail; cvs: SavedCv[] }): ReactElement {
   const { fields } = useMember();
   const [previewing, setPreviewing] = useState(false);
   const unsent = useUnsentApplication(job.id);
   const { control, submit, formState, getValues, setValue } = useSchemaForm(applyForm(job.questions), {
-    defaultValues: { fieldId: fields[0]?.id, coverNote: '', cv: null, answers: [] },
+    defaultValues: { fieldId: job.match?.fieldId ?? fields[0]?.id, coverNote: '', cv: 'usual', answers: [] },
     draftKey: applyDraftKey(job.id),
   });
-  const cv = useWatch({ control, name: 'cv' });
+  const [fieldId, cv] = useWatch({ control, name: ['fieldId', 'cv'] });
+  const application = withItsCv({ ...getValues(), fieldId, cv }, cvs);
 
   const send = submit(async (_, typed) => {
-    const outcome = await sendApplication(job, typed);
+    const outcome = await sendApplication(job, withItsCv(typed, cvs));
     if (outcome.status === 'refused') return outcome;
     toast(
       outcome.status === 'sent'
@@ -63,10 +65,15 @@ export function ApplyForm({ job }: { job: JobDetail }): ReactElement {
             control={control}
             name="fieldId"
             label="Field to present"
-            hint="Only this field's entries are sent."
+            hint={`${fields.length > 1 && job.match ? `${job.match.fieldName} fits this job best. ` : ''}Only the chosen field's entries are sent.`}
             options={fields.map(({ id, name }) => ({ value: id, label: name }))}
           />
-          <CvField value={cv} onChange={(chosen) => setValue('cv', chosen)} />
+          <CvField
+            cvs={cvs}
+            fieldId={fieldId}
+            value={application.cv}
+            onChange={(chosen) => setValue('cv', chosen)}
+          />
           <ScreeningFields control={control} questions={job.questions} />
           <TextField
             control={control}
@@ -87,7 +94,7 @@ export function ApplyForm({ job }: { job: JobDetail }): ReactElement {
         message={`${job.organization.name} promises a reply within ${countOf(job.replyDays, 'day')}.`}
       />
       <FormError control={control} />
-      {previewing && <PreviewSheet job={job} values={getValues()} onClose={() => setPreviewing(false)} />}
+      {previewing && <PreviewSheet job={job} values={application} onClose={() => setPreviewing(false)} />}
     </Screen>
   );
 }

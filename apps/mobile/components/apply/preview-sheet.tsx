@@ -7,12 +7,12 @@ import { SnapshotView } from '@/components/applications/snapshot-view';
 import { Avatar, Banner, Divider, Loaded, Prose, SectionHeading, Sheet, Text } from '@/components/kit';
 import { FileRow } from '@/components/kit/fields';
 import { useRead } from '@/lib/api';
-import type { ApplyValues } from '@/lib/jobs';
+import type { ReadyApplication } from '@/lib/jobs';
 import { useMember } from '@/lib/session';
 
 interface PreviewSheetProps {
   job: JobDetail;
-  values: ApplyValues;
+  values: ReadyApplication;
   onClose: () => void;
 }
 

@@ -22,43 +22,46 @@ interface JobCardProps {
 export function JobCard({ job, onPress, selected, footer }: JobCardProps): ReactElement {
   const { id, title, organization, publishedAt, saved } = job;
   const status = job.myApplication && statusForApplicant(job.myApplication);
-  const byline = [organization.name, formatPlace(job)].filter(Boolean).join(' · ');
+  const place = formatPlace(job);
   const pay = formatPay(job);
   const standing = status ? status.label : job.status === 'closed' && 'Closed';
   const tone = status ? STATUS_TONES[status.shownAs] : standing ? 'muted' : 'accent';
   return (
     <Card
-      label={[title, byline, organization.verified && 'Verified', pay, standing].filter(Boolean).join(', ')}
+      label={[title, organization.name, place, pay, standing].filter(Boolean).join(', ')}
       onPress={onPress ?? (() => go('JobDetail', { vacancyId: id }))}
       stripe={tone}
       selected={selected}
       corner={saved !== undefined && <SaveIconButton job={{ id, title, saved }} />}
       footer={footer}
     >
-      <View className="flex-row gap-3 pr-8">
+      <View className="flex-row gap-3">
         <Avatar name={organization.name} url={organization.logoUrl} shape="square" />
-        <View className="flex-1 gap-0.5">
-          <Text variant="heading" numberOfLines={2}>
+        <View className="flex-1">
+          <Text variant="heading" numberOfLines={2} className="pr-8">
             {title}
           </Text>
-          <View className="flex-row items-center gap-1">
-            <VerifiedMark verified={organization.verified} />
-            <Text variant="caption" numberOfLines={2} className="shrink">
-              {byline}
+          <View className="flex-row items-center gap-1 pr-6">
+            <Text variant="caption" tone="body" weight="medium" numberOfLines={1} className="shrink">
+              {organization.name}
             </Text>
+            <VerifiedMark verified={organization.verified} />
+          </View>
+          <View className="flex-row items-baseline gap-2">
+            <Text variant="caption" numberOfLines={1} className="flex-1">
+              {place}
+            </Text>
+            {publishedAt ? <Text variant="small">{formatAgo(publishedAt)}</Text> : null}
           </View>
         </View>
       </View>
-      <View className="flex-row items-center gap-2">
-        <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
-          {standing ? (
-            <StatusPill label={standing} tone={tone} />
-          ) : (
-            <Chip label={EMPLOYMENT_TYPE_LABELS[job.type]} />
-          )}
-          {pay ? <Text variant="label">{pay}</Text> : null}
-        </View>
-        {publishedAt ? <Text variant="small">{formatAgo(publishedAt)}</Text> : null}
+      <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+        {standing ? (
+          <StatusPill label={standing} tone={tone} />
+        ) : (
+          <Chip label={EMPLOYMENT_TYPE_LABELS[job.type]} />
+        )}
+        {pay ? <Text variant="label">{pay}</Text> : null}
       </View>
     </Card>
   );

@@ -9,7 +9,9 @@ import {
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { ReplyShare } from '@/components/hiring/reply-share';
-import { Avatar, Card, Icon, StatusPill, Text, type IconName } from '@/components/kit';
+import { Avatar, Card, Icon, IconButton, Text, type IconName } from '@/components/kit';
+import { VerifiedMark } from '@/components/organizations/verified-mark';
+import { shareLink } from '@/lib/files';
 import { openPath } from '@/lib/navigation';
 import { formatAgo, formatDayAndTime } from '@/lib/time';
 import { countOf } from '@/lib/words';
@@ -36,25 +38,30 @@ export function JobSummary({ job }: { job: Vacancy }): ReactElement {
   const pay = formatPay(job);
   const place = formatPlace(job);
   const isOpen = status === 'open';
+  const rivals = job.applicantCount > 0 ? ` · ${countOf(job.applicantCount, 'applicant')}` : '';
+  const share = (): void => shareLink(appLinks.job(job.id), job.title);
   return (
-    <Card stripe={isOpen ? 'accent' : 'muted'}>
+    <Card
+      stripe={isOpen ? 'accent' : 'muted'}
+      corner={isOpen && <IconButton label="Share this job" icon="share-outline" onPress={share} />}
+    >
       <Pressable
         role="link"
         onPress={() => openPath(appLinks.organization(organization.id))}
-        className="flex-row items-center gap-3 active:opacity-70"
+        className="flex-row items-center gap-3 pr-8 active:opacity-70"
       >
         <Avatar name={organization.name} url={organization.logoUrl} shape="square" size={48} />
         <View className="flex-1">
-          <Text variant="strong" tone="accent">
-            {organization.name}
-          </Text>
+          <View className="flex-row items-center gap-1">
+            <Text variant="strong" tone="accent" className="shrink">
+              {organization.name}
+            </Text>
+            <VerifiedMark verified={organization.verified} />
+          </View>
           <Text variant="caption">
-            {publishedAt
-              ? `Posted ${formatAgo(publishedAt)} · ${countOf(job.applicantCount, 'applicant')}`
-              : 'Not published yet'}
+            {publishedAt ? `Posted ${formatAgo(publishedAt)}${rivals}` : 'Not published yet'}
           </Text>
         </View>
-        {organization.verified && <StatusPill label="Verified" tone="info" icon="checkmark-circle" />}
       </Pressable>
       <Text variant="title" level={1} className="my-1">
         {job.title}

@@ -4,6 +4,7 @@ import {
   checkAnswers,
   screeningAnswer,
 } from '@rung/shared/applications';
+import { cvForField, type SavedCv } from '@rung/shared/cvs';
 import type { JobDetail } from '@rung/shared/jobs';
 import type { Question } from '@rung/shared/vacancies';
 import { z } from 'zod';
@@ -15,7 +16,7 @@ export type ChosenCv = { url: string; name: string } | PickedFile;
 
 const applyFields = applicationInput
   .pick({ fieldId: true, coverNote: true })
-  .extend({ cv: z.custom<ChosenCv>().nullable(), answers: z.array(screeningAnswer) });
+  .extend({ cv: z.custom<ChosenCv | 'usual'>().nullable(), answers: z.array(screeningAnswer) });
 export type ApplyValues = z.input<typeof applyFields>;
 
 /** The answers are checked here as on the server, since a queued application may be sent much later. */
@@ -30,7 +31,17 @@ export function applyDraftKey(vacancyId: string): string {
   return `apply/${vacancyId}`;
 }
 
-export function sendApplication(job: JobDetail, { cv, ...typed }: ApplyValues): Promise<Outcome<unknown>> {
+export type ReadyApplication = Omit<ApplyValues, 'cv'> & { cv: ChosenCv | null };
+
+/** Until the member chooses a CV themselves, it is the usual one of whichever field they present. */
+export function withItsCv(values: ApplyValues, cvs: SavedCv[]): ReadyApplication {
+  return { ...values, cv: values.cv === 'usual' ? (cvForField(cvs, values.fieldId) ?? null) : values.cv };
+}
+
+export function sendApplication(
+  job: JobDetail,
+  { cv, ...typed }: ReadyApplication,
+): Promise<Outcome<unknown>> {
   return enqueue(
     applicationRoutes.submit,
     { body: { ...typed, vacancyId: job.id, cvUrl: isPickedFile(cv) ? cv : cv?.url } },

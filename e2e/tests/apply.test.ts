@@ -1,0 +1,93 @@
+import type { Page } from '@playwright/test';
+import { applicationRoutes } from '@rung/shared/applications';
+import { cvRoutes } from '@rung/shared/cvs';
+import { mediaRoutes } from '@rung/shared/media';
+import { vacancyRoutes } from '@rung/shared/vacancies';
+import { chooseFiles, expect, expectAccessible, shown, test, uniqueWord } from '../support';
+
+const CV = {
+  name: 'ada-cv.pdf',
+  mimeType: 'application/pdf',
+  buffer: Buffer.from('%PDF-1.4\n1 0 obj<</Type/Catalog>>endobj\ntrailer<</Root 1 0 R>>\n%%EOF\n'),
+};
+
+const applyButton = (page: Page) => page.getByRole('button', { name: 'Apply', exact: true });
+const submit = (page: Page) => page.getByRole('button', { name: 'Submit application' }).click();
+
+test('acceptance 4: applying with a cover note is listed as submitted', async ({ world, openAs }) => {
+  const [admin, member] = await Promise.all([world.member(), world.member()]);
+  const question = { text: 'Can you drive?', kind: 'yesNo' as const, choices: [], required: true };
+  const job = await world.vacancy(admin, { questions: [question] });
+  const note = 'I build bridges. '.repeat(88).trim();
+  const page = await openAs(member, `/jobs/${job.id}`);
+  await applyButton(page).click();
+  await page.getByRole('textbox', { name: 'Cover note' }).fill(note);
+  await chooseFiles(page, 'Attach a file', [CV]);
+  await expect(shown(page, CV.name)).toBeVisible();
+  await submit(page);
+  await expect(shown(page, 'Answer this question.')).toBeVisible();
+
+  await page.reload();
+  await expect(page.getByRole('textbox', { name: 'Cover note' })).toHaveValue(note);
+  await page.getByRole('radio', { name: 'Yes' }).click();
+  await expectAccessible(page);
+  await submit(page);
+
+  await expect(page).toHaveURL('/applications');
+  await expect(shown(page, job.title).first()).toBeVisible();
+  await expect(shown(page, /^Submitted/).first()).toBeVisible();
+  expect((await member.call(applicationRoutes.mine)).items).toMatchObject([
+    { status: 'submitted', coverNote: note, cvName: CV.name, answers: [{ value: true }] },
+  ]);
+  await page.goto(`/jobs/${job.id}`);
+  await expect(shown(page, /^Submitted$/)).toBeVisible();
+  await expect(applyButton(page)).toHaveCount(0);
+});
+
+test('three taps apply with the best field and the last CV', async ({ world, openAs }) => {
+  const member = await world.member({ fields: ['Carpentry', 'Nursing'] });
+  const { url } = await member.call(mediaRoutes.upload, { file: CV });
+  await member.call(cvRoutes.add, { body: { url } });
+  const word = uniqueWord();
+  const job = await world.vacancy(await world.member(), { title: `Nurse ${word}`, fieldTags: ['Nursing'] });
+  const page = await openAs(member, `/jobs?q=${word}`);
+
+  await shown(page, job.title).click();
+  await applyButton(page).click();
+  await submit(page);
+  await expect(page).toHaveURL('/applications');
+  expect((await member.call(applicationRoutes.mine)).items).toMatchObject([
+    { fieldName: 'Nursing', cvUrl: url },
+  ]);
+});
+
+test('acceptance 5: a second application is blocked as "Already applied"', async ({ world, openAs }) => {
+  const member = await world.member();
+  const { id } = await world.vacancy(await world.member());
+  const page = await openAs(member, `/jobs/${id}/apply`);
+  await page.getByRole('textbox', { name: 'Cover note' }).fill('From a second device.');
+  await member.call(applicationRoutes.submit, { body: { vacancyId: id, fieldId: member.fields[0].id } });
+
+  await page.reload();
+  await expect(shown(page, /^Already applied$/)).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Submit application' })).toHaveCount(0);
+});
+
+test('an unsent application to a vacancy that closes is refused, and its note kept', async ({
+  world,
+  openAs,
+}) => {
+  const admin = await world.member();
+  const job = await world.vacancy(admin);
+  const page = await openAs(await world.member(), `/jobs/${job.id}/apply`);
+  await page.getByRole('textbox', { name: 'Cover note' }).fill('Written on the train.');
+  await page.route('**/api/v1/applications', (route) => route.abort());
+  await submit(page);
+  await expect(shown(page, 'Waiting to send')).toBeVisible();
+
+  await admin.call(vacancyRoutes.close, { params: { id: job.id } });
+  await page.unrouteAll();
+  await page.goto(`/jobs/${job.id}`);
+  await expect(shown(page, /was not sent\. Closed/)).toBeVisible();
+  await expect(shown(page, 'Written on the train.')).toBeVisible();
+});
