@@ -15,6 +15,7 @@ import {
   ScreenHeading,
   SectionHeading,
 } from '@/components/kit';
+import { SuggestedSection } from '@/components/jobs/suggested-section';
 import { CorrectionNote } from '@/components/search/correction-note';
 import { LiveSearchBox } from '@/components/search/live-search-box';
 import { useJobChoices, useJobSearch, type JobsLink } from '@/lib/jobs';
@@ -79,7 +80,10 @@ export default function JobsScreen(link: JobsLink): ReactElement {
       ) : null}
     </>
   ) : (
-    <SectionHeading title="Latest jobs" />
+    <>
+      <SuggestedSection selectedId={wide ? shownId : undefined} onOpen={open} />
+      <SectionHeading title="Latest jobs" />
+    </>
   );
 
   const list = (

@@ -9,6 +9,11 @@ export const jobScreens = {
   }),
   JobDetail: screen({ path: '/jobs/:vacancyId', title: 'Job', load: () => import('./job-detail-screen') }),
   Apply: screen({ path: '/jobs/:vacancyId/apply', title: 'Apply', load: () => import('./apply-screen') }),
+  SuggestedJobs: screen({
+    path: '/suggested-jobs',
+    title: 'Suggested jobs',
+    load: () => import('./suggested-jobs-screen'),
+  }),
   SavedSearches: screen({
     path: '/saved-searches',
     title: 'Saved searches',

@@ -28,7 +28,9 @@ export function JobCard({ job, onPress, selected, footer }: JobCardProps): React
   const tone = status ? STATUS_TONES[status.shownAs] : standing ? 'muted' : 'accent';
   return (
     <Card
-      label={[title, organization.name, place, pay, standing].filter(Boolean).join(', ')}
+      label={[title, organization.name, organization.verified && 'Verified', place, pay, standing]
+        .filter(Boolean)
+        .join(', ')}
       onPress={onPress ?? (() => go('JobDetail', { vacancyId: id }))}
       stripe={tone}
       selected={selected}

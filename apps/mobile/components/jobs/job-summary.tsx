@@ -1,4 +1,4 @@
-import { appLinks } from '@rung/shared/links';
+import { appLinks, publicLinks } from '@rung/shared/links';
 import {
   asYearlyPay,
   EMPLOYMENT_TYPE_LABELS,
@@ -39,7 +39,7 @@ export function JobSummary({ job }: { job: Vacancy }): ReactElement {
   const place = formatPlace(job);
   const isOpen = status === 'open';
   const rivals = job.applicantCount > 0 ? ` · ${countOf(job.applicantCount, 'applicant')}` : '';
-  const share = (): void => shareLink(appLinks.job(job.id), job.title);
+  const share = (): void => shareLink(publicLinks.job(job.id), job.title);
   return (
     <Card
       stripe={isOpen ? 'accent' : 'muted'}

@@ -3,3 +3,4 @@ export * from './criteria';
 export * from './reads';
 export * from './saved-searches';
 export * from './saves';
+export * from './suggestions';

@@ -1,4 +1,5 @@
-import { jobRoutes, type ListedJob } from '@rung/shared/jobs';
+import type { Page } from '@rung/shared/core';
+import { jobRoutes, suggestedJobRoutes, type ListedJob } from '@rung/shared/jobs';
 import { saveRoutes } from '@rung/shared/opportunities';
 import { updateCached } from '../api';
 import { enqueue, useQueued } from '../outbox';
@@ -6,14 +7,17 @@ import { enqueue, useQueued } from '../outbox';
 export type SavableJob = Pick<ListedJob, 'id' | 'title' | 'saved'>;
 
 /** Changes a job wherever it is cached. Reading a long list again would be slow, and could move the reader's place. */
-export function updateCachedJob(
-  id: string,
-  changes: Partial<Pick<ListedJob, 'saved' | 'myApplication'>>,
-): void {
+function updateCachedJob(id: string, changes: Pick<ListedJob, 'saved'>): void {
   const changed = <Job extends { id: string }>(job: Job): Job =>
     job.id === id ? { ...job, ...changes } : job;
   updateCached(jobRoutes.detail, changed);
-  updateCached(jobRoutes.search, (page) => ({ ...page, items: page.items.map(changed) }));
+  const changedPage = <Jobs extends Page<ListedJob>>(page: Jobs): Jobs => ({
+    ...page,
+    items: page.items.map(changed),
+  });
+  updateCached(jobRoutes.search, changedPage);
+  updateCached(suggestedJobRoutes.list, changedPage);
+  updateCached(suggestedJobRoutes.similar, changedPage);
 }
 
 /** Whether a job is saved, counting what is still in the outbox. */
