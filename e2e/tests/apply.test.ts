@@ -52,7 +52,7 @@ test('three taps apply with the best field and the last CV', async ({ world, ope
   const job = await world.vacancy(await world.member(), { title: `Nurse ${word}`, fieldTags: ['Nursing'] });
   const page = await openAs(member, `/jobs?q=${word}`);
 
-  await shown(page, job.title).click();
+  await page.getByRole('button', { name: `${job.title},` }).click();
   await applyButton(page).click();
   await submit(page);
   await expect(page).toHaveURL('/applications');

@@ -1,5 +1,8 @@
+import type { Page } from '@playwright/test';
 import { vacancyRoutes } from '@rung/shared/vacancies';
 import { expect, expectAccessible, shown, test, uniqueWord } from '../support';
+
+const card = (page: Page, title: string) => page.getByRole('button', { name: new RegExp(`^${title},`) });
 
 test('a mistyped search is corrected, filtered by pay, and saved', async ({ world, openAs }) => {
   const admin = await world.member();
@@ -24,7 +27,7 @@ test('a mistyped search is corrected, filtered by pay, and saved', async ({ worl
   await expect(page.getByRole('button', { name: 'Search saved' })).toBeVisible();
 
   await results.click();
-  await shown(page, `Civil Engineer ${word}`).last().click();
+  await card(page, `Civil Engineer ${word}`).click();
   await expect(shown(page, 'From 62,400 / year at full time')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Saved', exact: true })).toBeVisible();
   await page.goBack();
@@ -43,9 +46,9 @@ test('the list loads more on scrolling, and keeps its place', async ({ world, op
     Array.from({ length: 24 }, () => world.vacancy(admin, { orgId, title: `Newer ${word}` })),
   );
   const page = await openAs(await world.member(), `/jobs?q=${word}`);
-  const oldest = shown(page, `Oldest ${word}`);
+  const oldest = card(page, `Oldest ${word}`);
 
-  await shown(page, `Newer ${word}`).first().hover();
+  await card(page, `Newer ${word}`).first().hover();
   await expect(async () => {
     await page.mouse.wheel(0, 1500);
     await expect(oldest).toBeInViewport({ timeout: 300 });
@@ -84,6 +87,6 @@ test('Search finds a person, an organization and a job, and opens one', async ({
   await expect(shown(page, `Noor ${word}`)).toBeVisible();
   await expect(shown(page, new RegExp(`^${word} Mills$`))).toBeVisible();
   await expectAccessible(page);
-  await shown(page, 'Miller').click();
+  await page.getByRole('button', { name: 'Miller' }).click();
   await expect(page).toHaveURL(`/jobs/${job.id}`);
 });
