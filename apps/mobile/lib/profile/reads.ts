@@ -26,5 +26,6 @@ export function useOrganizationsNamed(typed: string): SearchHit[] {
   const q = useDebounced(typed.trim());
   const query = { q, kind: 'organization', limit: SUGGESTED_ORGANIZATIONS } as const;
   const { data } = useRead(searchRoutes.everything, { query }, { enabled: q !== '', keepPrevious: true });
-  return q === '' ? [] : (data?.items ?? []);
+  // Most employers are not on Rung, and an unknown name is no typo.
+  return q === '' || !data || data.correctedQuery ? [] : data.items;
 }
