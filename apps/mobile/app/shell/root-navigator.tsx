@@ -8,6 +8,7 @@ import { DECLARED_SCREENS, isOpenTo, screenNamed, useStage } from './declared-sc
 import { FIRST_SCREENS, linkingFor } from './linking';
 import { GuestFrame, MemberFrame } from './frames';
 import { ScreenHost } from './screen-host';
+import { STACK_OPTIONS } from './stack-options';
 
 const Stack = createNativeStackNavigator();
 const Tabs = createBottomTabNavigator();
@@ -53,7 +54,7 @@ export function RootNavigator(): ReactElement {
       onStateChange={noteCurrent}
     >
       <Frame current={current}>
-        <Stack.Navigator initialRouteName={FIRST_SCREENS[stage]} screenOptions={{ headerShown: false }}>
+        <Stack.Navigator initialRouteName={FIRST_SCREENS[stage]} screenOptions={STACK_OPTIONS}>
           {stage === 'member' && <Stack.Screen name={TABS_ROUTE} component={TabScreens} />}
           {DECLARED_SCREENS.filter((declared) => !isTab(declared.name) && isOpenTo(stage, declared)).map(
             ({ name }) => (
