@@ -6,6 +6,10 @@ import type { EntriesTable } from './search-index.tables';
 const MAX_SORTED = 1000;
 const MAX_COUNTED = 200;
 
+// Always true, and priced high by the planner. Long vectors are stored out of line, where it does not see their
+// cost, so without this it would read every one of a few thousand rather than use the GIN index.
+const costlyToScan = sql`to_tsvector('simple', left(id::text, 0)) is not null`;
+
 const LAST_ID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
 
 export interface Entry {
@@ -45,13 +49,14 @@ export class EntryQueries {
       .from(sql`${newest(table, sql`true`)} found`)
       .prepare(`${name}_newest`);
 
-    // The sub-select hides the query from the planner, which then always takes the GIN index;
+    // The sub-select hides the query from the planner, which then expects few rows and takes the GIN index;
     // ts_match_vq is `@@` as a function, for which it never can.
     this.newestMatching = db.orm
       .select(entry)
       .from(
         sql`(with some_matches as materialized (
-            select id, listed_at, amount from ${table} where lexemes @@ (select ${query}) limit ${maxSorted})
+            select id, listed_at, amount from ${table}
+            where lexemes @@ (select ${query}) and ${costlyToScan} limit ${maxSorted})
           ${newest(sql`some_matches`, sql`(select count(*) from some_matches) < ${maxSorted}`)}
           union all
           ${newest(table, sql`(select count(*) from some_matches) = ${maxSorted} and ts_match_vq(lexemes, ${query})`)}
@@ -63,7 +68,8 @@ export class EntryQueries {
     this.countsOfMatches = db.orm
       .select({
         count: sql<number>`(select count(*)::int from (
-          select from ${table} where lexemes @@ query limit ${sql.raw(String(MAX_COUNTED))}) counted)`,
+          select from ${table} where lexemes @@ query and ${costlyToScan}
+          limit ${sql.raw(String(MAX_COUNTED))}) counted)`,
       })
       .from(sql`unnest(${sql.placeholder('queries')}::tsquery[]) with ordinality asked(query, place)`)
       .orderBy(sql`place`)
