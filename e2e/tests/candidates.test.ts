@@ -37,8 +37,13 @@ for (const [width, options] of [
     const desk = await openAs(admin, `/vacancies/${draft.id}/edit`, options);
     await button(desk, 'Publish').click();
     await desk.getByRole('button', { name: ada.displayName }).click();
-    await expect(shown(desk, /: postgres|postgres$/)).toBeVisible();
+    await expect(shown(desk, 'Met: postgres')).toBeVisible();
     await expectAccessible(desk);
+    const notAFit = desk.getByRole('checkbox', { name: 'Not a fit for this vacancy' });
+    await notAFit.click();
+    await expect(notAFit).toBeChecked();
+    await button(desk, 'Undo').click();
+    await expect(notAFit).not.toBeChecked();
     await button(desk, 'Invite to apply').click();
     await desk.getByRole('textbox', { name: 'Message' }).fill('We liked your profile.');
     await button(desk, 'Send invitation').click();

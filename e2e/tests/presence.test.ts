@@ -23,7 +23,7 @@ test('a professional sees a follower, asks them to recommend, features a post an
   await button(page, 'Choose what to feature').click();
   await page.getByRole('switch', { name: text }).click();
   await button(page, 'Save').click();
-  await expect(button(page, `${text}, Post`)).toBeVisible();
+  await expect(button(page, `${text} Post`)).toBeVisible();
   await expect(shown(await openAs(ben, `/members/${ada.id}`), 'Featured')).toBeVisible();
 
   await button(page, 'Set up your page').click();

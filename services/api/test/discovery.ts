@@ -5,7 +5,8 @@ import type { TestServer } from './test-server';
 let made = 0;
 
 /** A word that no other test of the file uses, so that a search finds only this test's members. */
-export const rareWord = () => `zq${(made++).toString(26).replace(/\d/g, (digit) => 'qrstuvwxyz'[+digit]!)}x`;
+export const rareWord = () =>
+  `zq${(made++).toString(26).replace(/\d/g, (digit) => 'qrstuvwxyz'.charAt(+digit))}x`;
 
 /** An admin who may see who is open to work: the organization is verified and has an open vacancy. */
 export async function trustedEmployer(server: TestServer, name?: string, ad: object = {}) {

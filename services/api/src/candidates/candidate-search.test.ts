@@ -76,7 +76,7 @@ test('a member is listed once, under the best field, and an old job title outran
   const mentions = [await candidateIn(server, 'Baking', word), await candidateIn(server, 'Baking', word)];
 
   const rows = await admin.all(searchPath(admin, { q: word, limit: '1' }));
-  expect(idsOf(rows)).toEqual([both.id, mentions[1]!.id, mentions[0]!.id]);
+  expect(idsOf(rows)).toEqual([both.id, ...mentions.map(({ id }) => id).reverse()]);
   expect(rows[0].fieldId).toBe(brewing.id);
 });
 
