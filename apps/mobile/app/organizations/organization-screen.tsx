@@ -5,6 +5,7 @@ import { Loaded, PagedList, Screen, SectionHeading } from '@/components/kit';
 import { OrganizationHeader } from '@/components/organizations/organization-header';
 import { TeamInvitations } from '@/components/organizations/team-invitations';
 import { VerificationNudge } from '@/components/organizations/verification-nudge';
+import { ReportButton } from '@/components/safety/report-button';
 import { useJobSearch } from '@/lib/jobs';
 import { go } from '@/lib/navigation';
 import { switchOrganization, useOrganization } from '@/lib/organizations';
@@ -27,6 +28,7 @@ function OrganizationWithJobs({ organization }: { organization: OrganizationPage
           <TeamInvitations orgId={orgId} />
           <OrganizationHeader organization={organization} isAdmin={isAdmin} />
           {isAdmin && !verified && <VerificationNudge orgId={orgId} />}
+          {!isAdmin && <ReportButton targetType="organization" targetId={orgId} />}
           <SectionHeading title="Open vacancies" />
         </>
       }

@@ -85,6 +85,13 @@ export function OrganizationHeader({ organization, isAdmin }: OrganizationHeader
             />
           </>
         )}
+        <Button
+          label="Posts"
+          icon="newspaper-outline"
+          variant="secondary"
+          size="small"
+          onPress={() => go('Posts', { authorId: orgId })}
+        />
         {website ? (
           <Button
             label="Website"

@@ -32,6 +32,8 @@ export function ownRecords(userId: string): Record<string, SQL> {
     offers: ofOpportunities('offers'),
     tasks: ofOpportunities('opportunity_tasks'),
     contacts: ofOpportunities('opportunity_contacts'),
+    'saved-searches': by('saved_searches'),
+    'dismissed-jobs': by('dismissed_jobs'),
     posts: by('posts'),
     comments: by('comments', 'author_id'),
     likes: by('likes'),
