@@ -25,6 +25,6 @@ function openBus({ connections }: RedisLink): EventBus {
 export const OUTSIDE_NEEDS: Provider[] = [
   { provide: Database, useFactory: openDatabase, inject: [Settings, Log, Scheduler] },
   { provide: FileStore, useFactory: openFileStore, inject: [Settings] },
-  { provide: RedisLink, useFactory: RedisLink.open, inject: [Settings] },
+  { provide: RedisLink, useFactory: (settings: Settings) => RedisLink.open(settings), inject: [Settings] },
   { provide: EventBus, useFactory: openBus, inject: [RedisLink] },
 ];

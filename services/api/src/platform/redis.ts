@@ -25,7 +25,7 @@ async function connect(url: string): Promise<Redis> {
 export class RedisLink implements OnApplicationShutdown {
   constructor(readonly connections?: { commands: Redis; subscriber: Redis }) {}
 
-  static async open(this: void, { env: { REDIS_URL: url } }: Settings): Promise<RedisLink> {
+  static async open({ env: { REDIS_URL: url } }: Settings): Promise<RedisLink> {
     return new RedisLink(url ? { commands: await connect(url), subscriber: await connect(url) } : undefined);
   }
 

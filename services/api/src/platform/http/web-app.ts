@@ -25,6 +25,6 @@ export function serveWebApp(): RequestHandler {
   return (request, response, next) => {
     if (SERVER_PATHS.test(request.path)) return next();
     if (!extname(request.path)) request.url = '/index.html';
-    return files(request, response, next);
+    files(request, response, next);
   };
 }
