@@ -1,18 +1,16 @@
 import { Injectable } from '@nestjs/common';
 import type { AdDraft, FieldMatch, FitCounts, Match, SkillDemand } from '@rung/shared/matching';
-import { type SQL, sql } from 'drizzle-orm';
+import type { SQL } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 import { now } from '../platform/clock';
 import { found } from '../platform/http/refusals';
 import { addTo, heaviest, type Vector } from '../vocabulary/vectors';
 import { fingerprint } from '../vocabulary/vocabulary';
 import { VocabularyService } from '../vocabulary/vocabulary.service';
-import { compare, SCORE_PARTS } from './compare';
+import { compare } from './compare';
 import { type Demand, demandOf, topicOf } from './demand';
 import { MatchingQueries } from './matching.queries';
-import { indexedFields } from './matching.tables';
 import { type Offer, offerOf, type ReadField } from './offer';
-import { scoredFields } from './scoring-sql';
 import { featuresOfName } from './skill-features';
 
 export interface Candidate {
@@ -95,19 +93,8 @@ export class Matcher {
     );
   }
 
-  /** A table of `field_id, user_id, skills, tenure, score` for every field that scores at all, to count over. */
-  scoredFields(vacancy: AdDraft): SQL {
-    return sql`(select field_id, user_id, skills, tenure, points / ${SCORE_PARTS}::float8 as score
-      from ${scoredFields(this.demand(vacancy), now())} scored join ${indexedFields} using (item))`;
-  }
-
   countFits(draft: AdDraft, where: SQL): Promise<FitCounts> {
     return this.queries.countFits(this.demand(draft), where);
-  }
-
-  /** The name under which `indexedFields.skills` holds a skill. */
-  skillName(typed: string): string {
-    return featuresOfName(this.vocabulary.current, typed).name;
   }
 
   /** The skills most asked for in the open vacancies near one of a member's own fields. */

@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { FIT_SCORES, type FitCounts } from '@rung/shared/matching';
 import { MAX_FIELDS } from '@rung/shared/profiles';
-import { type SQL, sql } from 'drizzle-orm';
+import { type AnyColumn, type SQL, sql } from 'drizzle-orm';
 import { now } from '../platform/clock';
 import { Database } from '../platform/database/database';
 import { onlyRow } from '../platform/database/only-row';
@@ -27,7 +27,10 @@ export class MatchingQueries {
   private readonly byIds;
 
   constructor(private readonly db: Database) {
-    const fieldsBy = (column: typeof fields.id | typeof fields.userId) =>
+    const fieldsBy = (
+      column: AnyColumn,
+      name: string,
+    ): { execute(values: { ids: string[] }): Promise<OwnedField[]> } =>
       db.orm
         .select({
           fieldId: fields.id,
@@ -41,9 +44,10 @@ export class MatchingQueries {
         })
         .from(fields)
         .where(sql`${column} = any(array(select unnest(${sql.placeholder('ids')}::uuid[])))`)
-        .orderBy(fields.userId, fields.order);
-    this.byOwners = fieldsBy(fields.userId).prepare('read_fields_by_owner');
-    this.byIds = fieldsBy(fields.id).prepare('read_fields_by_id');
+        .orderBy(fields.userId, fields.order)
+        .prepare(name);
+    this.byOwners = fieldsBy(fields.userId, 'read_fields_by_owner');
+    this.byIds = fieldsBy(fields.id, 'read_fields_by_id');
   }
 
   fieldsOf(userIds: string[]): Promise<OwnedField[]> {
