@@ -94,7 +94,8 @@ export class SuggestedJobService {
       ),
     ];
 
-    const [skills, aversion]: [Vector, Vector] = [new Map(), new Map()];
+    const skills: Vector = new Map();
+    const aversion: Vector = new Map();
     const skillNames = new Set<string>();
     for (const offer of fields.map((field) => offerOf(vocabulary, field, now()))) {
       for (const { name, identity } of offer.skills.filter(({ general }) => !general)) {
