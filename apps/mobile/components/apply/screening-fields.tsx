@@ -1,7 +1,7 @@
 import { answerTo, type AnswerValue, type ScreeningAnswer } from '@rung/shared/applications';
 import type { Question } from '@rung/shared/vacancies';
 import type { ReactElement } from 'react';
-import { get, useController, type Control } from 'react-hook-form';
+import { useController, type Control } from 'react-hook-form';
 import { View } from 'react-native';
 import { ChipRow, ChoiceChip, InputBox } from '@/components/kit';
 import { FieldFrame } from '@/components/kit/fields';
@@ -63,7 +63,7 @@ export function ScreeningFields({
       value: asked === changed ? value : answerTo(asked, field.value),
     }));
   return questions.map((asked, place) => {
-    const error = get(formState.errors, `answers.${place}.message`) as string | undefined;
+    const error = formState.errors.answers?.[place]?.message;
     return (
       <FieldFrame key={asked.text} label={asked.text} optional={!asked.required} error={error}>
         <AnswerInput
