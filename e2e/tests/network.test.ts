@@ -100,10 +100,10 @@ test("acceptance 12: a member's message reaches an admin's open app, with an unr
   await button(asking, /^Message$/).click();
   await say(asking, 'Is the role still open?');
 
-  await expect(answering.getByLabel(/^Messages, 1/)).toBeVisible();
+  await expect(answering.getByRole('tab', { name: 'Messages 1 unread' })).toBeVisible();
   await button(answering, /1 unread/).click();
   await expect(shown(answering, 'Is the role still open?')).toBeVisible();
-  await expect(answering.getByLabel(/^Messages, 1/)).toHaveCount(0);
+  await expect(answering.getByRole('tab', { name: 'Messages 1 unread' })).toHaveCount(0);
 
   await asking.context().setOffline(true);
   await expect(shown(asking, 'Reconnecting')).toBeVisible();
