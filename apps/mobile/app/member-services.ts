@@ -2,6 +2,7 @@ import { useHeldDecisionDelivery } from '@/lib/hiring/decisions';
 import { useMessageDelivery, useThreadUpdates } from '@/lib/chat';
 import { useReviewAfterOnboarding } from '@/lib/cvs/review-after-onboarding';
 import { useLiveUpdates } from '@/lib/live';
+import { usePush } from '@/lib/push';
 import { useFreshMember } from '@/lib/session/use-fresh-member';
 import { useDeviceReminders } from '@/lib/tracker/use-device-reminders';
 
@@ -9,6 +10,7 @@ import { useDeviceReminders } from '@/lib/tracker/use-device-reminders';
 export function useMemberServices(): void {
   useFreshMember();
   useReviewAfterOnboarding();
+  usePush();
   useDeviceReminders();
   useHeldDecisionDelivery();
   useLiveUpdates();

@@ -1,23 +1,28 @@
 import { useEffect, useState } from 'react';
-import { queryClient } from './api';
+import { openCache } from './api/stored-cache';
 import { watchNetwork } from './api/watch-network';
 import { loadDrafts } from './drafts';
+import { sweepPickedFiles } from './files/sweep';
 import { openOutbox, watchOutbox } from './outbox';
+import { watchForReleases } from './release';
 import { currentAccountId, restoreSession, useSession } from './session/store';
 import { onOtherTabChange } from './storage';
 
-let started: Promise<void> | undefined;
+/** One account's data finishes opening before the next one's begins. */
+let lastStep: Promise<void> | undefined;
 
 function start(): Promise<void> {
   watchNetwork();
   watchOutbox();
+  watchForReleases();
+  void sweepPickedFiles();
+  onOtherTabChange('drafts', () => void loadDrafts(currentAccountId()));
   onOtherTabChange('session', () => void restoreSession());
   return restoreSession();
 }
 
 async function openAccountData(accountId: string | undefined): Promise<void> {
-  queryClient.clear();
-  await loadDrafts(accountId);
+  await Promise.all([openCache(accountId), loadDrafts(accountId)]);
   await openOutbox(accountId);
 }
 
@@ -27,7 +32,7 @@ export function useAccountDataReady(): boolean {
   const [opened, setOpened] = useState<{ accountId: string | undefined }>();
   useEffect(() => {
     let wanted = true;
-    void (started ??= start()).then(async () => {
+    lastStep = (lastStep ?? start()).then(async () => {
       if (!wanted || accountId !== currentAccountId()) return;
       await openAccountData(accountId);
       if (wanted) setOpened({ accountId });

@@ -1,23 +1,24 @@
 import { useCallback } from 'react';
 import { create } from 'zustand';
-import { currentAccountId } from './session/store';
-import { deviceStore } from './storage';
+import { deviceStore, tellOtherTabs } from './storage';
 
 /** Each key holds the draft being written, then any that came back unsent and wait their turn. */
 const useDrafts = create<Record<string, unknown[] | undefined>>(() => ({}));
 
-const prefixOf = (accountId: string | undefined): string => `${accountId}/drafts/`;
+/** That of the account whose drafts are loaded, which a screen may still write to as its session ends. */
+let prefix = '';
 
 function store(key: string, drafts: unknown[]): void {
-  const storageKey = prefixOf(currentAccountId()) + key;
+  const storageKey = prefix + key;
   useDrafts.setState({ [key]: drafts });
-  void (drafts.length > 0 ? deviceStore.set(storageKey, drafts) : deviceStore.remove(storageKey));
+  const written = drafts.length > 0 ? deviceStore.set(storageKey, drafts) : deviceStore.remove(storageKey);
+  void written.then(() => tellOtherTabs('drafts'));
 }
 
 const draftsAt = (key: string): unknown[] => useDrafts.getState()[key] ?? [];
 
 export async function loadDrafts(accountId: string | undefined): Promise<void> {
-  const prefix = prefixOf(accountId);
+  prefix = `${accountId ?? 'guest'}/drafts/`;
   const records = await deviceStore.list<unknown[]>(prefix);
   useDrafts.setState(
     Object.fromEntries(records.map(([key, drafts]) => [key.slice(prefix.length), drafts])),

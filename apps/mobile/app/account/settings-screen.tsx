@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { AccountRows } from '@/components/account/account-rows';
 import { AudienceSwitch } from '@/components/account/audience-switch';
+import { DeviceAlertsRow } from '@/components/account/device-alerts-row';
 import { OperatorLinks } from '@/components/account/operator-links';
 import { Card, IconRow, Screen, SectionHeading, SegmentedTabs, Text } from '@/components/kit';
 import { VocabularyCredits } from '@/components/matching/vocabulary-credits';
@@ -34,6 +35,7 @@ export default function SettingsScreen(): ReactElement {
 
       <SectionHeading title="Account" />
       <Card flush>
+        <DeviceAlertsRow />
         <AccountRows />
         <IconRow icon="log-out-outline" label="Sign out" onPress={signOut} />
       </Card>

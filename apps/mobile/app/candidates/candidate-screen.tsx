@@ -9,7 +9,8 @@ import { CandidateHistory } from '@/components/candidates/candidate-history';
 import { CandidateMarks, describeCandidate } from '@/components/candidates/candidate-marks';
 import { CandidateNotes } from '@/components/candidates/candidate-notes';
 import { MatchCriteria } from '@/components/matching/match-parts';
-import { Avatar, Card, isFinal, Loaded, Screen, Text } from '@/components/kit';
+import { Avatar, Card, Loaded, Screen, Text } from '@/components/kit';
+import { isFinal } from '@/lib/api';
 import { useCandidate, useCandidateProfile, type CandidateLink, type Yardstick } from '@/lib/candidates';
 import { useNameMask, useShownPerson } from '@/lib/hiring/hidden-names';
 

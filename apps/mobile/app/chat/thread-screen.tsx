@@ -5,7 +5,8 @@ import { View } from 'react-native';
 import { MessageBox } from '@/components/chat/message-box';
 import { MessageList } from '@/components/chat/message-list';
 import { ThreadHeader } from '@/components/chat/thread-header';
-import { ErrorCard, isFinal, OfflineCard, Screen, Skeleton } from '@/components/kit';
+import { ErrorCard, OfflineCard, Screen, Skeleton } from '@/components/kit';
+import { isFinal } from '@/lib/api';
 import { useMessages, useThread } from '@/lib/chat';
 import { sendLive, useSocketStatus } from '@/lib/live';
 

@@ -1,10 +1,10 @@
 import { MAX_COMMENT_LENGTH, type PostComment } from '@rung/shared/posts';
 import { useRef, useState, type ReactElement } from 'react';
 import { View, type TextInput } from 'react-native';
-import { Banner, isFinal, Loaded, PagedList, Screen, SectionHeading, SendBox, Text } from '@/components/kit';
+import { Banner, Loaded, PagedList, Screen, SectionHeading, SendBox, Text } from '@/components/kit';
 import { CommentCard } from '@/components/posts/comment-card';
 import { PostCard } from '@/components/posts/post-card';
-import { toastFailure } from '@/lib/api';
+import { isFinal, toastFailure } from '@/lib/api';
 import { useDraft } from '@/lib/drafts';
 import { useAddComment, useComments, usePost } from '@/lib/posts';
 

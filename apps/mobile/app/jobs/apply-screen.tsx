@@ -1,8 +1,8 @@
 import { cvRoutes } from '@rung/shared/cvs';
 import type { ReactElement } from 'react';
 import { ApplyForm } from '@/components/apply/apply-form';
-import { isFinal, Loaded, Screen, Skeleton } from '@/components/kit';
-import { useRead } from '@/lib/api';
+import { Loaded, Screen, Skeleton } from '@/components/kit';
+import { isFinal, useRead } from '@/lib/api';
 import { useJob } from '@/lib/jobs';
 
 export default function ApplyScreen({ vacancyId }: { vacancyId: string }): ReactElement {

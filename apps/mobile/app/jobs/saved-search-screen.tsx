@@ -2,16 +2,8 @@ import { describeCriteria, type SavedSearch } from '@rung/shared/jobs';
 import type { ReactElement } from 'react';
 import { JobCard } from '@/components/jobs/job-card';
 import { AlertsSwitch } from '@/components/jobs/saved-search-card';
-import {
-  Button,
-  Card,
-  isFinal,
-  Loaded,
-  PagedList,
-  Screen,
-  ScreenHeading,
-  SectionHeading,
-} from '@/components/kit';
+import { Button, Card, Loaded, PagedList, Screen, ScreenHeading, SectionHeading } from '@/components/kit';
+import { isFinal } from '@/lib/api';
 import { useJobSearch, useSavedSearch, writeJobsLink } from '@/lib/jobs';
 import { go } from '@/lib/navigation';
 

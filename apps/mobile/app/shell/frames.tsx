@@ -42,7 +42,8 @@ export function MemberFrame({ current, children }: FrameProps): ReactElement {
         paddingRight: insets.right,
       }}
     >
-      <MemberServices />
+      {/* They may open a screen, so they wait for the navigator. */}
+      {current && <MemberServices />}
       {wide && <SideRail current={current} />}
       <View className="flex-1">
         <AppHeader current={current} showBack={!onTab} />

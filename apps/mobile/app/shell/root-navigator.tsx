@@ -1,8 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useCrashReports } from '@/lib/crash-reports';
 import { isTab, navigationRef, TABS_ROUTE } from '@/lib/navigation';
+import { adoptNewRelease } from '@/lib/release';
 import { usePalette, useScheme } from '@/lib/theme';
 import { DECLARED_SCREENS, isOpenTo, screenNamed, useStage } from './declared-screens';
 import { FIRST_SCREENS, linkingFor } from './linking';
@@ -39,6 +41,10 @@ export function RootNavigator(): ReactElement {
   const linking = useMemo(() => linkingFor(stage), [stage]);
   const [current, setCurrent] = useState<string>();
   const noteCurrent = (): void => setCurrent(navigationRef.getCurrentRoute()?.name);
+  useCrashReports();
+  useEffect(() => {
+    if (current && isTab(current)) adoptNewRelease();
+  }, [current]);
   const Frame = stage === 'member' ? MemberFrame : GuestFrame;
 
   return (

@@ -2,6 +2,8 @@ import { useIsFocused, useRoute } from '@react-navigation/native';
 import { Component, Suspense, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { ErrorCard, Glow, Screen, Skeleton } from '@/components/kit';
+import { reportCrash } from '@/lib/crash-reports';
+import { reloadScripts } from '@/lib/release';
 import { screenNamed } from './declared-screens';
 
 class CrashBoundary extends Component<{ children: ReactNode }, { error?: Error }> {
@@ -11,11 +13,21 @@ class CrashBoundary extends Component<{ children: ReactNode }, { error?: Error }
     return { error };
   }
 
+  override componentDidCatch(error: Error): void {
+    reportCrash(error);
+  }
+
+  // A screen's script that failed to load is only asked for again by a new page.
+  private readonly retry = (): void => {
+    reloadScripts();
+    this.setState({ error: undefined });
+  };
+
   override render(): ReactNode {
     if (!this.state.error) return this.props.children;
     return (
       <Screen>
-        <ErrorCard error={this.state.error} onRetry={() => this.setState({ error: undefined })} />
+        <ErrorCard error={this.state.error} onRetry={this.retry} />
       </Screen>
     );
   }

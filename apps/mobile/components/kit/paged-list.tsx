@@ -1,9 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
 import { isValidElement, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import type { PagedRead } from '@/lib/api';
+import { isFinal, type PagedRead } from '@/lib/api';
 import { CONTENT_WIDTHS, type ContentWidth } from './screen';
-import { EmptyCard, ErrorCard, isFinal, OfflineCard, Skeleton, type EmptyCardProps } from './states';
+import { EmptyCard, ErrorCard, OfflineCard, Skeleton, type EmptyCardProps } from './states';
 import { usePullToRefresh } from './use-pull-to-refresh';
 
 interface PagedListProps<Row> {

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { failureMessage, isTemporary, Refusal, Unreachable, type Read } from '@/lib/api';
+import { failureMessage, isFinal, Unreachable, type Read } from '@/lib/api';
 import { Button } from './button';
 import { Card } from './card';
 import { IconTile, type IconName } from './icon';
@@ -85,11 +85,6 @@ export function Skeleton({ rows = 3 }: { rows?: number }): ReactElement {
       ))}
     </View>
   );
-}
-
-/** The server has said no, so a cached copy must not be shown either. */
-export function isFinal(error: unknown): boolean {
-  return error instanceof Refusal && !isTemporary(error);
 }
 
 interface LoadedProps<Data> {

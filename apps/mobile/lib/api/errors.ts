@@ -33,6 +33,11 @@ export function isTemporary(error: unknown): boolean {
   return error instanceof Unreachable;
 }
 
+/** The server has said no, so a cached copy must not be shown either. */
+export function isFinal(error: unknown): boolean {
+  return error instanceof Refusal && !isTemporary(error);
+}
+
 export function failureMessage(error: unknown): string {
   return error instanceof ReadableError ? error.message : 'Something went wrong. Try again.';
 }

@@ -103,7 +103,11 @@ export class WriteQueue {
     } catch (error) {
       if (controller.signal.aborted) return true;
       if (isTemporary(error)) return await this.postpone(item, error);
-      this.listener.refused(item, error);
+      // An earlier attempt, whose reply was lost, may have deleted it.
+      const alreadyGone =
+        item.endpoint.method === 'DELETE' && error instanceof Refusal && error.status === 404;
+      if (alreadyGone) this.listener.sent(item, undefined);
+      else this.listener.refused(item, error);
     } finally {
       this.inFlight = undefined;
     }

@@ -1,7 +1,9 @@
 import { accountRoutes } from '@rung/shared/accounts';
 import { memberRoutes, type Audience } from '@rung/shared/profiles';
 import { adoptSession, call, endSession, invalidate, toastFailure } from '../api';
+import { eraseCache } from '../api/stored-cache';
 import { askToConfirm } from '../feedback';
+import { sweepPickedFiles } from '../files/sweep';
 import { useOutboxItems } from '../outbox';
 import { deviceStore } from '../storage';
 import { countOf } from '../words';
@@ -39,15 +41,22 @@ export async function signOut(): Promise<void> {
   const body = { refreshToken: await refreshTokenStore.read() };
   // Someone on a shared device must be able to leave even when the server cannot be told.
   await call(accountRoutes.signOut, { body }).catch(() => undefined);
+  await leave();
+}
+
+async function leave(): Promise<void> {
+  const accountId = currentAccountId();
+  if (accountId) await eraseCache(accountId);
   await endSession();
 }
 
 /** After an account is deleted: ends the session and erases its drafts and queue from this device. */
 export async function forgetAccount(): Promise<void> {
   const accountId = currentAccountId();
-  await endSession();
+  await leave();
   const records = await deviceStore.list(`${accountId}/`);
   await Promise.all(records.map(([key]) => deviceStore.remove(key)));
+  await sweepPickedFiles(0);
 }
 
 export async function switchAudience(audience: Audience): Promise<void> {

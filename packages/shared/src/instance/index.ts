@@ -19,6 +19,8 @@ export const instanceRoutes = {
       termsUrl: z.string().optional(),
       privacyUrl: z.string().optional(),
       contactUrl: z.string().optional(),
+      /** Where the app sends crash reports. A DSN is public by design. */
+      sentryDsn: z.string().optional(),
     }),
   }),
 };

@@ -20,12 +20,13 @@ export class InstanceController {
 
   @Endpoint(routes.about)
   about(): Promise<Answer<typeof routes.about>> {
-    const { SMTP_URL, TERMS_URL, PRIVACY_URL, CONTACT_URL } = this.settings.env;
+    const { SMTP_URL, TERMS_URL, PRIVACY_URL, CONTACT_URL, SENTRY_DSN } = this.settings.env;
     return Promise.resolve({
       sendsMail: SMTP_URL !== undefined,
       termsUrl: TERMS_URL,
       privacyUrl: PRIVACY_URL,
       contactUrl: CONTACT_URL,
+      sentryDsn: SENTRY_DSN,
     });
   }
 }

@@ -31,6 +31,7 @@ const environment = z.object({
   TERMS_URL: address(/^https?$/, 'https://example.com/terms'),
   PRIVACY_URL: address(/^https?$/, 'https://example.com/privacy'),
   CONTACT_URL: address(/^https?$/, 'https://example.com/contact'),
+  SENTRY_DSN: address(/^https?$/, 'https://key@o1.ingest.sentry.io/1'),
   TOKEN_SECRET: z.string().min(32).optional(),
   TRUSTED_PROXIES: z.coerce.number().int().min(0).max(10).default(0),
   RATE_LIMITS: z.enum(['on', 'off'], 'Use on or off.').default('on'),

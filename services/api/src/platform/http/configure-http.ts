@@ -13,14 +13,19 @@ import { describeApi } from './openapi';
 import { paramNames, RouteCatalog } from './route-catalog';
 import { serveWebApp } from './web-app';
 
-function securityHeaders(): RequestHandler {
+function securityHeaders({ env }: Settings): RequestHandler {
   return helmet({
     contentSecurityPolicy: {
       directives: {
         // Picked files are shown and read through blob: and data: addresses before they are uploaded.
         'img-src': ["'self'", 'blob:', 'data:'],
         'media-src': ["'self'", 'blob:'],
-        'connect-src': ["'self'", 'blob:', 'data:'],
+        'connect-src': [
+          "'self'",
+          'blob:',
+          'data:',
+          ...(env.SENTRY_DSN ? [new URL(env.SENTRY_DSN).origin] : []),
+        ],
         'font-src': ["'self'"],
         'style-src': ["'self'", "'unsafe-inline'"],
         // It would break plain HTTP on a local network.
@@ -67,7 +72,12 @@ export function configureHttp(app: NestExpressApplication): void {
   const routes = app.get(RouteCatalog).all();
   app.set('trust proxy', app.get(Settings).env.TRUSTED_PROXIES);
   app.set('etag', false);
-  app.use(requestLog(app.get(Log)), securityHeaders(), serveWebApp(), compression({ threshold: '4kb' }));
+  app.use(
+    requestLog(app.get(Log)),
+    securityHeaders(app.get(Settings)),
+    serveWebApp(),
+    compression({ threshold: '4kb' }),
+  );
   app.use(`${API_PREFIX}/auth`, cookieParser());
   app.useBodyParser('json', { limit: '1mb' });
   matchIdsStrictly(app.getHttpAdapter().getInstance(), routes);

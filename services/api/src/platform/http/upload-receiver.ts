@@ -1,3 +1,4 @@
+import { unescape } from 'node:querystring';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
@@ -45,7 +46,8 @@ export class UploadReceiver {
       if (size === 0) throw invalid('file', 'This file is empty.');
       return await use({
         path,
-        name: cleanLine(originalname.slice(-MAX_NAME_LENGTH)) || 'file',
+        // React Native percent-encodes a file's name, as RFC 7578 allows.
+        name: cleanLine(unescape(originalname).slice(-MAX_NAME_LENGTH)) || 'file',
         bytes: size,
       });
     } finally {
