@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { cpSync, mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import pg from 'pg';
-import { afterAll, afterEach, beforeAll, vi } from 'vitest';
+import { afterAll, afterEach, beforeAll, inject, vi } from 'vitest';
 import { createServer } from '../src/create-server';
 import { Scheduler } from '../src/platform/scheduler';
 import { Settings } from '../src/platform/settings';
@@ -15,16 +18,21 @@ export async function newDatabase(serverUrl: string) {
   return new URL(`/${name}`, serverUrl).href;
 }
 
+/** Gives a data folder the empty embedded database of test/prepare.ts. */
+export function copyEmptyData(folder: string) {
+  cpSync(inject('emptyDataDir'), folder, { recursive: true });
+  return folder;
+}
+
 export class TestServer {
   app!: Awaited<ReturnType<typeof createServer>>;
   url = '';
 
-  /** In memory, or in a new database on the PostgreSQL server that TEST_DATABASE_URL names. */
-  async start(env: Record<string, string> = {}) {
-    const settings = new Settings({ RATE_LIMITS: 'off', ...env }, { memory: true });
+  /** On the embedded database, or in a new one on the PostgreSQL server that TEST_DATABASE_URL names. */
+  async start(env: Record<string, string>) {
     const serverUrl = process.env.TEST_DATABASE_URL;
-    if (serverUrl) Object.assign(settings, { databaseUrl: await newDatabase(serverUrl) });
-    this.app = await createServer(settings);
+    const DATABASE_URL = serverUrl && (await newDatabase(serverUrl));
+    this.app = await createServer(new Settings({ RATE_LIMITS: 'off', DATABASE_URL, ...env }));
     await this.app.listen(0, '127.0.0.1');
     this.url = await this.app.getUrl();
   }
@@ -68,8 +76,15 @@ export class TestServer {
 /** A real server on a database of its own, for the tests of one file. */
 export function useServer(env?: Record<string, string>) {
   const server = new TestServer();
-  beforeAll(() => server.start(env));
+  let DATA_DIR = '';
+  beforeAll(() => {
+    DATA_DIR = copyEmptyData(mkdtempSync(join(tmpdir(), 'rung-test-')));
+    return server.start({ ...env, DATA_DIR });
+  });
   afterEach(() => void vi.useRealTimers());
-  afterAll(() => server.app.close());
+  afterAll(async () => {
+    await server.app.close();
+    rmSync(DATA_DIR, { recursive: true });
+  });
   return server;
 }

@@ -1,17 +1,22 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
 import { extract } from 'tar';
 import { expect, test, vi } from 'vitest';
 import { Member } from '../../test/client';
+import { sampleMember } from '../../test/route-examples';
 import { launch, rung, scratchFolder } from '../../test/rung-process';
-import { newDatabase } from '../../test/test-server';
+import { copyEmptyData, newDatabase } from '../../test/test-server';
 
 vi.setConfig({ testTimeout: 300_000 });
 
 /** An instance whose folder is new, on the PostgreSQL server if the tests have one. */
 async function emptyInstance() {
   const serverUrl = process.env.TEST_DATABASE_URL;
-  return { DATA_DIR: scratchFolder(), DATABASE_URL: serverUrl ? await newDatabase(serverUrl) : '' };
+  return {
+    DATA_DIR: copyEmptyData(scratchFolder()),
+    DATABASE_URL: serverUrl ? await newDatabase(serverUrl) : '',
+  };
 }
 
 async function rowsIn(backup) {
@@ -26,7 +31,7 @@ async function rowsIn(backup) {
 }
 
 test('a backup of a running server restores whole, never over data unasked, and never from a damaged file', async () => {
-  const [original, copy] = [{ DATA_DIR: scratchFolder() }, await emptyInstance()];
+  const [original, copy] = [{ DATA_DIR: copyEmptyData(scratchFolder()) }, await emptyInstance()];
   const [backup, damaged, again] = ['backup', 'damaged', 'again'].map((name) =>
     join(original.DATA_DIR, name),
   );
@@ -55,4 +60,20 @@ test('a backup of a running server restores whole, never over data unasked, and 
   expect((await returning.apply(await admin.publish(), { fieldId: member.fieldId })).status).toBe(
     'submitted',
   );
+});
+
+// Every later release must open this whole. Never replace it: add the backup of each new release beside it.
+test('the backup of release 0.1.0 opens whole', async () => {
+  const fixture = fileURLToPath(new URL('../../test/backups/0.1.0.tar.gz', import.meta.url));
+  const instance = await emptyInstance();
+  const again = join(instance.DATA_DIR, 'again');
+  expect(await rung(['restore', fixture], instance)).toMatchObject({ code: 0 });
+  await rung(['backup', again], instance);
+
+  const [then, today] = [await rowsIn(fixture), await rowsIn(again)];
+  for (const [table, rows] of Object.entries(then)) expect(today[table], table).toHaveLength(rows.length);
+  const seeker = await sampleMember(await launch(instance).ready(), 'seeker');
+  const [application] = await seeker.all('/applications/mine');
+  expect((await seeker.get(`/applications/${application.id}`)).snapshot.entries.length).toBeGreaterThan(0);
+  expect(await seeker.get(application.cvUrl)).toMatch(/^%PDF/);
 });

@@ -4,6 +4,7 @@ import { setTimeout as pause } from 'node:timers/promises';
 import { expect, test, vi } from 'vitest';
 import { SMALL_PDF } from '../../test/client';
 import { launch, rung, scratchFolder } from '../../test/rung-process';
+import { copyEmptyData } from '../../test/test-server';
 
 vi.setConfig({ testTimeout: 240_000 });
 
@@ -25,7 +26,7 @@ test('a bad setting and an unreachable database each give one clear line', async
 });
 
 test('a running server guards its folder and port, carries out commands, and keeps its data', async () => {
-  const DATA_DIR = scratchFolder();
+  const DATA_DIR = copyEmptyData(scratchFolder());
   const server = await launch({ DATA_DIR }).ready();
   const admin = await server.employer();
 
