@@ -5,38 +5,27 @@ export const RELEASE = Array.from(document.scripts, (script) => script.src)
 
 const CHECK_EVERY_MS = 30 * 60 * 1000;
 
-let registration: ServiceWorkerRegistration | undefined;
-let replaced = false;
-let adopting = false;
+let outdated = false;
 
 /** Registers the service worker, which keeps the whole app for use offline. Plain HTTP has none. */
 export function watchForReleases(): void {
   if (!('serviceWorker' in navigator)) return;
-  let controlled = navigator.serviceWorker.controller !== null;
-  navigator.serviceWorker.addEventListener('controllerchange', () => {
-    replaced = controlled || adopting;
+  const workers = navigator.serviceWorker;
+  let controlled = workers.controller !== null;
+  workers.addEventListener('controllerchange', () => {
+    outdated = controlled;
     controlled = true;
-    if (adopting) reloadScripts();
   });
-  const check = (): void => void registration?.update().catch(() => undefined);
+  // Either fails while offline, and the next check makes up for it.
+  const check = (): void => void workers.ready.then((ready) => ready.update()).catch(() => undefined);
+  workers.register('/service-worker.js').catch(() => undefined);
   document.addEventListener('visibilitychange', check);
   setInterval(check, CHECK_EVERY_MS);
-  navigator.serviceWorker.register('/service-worker.js').then(
-    (registered) => {
-      registration = registered;
-      adoptNewRelease();
-      check();
-    },
-    () => undefined,
-  );
 }
 
-/** Switches to a release that has finished downloading. Call it only when no form can be open. */
+/** Reloads if a new release has been downloaded. Called between screens, so that it never interrupts typing. */
 export function adoptNewRelease(): void {
-  if (replaced) return reloadScripts();
-  if (!registration?.waiting || !registration.active) return;
-  adopting = true;
-  registration.waiting.postMessage({ type: 'SKIP_WAITING' });
+  if (outdated) reloadScripts();
 }
 
 export function reloadScripts(): void {

@@ -20,8 +20,7 @@ function exportApp(...options) {
 
 async function precompress(file) {
   const bytes = await readFile(file);
-  const brotli = { params: { [zlib.constants.BROTLI_PARAM_QUALITY]: 10 } };
-  await writeFile(`${file}.br`, await promisify(zlib.brotliCompress)(bytes, brotli));
+  await writeFile(`${file}.br`, await promisify(zlib.brotliCompress)(bytes));
   await writeFile(`${file}.gz`, await promisify(zlib.gzip)(bytes, { level: 9 }));
 }
 
@@ -36,6 +35,7 @@ function writeServiceWorker(dist) {
     dontCacheBustURLsMatching: /[\da-f]{32}/,
     navigateFallback: '/index.html',
     navigateFallbackDenylist: [/^\/(api|public)\//, /^[^?]*\.\w+$/],
+    skipWaiting: true,
     clientsClaim: true,
     inlineWorkboxRuntime: true,
     sourcemap: false,

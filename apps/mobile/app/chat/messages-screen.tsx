@@ -1,11 +1,13 @@
-import { useState, type ReactElement } from 'react';
+import { lazy, Suspense, useState, type ReactElement } from 'react';
 import { ReconnectingNote } from '@/components/chat/reconnecting-note';
 import { ThreadCard } from '@/components/chat/thread-card';
 import { ListDetail, PagedList, Screen, ScreenHeading } from '@/components/kit';
 import { useThreads } from '@/lib/chat';
 import { go } from '@/lib/navigation';
 import { useWide } from '@/lib/theme';
-import ThreadScreen from './thread-screen';
+
+// Imported outright, the chat library would be shared by two screens and so load with the app.
+const ThreadScreen = lazy(() => import('./thread-screen'));
 
 export default function MessagesScreen(): ReactElement {
   const threads = useThreads();
@@ -39,7 +41,13 @@ export default function MessagesScreen(): ReactElement {
             }}
           />
         }
-        detail={openId && <ThreadScreen key={openId} threadId={openId} />}
+        detail={
+          openId && (
+            <Suspense>
+              <ThreadScreen key={openId} threadId={openId} />
+            </Suspense>
+          )
+        }
         placeholder={{
           icon: 'chatbubble-outline',
           title: 'Choose a conversation',

@@ -42,9 +42,7 @@ export function RootNavigator(): ReactElement {
   const [current, setCurrent] = useState<string>();
   const noteCurrent = (): void => setCurrent(navigationRef.getCurrentRoute()?.name);
   useCrashReports();
-  useEffect(() => {
-    if (current && isTab(current)) adoptNewRelease();
-  }, [current]);
+  useEffect(() => adoptNewRelease(), [current]);
   const Frame = stage === 'member' ? MemberFrame : GuestFrame;
 
   return (

@@ -16,9 +16,9 @@ Notifications.setNotificationHandler({
 });
 
 export async function alertPermission(): Promise<AlertPermission> {
-  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  const { granted, status } = await Notifications.getPermissionsAsync();
   if (granted) return 'granted';
-  return canAskAgain ? 'unasked' : 'denied';
+  return String(status) === 'undetermined' ? 'unasked' : 'denied';
 }
 
 export async function askForAlerts(): Promise<boolean> {

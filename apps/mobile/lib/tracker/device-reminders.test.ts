@@ -12,6 +12,7 @@ jest.mock('expo-notifications', () => ({
   scheduleNotificationAsync: jest.fn(),
   getPermissionsAsync: jest.fn(async () => ({ granted: true })),
   requestPermissionsAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
 }));
 
 const step = (kind, at) => ({

@@ -1,12 +1,10 @@
 import {
-  addNotificationResponseReceivedListener,
   cancelScheduledNotificationAsync,
   getAllScheduledNotificationsAsync,
-  getPermissionsAsync,
-  requestPermissionsAsync,
   SchedulableTriggerInputTypes,
   scheduleNotificationAsync,
 } from 'expo-notifications';
+import { alertPermission, askForAlerts } from '../push/system-alerts';
 import type { Reminder } from './reminder';
 
 export const CAN_SCHEDULE: boolean = true;
@@ -18,8 +16,8 @@ const MOST_SCHEDULED = 60;
 let lastChange = Promise.resolve();
 
 async function isAllowed(): Promise<boolean> {
-  const { granted, status } = await getPermissionsAsync();
-  return granted || (String(status) === 'undetermined' && (await requestPermissionsAsync()).granted);
+  const permission = await alertPermission();
+  return permission === 'granted' || (permission === 'unasked' && askForAlerts());
 }
 
 async function replaceAll(reminders: Reminder[]): Promise<void> {
@@ -39,11 +37,4 @@ async function replaceAll(reminders: Reminder[]): Promise<void> {
 /** Makes these the only scheduled reminders. A failure is let go, since the server reminds too. */
 export function scheduleOnly(reminders: Reminder[]): Promise<void> {
   return (lastChange = lastChange.then(() => replaceAll(reminders)).catch(() => undefined));
-}
-
-export function onReminderOpened(open: (targetPath: string) => void): () => void {
-  const listener = addNotificationResponseReceivedListener(({ notification: { request } }) => {
-    if (request.identifier.startsWith(PREFIX)) open(String(request.content.data?.targetPath));
-  });
-  return () => listener.remove();
 }

@@ -4,7 +4,3 @@ export const CAN_SCHEDULE = false;
 export function scheduleOnly(): Promise<void> {
   return Promise.resolve();
 }
-
-export function onReminderOpened(): () => void {
-  return () => undefined;
-}

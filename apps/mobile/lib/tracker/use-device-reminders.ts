@@ -1,6 +1,5 @@
 import { useEffect } from 'react';
-import { openPath } from '../navigation';
-import { CAN_SCHEDULE, onReminderOpened, scheduleOnly } from './device-reminders';
+import { CAN_SCHEDULE, scheduleOnly } from './device-reminders';
 import { useNextUp } from './reads';
 import { remindersFor } from './reminder';
 
@@ -13,12 +12,6 @@ export function useDeviceReminders(): void {
     if (loaded) void scheduleOnly(remindersFor([...own.items, ...hiring]));
   }, [loaded, own.items, hiring]);
 
-  useEffect(() => {
-    const stopListening = onReminderOpened(openPath);
-    return () => {
-      stopListening();
-      // Signing out must not leave one member's reminders on the phone.
-      void scheduleOnly([]);
-    };
-  }, []);
+  // Signing out must not leave one member's reminders on the phone.
+  useEffect(() => () => void scheduleOnly([]), []);
 }

@@ -1,0 +1,19 @@
+const PhoneEnvironment = require(require('jest-expo/ios/jest-preset').testEnvironment);
+const { Database } = require('node-sqlite3-wasm');
+const NodeSocket = require('ws');
+
+// Node throws an error event that nothing listens to, where a phone lets it pass.
+class WebSocket extends NodeSocket {
+  constructor(url) {
+    super(url);
+    this.on('error', () => undefined);
+  }
+}
+
+/** Keeps hold of a real network and a real SQLite, since the presets replace both with mocks. */
+module.exports = class extends PhoneEnvironment {
+  async setup() {
+    await super.setup();
+    this.global.real = { fetch, FormData, Blob, Response, AbortController, WebSocket, Database };
+  }
+};
