@@ -101,8 +101,8 @@ test("acceptance 12: a member's message reaches an admin's open app, with an unr
   await say(asking, 'Is the role still open?');
 
   await expect(answering.getByRole('tab', { name: 'Messages 1 unread' })).toBeVisible();
-  await button(answering, /1 unread/).click();
-  await expect(shown(answering, 'Is the role still open?')).toBeVisible();
+  await button(answering, /1 unread, Is the role/).click();
+  await expect(shown(answering, /^Is the role still open\?$/).last()).toBeVisible();
   await expect(answering.getByRole('tab', { name: 'Messages 1 unread' })).toHaveCount(0);
 
   await asking.context().setOffline(true);

@@ -96,7 +96,7 @@ test('a suggestion is turned down and brought back, then applied for with the pr
   await expect(button(page, `Not for me: ${title}`)).toBeVisible();
 
   await page.goto(`/jobs/${id}/apply`);
-  await press(page, 'Use my profile');
+  await page.getByRole('button', { name: /^Use my profile/ }).click();
   await expect(page.getByRole('button', { name: /^Remove / })).toBeVisible();
   await press(page, 'Submit application');
   await expect
