@@ -4,8 +4,7 @@ import { optionsFrom } from '@/components/kit/fields';
 import { VerificationQueue } from '@/components/organizations/verification-queue';
 import { MemberRowCard } from '@/components/safety/member-row-card';
 import { ReportCard } from '@/components/safety/report-card';
-import { VerificationCard } from '@/components/safety/verification-card';
-import { useModerationWrite, useReportQueue, useSuspendedMembers, useVerificationQueue } from '@/lib/safety';
+import { useModerationWrite, useReportQueue, useSuspendedMembers } from '@/lib/safety';
 
 interface TabProps {
   header: ReactNode;
@@ -57,31 +56,13 @@ function SuspendedTab({ header }: TabProps): ReactElement {
   );
 }
 
-function VerificationsTab({ header }: TabProps): ReactElement {
-  return (
-    <PagedList
-      list={useVerificationQueue()}
-      keyOf={({ organization }) => organization.id}
-      renderItem={(request) => <VerificationCard request={request} />}
-      header={header}
-      empty={{
-        icon: 'ribbon-outline',
-        title: 'No requests',
-        message: 'Organizations that ask for the Verified mark show here.',
-      }}
-    />
-  );
-}
-
 const TABS = {
   reports: ReportsTab,
-  verifications: VerificationsTab,
   verification: VerificationQueue,
   suspended: SuspendedTab,
 };
 const OPTIONS = optionsFrom<keyof typeof TABS>({
   reports: 'Reports',
-  verifications: 'Verification',
   verification: 'Verification',
   suspended: 'Suspended',
 });

@@ -1,6 +1,5 @@
 import { blockRoutes } from '@rung/shared/blocks';
 import { moderationRoutes } from '@rung/shared/moderation';
-import { verificationRoutes } from '@rung/shared/organizations';
 import type { MemberSummary } from '@rung/shared/profiles';
 import {
   call,
@@ -53,14 +52,6 @@ export function useReportQueue(): PagedReadOf<typeof moderationRoutes.queue> {
 
 export function useSuspendedMembers(): PagedReadOf<typeof moderationRoutes.suspended> {
   return usePagedRead(moderationRoutes.suspended);
-}
-
-export function useVerificationQueue(): PagedReadOf<typeof verificationRoutes.queue> {
-  return usePagedRead(verificationRoutes.queue);
-}
-
-export function useAnswerVerification(): Write<typeof verificationRoutes.answer> {
-  return useWrite(verificationRoutes.answer, { invalidates: ['/moderation', '/organizations'] });
 }
 
 export function useModerationWrite<Name extends 'report' | 'settle' | 'reinstate'>(
