@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { counted } from '@rung/shared/core';
 import { Button, Card, Icon, QueuedNote, Sheet, Text } from '@/components/kit';
 import { queryClient, useOnline } from '@/lib/api';
 import { useServerReached } from '@/lib/api/connection';
 import { sendWaiting, useOutboxItems } from '@/lib/outbox';
-import { countOf } from '@/lib/words';
 
 function retry(): void {
   sendWaiting();
@@ -33,7 +33,7 @@ export function ConnectionBanner(): ReactElement | null {
         {headline}
       </Text>
       <Text variant="caption" tone="body" numberOfLines={1} className="flex-1">
-        {items.length > 0 ? `${countOf(items.length, 'item')} waiting` : 'Showing saved data'}
+        {items.length > 0 ? `${counted(items.length, 'item')} waiting` : 'Showing saved data'}
       </Text>
       {items.length > 0 && (
         <Button

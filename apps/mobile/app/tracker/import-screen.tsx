@@ -1,3 +1,4 @@
+import { counted } from '@rung/shared/core';
 import {
   TRACKER_FILE_LIMITS,
   trackerFileRoutes,
@@ -15,7 +16,6 @@ import { call, useWrite } from '@/lib/api';
 import { FILE_KINDS, pickDocument, type PickedFile } from '@/lib/files';
 import { go } from '@/lib/navigation';
 import { deviceTimeZone, TRACKER_PATHS } from '@/lib/tracker';
-import { countOf } from '@/lib/words';
 
 const TITLE = 'Import applications';
 
@@ -68,7 +68,7 @@ function Review({
       subtitle="Nothing is saved until you confirm."
       footer={
         <Button
-          label={created > 0 ? `Import ${countOf(created, 'job')}` : 'Import'}
+          label={created > 0 ? `Import ${counted(created, 'job')}` : 'Import'}
           className="flex-1"
           disabled={created === 0 || !settled}
           loading={run.isPending || preview.isFetching}
@@ -110,7 +110,7 @@ export default function ImportScreen(): ReactElement {
         <EmptyCard
           icon="checkmark-circle"
           tone="success"
-          title={`${countOf(result.created, 'job')} added`}
+          title={`${counted(result.created, 'job')} added`}
           message="Importing the same file again adds only what is new."
           action={{ label: 'See My Applications', onPress: () => go('Applications') }}
         />
@@ -133,7 +133,7 @@ export default function ImportScreen(): ReactElement {
         ))}
       </Card>
       <Text variant="caption">
-        Up to {countOf(maxRows, 'row')} and {maxBytes / 2 ** 20} MB. From a larger LinkedIn archive, import
+        Up to {counted(maxRows, 'row')} and {maxBytes / 2 ** 20} MB. From a larger LinkedIn archive, import
         the files in its Jobs folder.
       </Text>
     </Screen>

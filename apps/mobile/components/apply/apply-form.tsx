@@ -1,4 +1,5 @@
 import { MAX_COVER_NOTE } from '@rung/shared/applications';
+import { counted } from '@rung/shared/core';
 import type { SavedCv } from '@rung/shared/cvs';
 import type { JobDetail } from '@rung/shared/jobs';
 import { appLinks } from '@rung/shared/links';
@@ -12,7 +13,6 @@ import { useSchemaForm } from '@/lib/forms';
 import { applyDraftKey, applyForm, sendApplication, useUnsentApplication, withItsCv } from '@/lib/jobs';
 import { openPath } from '@/lib/navigation';
 import { useMember } from '@/lib/session';
-import { countOf } from '@/lib/words';
 import { ApplyObstacle } from './apply-obstacle';
 import { CvField } from './cv-field';
 import { PreviewSheet } from './preview-sheet';
@@ -91,7 +91,7 @@ export function ApplyForm({ job, cvs }: { job: JobDetail; cvs: SavedCv[] }): Rea
       </Card>
       <Banner
         icon="mail-unread-outline"
-        message={`${job.organization.name} promises a reply within ${countOf(job.replyDays, 'day')}.`}
+        message={`${job.organization.name} promises a reply within ${counted(job.replyDays, 'day')}.`}
       />
       <FormError control={control} />
       {previewing && <PreviewSheet job={job} values={application} onClose={() => setPreviewing(false)} />}

@@ -1,3 +1,4 @@
+import { counted } from '@rung/shared/core';
 import { appLinks, publicLinks } from '@rung/shared/links';
 import {
   asYearlyPay,
@@ -14,7 +15,6 @@ import { VerifiedMark } from '@/components/organizations/verified-mark';
 import { shareLink } from '@/lib/files';
 import { openPath } from '@/lib/navigation';
 import { formatAgo, formatDayAndTime } from '@/lib/time';
-import { countOf } from '@/lib/words';
 
 function Fact({ icon, text, note }: { icon: IconName; text: string; note?: string | false }): ReactElement {
   return (
@@ -38,7 +38,7 @@ export function JobSummary({ job }: { job: Vacancy }): ReactElement {
   const pay = formatPay(job);
   const place = formatPlace(job);
   const isOpen = status === 'open';
-  const rivals = job.applicantCount > 0 ? ` · ${countOf(job.applicantCount, 'applicant')}` : '';
+  const rivals = job.applicantCount > 0 ? ` · ${counted(job.applicantCount, 'applicant')}` : '';
   const share = (): void => shareLink(publicLinks.job(job.id), job.title);
   return (
     <Card
@@ -70,7 +70,7 @@ export function JobSummary({ job }: { job: Vacancy }): ReactElement {
       <Fact
         icon="briefcase-outline"
         text={EMPLOYMENT_TYPE_LABELS[job.type]}
-        note={!!job.minYears && `At least ${countOf(job.minYears, 'year')} of experience`}
+        note={!!job.minYears && `At least ${counted(job.minYears, 'year')} of experience`}
       />
       <Fact
         icon="cash-outline"
@@ -81,7 +81,7 @@ export function JobSummary({ job }: { job: Vacancy }): ReactElement {
         <Fact icon="hourglass-outline" text={`Closes ${formatDayAndTime(closesAt)}, your time`} />
       ) : null}
       {status !== 'closed' && (
-        <Fact icon="mail-unread-outline" text={`Promises a reply within ${countOf(job.replyDays, 'day')}`} />
+        <Fact icon="mail-unread-outline" text={`Promises a reply within ${counted(job.replyDays, 'day')}`} />
       )}
       <ReplyShare orgId={organization.id} />
     </Card>

@@ -1,4 +1,4 @@
-import { formatCalendarDate } from '@rung/shared/core';
+import { counted, formatCalendarDate } from '@rung/shared/core';
 import {
   IMPORT_STAGE_LABELS,
   OPPORTUNITY_STATUS_LABELS,
@@ -12,7 +12,6 @@ import { View } from 'react-native';
 import { Banner, STATUS_TONES, StatusPill, Text } from '@/components/kit';
 import { optionsFrom, Select } from '@/components/kit/fields';
 import { RowProblems } from '@/components/tables/row-problems';
-import { countOf } from '@/lib/words';
 import { RecordSection } from './record-section';
 
 interface StageMappingProps {
@@ -31,7 +30,7 @@ export function StageMapping({ stages, onChoose }: StageMappingProps): ReactElem
         <View key={name} className="flex-row items-center gap-3">
           <View className="w-1/3">
             <Text variant="label">{name}</Text>
-            <Text variant="small">{countOf(rows, 'row')}</Text>
+            <Text variant="small">{counted(rows, 'row')}</Text>
           </View>
           <View className="flex-1">
             <Select
@@ -55,7 +54,7 @@ export function ImportSample({
 }): ReactElement | null {
   if (created === 0) return null;
   return (
-    <RecordSection title={`${countOf(created, 'job')} to add`}>
+    <RecordSection title={`${counted(created, 'job')} to add`}>
       {sample.map(({ title, organization, status, appliedOn }, place) => (
         <View key={place} className="flex-row items-center gap-3">
           <View className="flex-1">
@@ -80,7 +79,7 @@ const withFile = (remarks: ImportRemark[]): RowProblem[] =>
 export function ImportRemarks({ result: { problems, warnings } }: { result: TrackerImport }): ReactElement {
   return (
     <>
-      <RowProblems title={`${countOf(problems.length, 'row')} skipped`} problems={withFile(problems)} />
+      <RowProblems title={`${counted(problems.length, 'row')} skipped`} problems={withFile(problems)} />
       <RowProblems title="Not readable, so kept in the notes" problems={withFile(warnings)} />
     </>
   );

@@ -1,4 +1,5 @@
 import { accountRoutes } from '@rung/shared/accounts';
+import { counted } from '@rung/shared/core';
 import { memberRoutes, type Audience } from '@rung/shared/profiles';
 import { adoptSession, call, endSession, invalidate, toastFailure } from '../api';
 import { eraseCache } from '../api/stored-cache';
@@ -6,7 +7,6 @@ import { askToConfirm } from '../feedback';
 import { sweepPickedFiles } from '../files/sweep';
 import { useOutboxItems } from '../outbox';
 import { deviceStore } from '../storage';
-import { countOf } from '../words';
 import { refreshTokenStore } from './refresh-token';
 import { currentAccountId, updateMember, useSession } from './store';
 
@@ -32,7 +32,7 @@ export async function signOut(): Promise<void> {
     unsent === 0 ||
     (await askToConfirm({
       title: 'Sign out with unsent work?',
-      message: `You have ${countOf(unsent, 'item')} waiting to be sent. Nothing will go until you sign in again on this device.`,
+      message: `You have ${counted(unsent, 'item')} waiting to be sent. Nothing will go until you sign in again on this device.`,
       confirmLabel: 'Sign out',
       cancelLabel: 'Stay signed in',
       destructive: true,
