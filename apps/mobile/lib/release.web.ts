@@ -4,6 +4,8 @@ export const RELEASE = Array.from(document.scripts, (script) => script.src)
   .join(' ');
 
 const CHECK_EVERY_MS = 30 * 60 * 1000;
+/** The navigator writes a new screen's address a moment after showing it, waiting up to 100 ms on the history. */
+const ADDRESS_CATCH_UP_MS = 250;
 
 let outdated = false;
 
@@ -25,7 +27,7 @@ export function watchForReleases(): void {
 
 /** Reloads if a new release has been downloaded. Called between screens, so that it never interrupts typing. */
 export function adoptNewRelease(): void {
-  if (outdated) reloadScripts();
+  if (outdated) setTimeout(reloadScripts, ADDRESS_CATCH_UP_MS);
 }
 
 export function reloadScripts(): void {

@@ -6,7 +6,7 @@ import { useCrashReports } from '@/lib/crash-reports';
 import { isTab, navigationRef, TABS_ROUTE } from '@/lib/navigation';
 import { adoptNewRelease } from '@/lib/release';
 import { usePalette, useScheme } from '@/lib/theme';
-import { DECLARED_SCREENS, isOpenTo, screenNamed, useStage } from './declared-screens';
+import { DECLARED_SCREENS, isOpenTo, screenNamed, useStage, type Stage } from './declared-screens';
 import { FIRST_SCREENS, linkingFor } from './linking';
 import { GuestFrame, MemberFrame } from './frames';
 import { ScreenHost } from './screen-host';
@@ -30,8 +30,7 @@ function TabScreens(): ReactElement {
   );
 }
 
-export function RootNavigator(): ReactElement {
-  const stage = useStage();
+function StageNavigator({ stage }: { stage: Stage }): ReactElement {
   const palette = usePalette();
   const base = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
   const theme = useMemo(
@@ -41,13 +40,11 @@ export function RootNavigator(): ReactElement {
   const linking = useMemo(() => linkingFor(stage), [stage]);
   const [current, setCurrent] = useState<string>();
   const noteCurrent = (): void => setCurrent(navigationRef.getCurrentRoute()?.name);
-  useCrashReports();
   useEffect(() => adoptNewRelease(), [current]);
   const Frame = stage === 'member' ? MemberFrame : GuestFrame;
 
   return (
     <NavigationContainer
-      key={stage}
       ref={navigationRef}
       theme={theme}
       linking={linking}
@@ -69,4 +66,11 @@ export function RootNavigator(): ReactElement {
       </Frame>
     </NavigationContainer>
   );
+}
+
+/** Each stage has its own screens, and starts again from the current link. */
+export function RootNavigator(): ReactElement {
+  const stage = useStage();
+  useCrashReports();
+  return <StageNavigator key={stage} stage={stage} />;
 }

@@ -43,6 +43,8 @@ export function destinationOf(path: string): Destination | undefined {
 }
 
 export function goToDestination({ name, params }: Destination, { replace }: GoOptions = {}): void {
+  // The session may have ended while the caller was waiting for the server.
+  if (!navigationRef.isReady()) return;
   if (isTab(name))
     return navigationRef.dispatch(
       CommonActions.navigate(TABS_ROUTE, { screen: name, params }, { pop: true }),
@@ -51,7 +53,7 @@ export function goToDestination({ name, params }: Destination, { replace }: GoOp
   // A double tap must not open a screen twice.
   if (current?.name === name && JSON.stringify(current.params) === JSON.stringify(params)) return;
   const replaces = replace && !isTab(current?.name ?? '');
-  navigationRef.dispatch((replaces ? StackActions.replace : StackActions.push)(name, params));
+  navigationRef.dispatch(StackActions[replaces ? 'replace' : 'push'](name, params));
 }
 
 export function go<Name extends ScreenName>(name: Name, ...[params]: ScreenArguments<Name>): void {

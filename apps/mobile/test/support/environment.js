@@ -10,10 +10,13 @@ class WebSocket extends NodeSocket {
   }
 }
 
+// Compiling a screen blocks a test for long enough that the server closes an idle connection under it.
+const fetchOnce = (url, init) => fetch(url, { ...init, headers: { ...init?.headers, Connection: 'close' } });
+
 /** Keeps hold of a real network and a real SQLite, since the presets replace both with mocks. */
 module.exports = class extends PhoneEnvironment {
   async setup() {
     await super.setup();
-    this.global.real = { fetch, FormData, Blob, Response, AbortController, WebSocket, Database };
+    this.global.real = { fetch: fetchOnce, FormData, Blob, Response, AbortController, WebSocket, Database };
   }
 };

@@ -63,6 +63,7 @@ jest.mock('expo-notifications', () => ({
 }));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
 jest.mock('expo-linking', () => ({ createURL: () => 'rung://' }));
+jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('expo-video', () => ({}));
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
