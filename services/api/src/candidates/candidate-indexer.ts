@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { type EntryKind, yearsOfExperience } from '@rung/shared/profiles';
-import { eq } from 'drizzle-orm';
+import { eq, inArray } from 'drizzle-orm';
+import { MatchIndexer } from '../matching/match-indexer';
 import { now } from '../platform/clock';
 import { Database } from '../platform/database/database';
 import { EntryService } from '../profiles/entries.service';
@@ -59,14 +60,22 @@ export class CandidateIndexer {
     private readonly entries: EntryService,
     private readonly vocabulary: VocabularyService,
     profiles: ProfileHooks,
+    matches: MatchIndexer,
   ) {
-    profiles.changed.listen(({ userId }) => this.index(userId));
+    profiles.changed.listen(({ userId }) => this.index(userId, now()));
+    matches.respelled.listen(async ({ userIds }) => {
+      // Each keeps the time of its last edit, or every saved search would announce it as new.
+      const indexed = await db.orm
+        .selectDistinct({ userId: candidateEntries.userId, editedAt: candidateEntries.editedAt })
+        .from(candidateEntries)
+        .where(inArray(candidateEntries.userId, userIds));
+      for (const { userId, editedAt } of indexed) await this.index(userId, editedAt);
+    });
   }
 
-  private async index(userId: string): Promise<void> {
+  private async index(userId: string, editedAt: Date): Promise<void> {
     const { fields, location } = await this.members.withFields(userId);
     const entries = await this.entries.ofMember(userId);
-    const editedAt = now();
     const rows = fields.map((field) => {
       const own = entries.filter(({ fieldId }) => fieldId === field.id);
       return { ...candidateEntryOf(field, own, location, this.vocabulary.current.skills), editedAt };

@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { yearlyCeiling } from '@rung/shared/vacancies';
 import { now } from '../platform/clock';
 import { Database } from '../platform/database/database';
+import { Hook } from '../platform/hook';
 import { Scheduler } from '../platform/scheduler';
 import { ProfileHooks } from '../profiles/profile-hooks';
 import { words } from '../text';
@@ -72,6 +73,8 @@ function vacancyItem(vocabulary: Vocabulary, vacancy: VacancyRow): VacancyItem &
 /** Keeps every field and every open vacancy in the index, in the transaction that changes them. */
 @Injectable()
 export class MatchIndexer {
+  /** These members were indexed again because the vocabulary changed, not their profiles. */
+  readonly respelled = new Hook<{ userIds: string[] }>();
   private caughtUpWith: number | undefined;
 
   constructor(
@@ -98,7 +101,7 @@ export class MatchIndexer {
     const vacancies = inBatches(await this.index.vacanciesBehind(edition));
     const steps = [
       ...vacancies.map((ids) => async () => this.indexVacancies(await this.index.lockedVacancies(ids))),
-      ...members.map((ids) => () => this.index.lockMembers(ids).then(() => this.indexMembers(ids))),
+      ...members.map((ids) => () => this.catchUpMembers(ids)),
     ];
     for (const [done, step] of steps.entries()) {
       await this.db.transaction(step);
@@ -107,6 +110,13 @@ export class MatchIndexer {
     await this.vocabulary.refresh();
     if (this.vocabulary.current.edition === edition) await this.index.dropTitlesOutside(edition);
     this.caughtUpWith = edition;
+  }
+
+  private async catchUpMembers(userIds: string[]): Promise<void> {
+    await this.index.lockMembers(userIds);
+    const indexedBefore = (await this.index.fieldContents(userIds)).size > 0;
+    await this.indexMembers(userIds);
+    if (indexedBefore) await this.respelled.run({ userIds });
   }
 
   private async indexMembers(userIds: string[]): Promise<void> {

@@ -15,6 +15,6 @@ import { MatchingQueries } from './matching.queries';
   imports: [ProfilesModule, VacanciesModule, PreferencesModule, ApplicationsModule, VocabularyModule],
   controllers: [MatchingController],
   providers: [MatchIndexQueries, MatchingQueries, MatchIndexer, Matcher, ApplicationFits],
-  exports: [Matcher, ApplicationFits, MatchingQueries],
+  exports: [Matcher, MatchIndexer, ApplicationFits, MatchingQueries],
 })
 export class MatchingModule {}
