@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { addHours, addMinutes } from 'date-fns';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { Member } from '../../test/client';
-import { copyEmptyData, TestServer } from '../../test/test-server';
+import { TestServer } from '../../test/test-server';
 import { createServer } from '../create-server';
 import { Settings } from '../platform/settings';
 

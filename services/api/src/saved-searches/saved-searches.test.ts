@@ -5,7 +5,7 @@ import { MAX_SAVED_SEARCHES } from '@rung/shared/jobs';
 import { addHours } from 'date-fns';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { Member } from '../../test/client';
-import { copyEmptyData, TestServer, useServer } from '../../test/test-server';
+import { TestServer, useServer } from '../../test/test-server';
 import { createServer } from '../create-server';
 import { Settings } from '../platform/settings';
 
