@@ -1,4 +1,3 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import {
   test as base,
   expect,
@@ -6,6 +5,7 @@ import {
   type BrowserContextOptions,
   type Page,
 } from '@playwright/test';
+import { accessFaults } from './faults';
 import { signInContext } from './sign-in.js';
 import { World, type TestFile } from './world';
 
@@ -46,6 +46,14 @@ export const test = base.extend<Fixtures>({
 /** Screens behind the one showing stay in the page, so plain `getByText` can find their text too. */
 export const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true });
 
+/** A button that is showing. A string is its whole name. */
+export const button = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true }).filter({ visible: true });
+
+/** A text box that is showing. A string is its whole label. */
+export const box = (page: Page, name: string | RegExp) =>
+  page.getByRole('textbox', { name, exact: true }).filter({ visible: true });
+
 export async function chooseFiles(page: Page, buttonName: string | RegExp, files: TestFile[] | string[]) {
   const chooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: buttonName }).click();
@@ -53,9 +61,5 @@ export async function chooseFiles(page: Page, buttonName: string | RegExp, files
 }
 
 export async function expectAccessible(page: Page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
-  expect(
-    serious.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`)),
-  ).toEqual([]);
+  expect(await accessFaults(page)).toEqual([]);
 }

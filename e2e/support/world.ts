@@ -20,7 +20,7 @@ export const uniqueWord = () =>
     .slice(-10)
     .replace(/\d/g, (digit) => 'ghijklmnop'[Number(digit)]);
 
-function clientFor(request: APIRequestContext, accessToken?: string) {
+export function clientFor(request: APIRequestContext, accessToken?: string) {
   return async <R extends Route>(
     route: R,
     input?: RouteInput<R> & { file?: TestFile },
