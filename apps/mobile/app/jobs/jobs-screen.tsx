@@ -1,5 +1,6 @@
 import { describeCriteria } from '@rung/shared/jobs';
 import { appLinks } from '@rung/shared/links';
+import { commonestCurrency } from '@rung/shared/vacancies';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { FilterBar } from '@/components/jobs/filter-bar';
@@ -61,7 +62,7 @@ export default function JobsScreen(link: JobsLink): ReactElement {
         value={choices.q ?? ''}
         onChange={(q) => change({ q, asTyped: undefined })}
       />
-      <FilterBar choices={choices} onChange={change} />
+      <FilterBar choices={choices} usualCurrency={commonestCurrency(jobs.items)} onChange={change} />
     </View>
   );
 

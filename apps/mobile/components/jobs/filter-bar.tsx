@@ -7,13 +7,15 @@ import { FilterSheet } from './filter-sheet';
 
 interface FilterBarProps {
   choices: JobChoices;
+  /** What the jobs on show pay in, which a minimum pay starts from. */
+  usualCurrency: string | null;
   onChange: (changes: JobChoices) => void;
 }
 
 const PAST_WEEK = 7;
 
 /** The filters that are set, each removed with a tap, and then shortcuts to the commonest that are not. */
-export function FilterBar({ choices, onChange }: FilterBarProps): ReactElement {
+export function FilterBar({ choices, usualCurrency, onChange }: FilterBarProps): ReactElement {
   const [sheetOpen, setSheetOpen] = useState(false);
   const wide = useWide();
   const newestFirst = choices.sort === 'newest';
@@ -50,7 +52,12 @@ export function FilterBar({ choices, onChange }: FilterBarProps): ReactElement {
         )}
       </ChipRow>
       {sheetOpen && (
-        <FilterSheet criteria={choices} onChange={onChange} onClose={() => setSheetOpen(false)} />
+        <FilterSheet
+          criteria={choices}
+          usualCurrency={usualCurrency}
+          onChange={onChange}
+          onClose={() => setSheetOpen(false)}
+        />
       )}
     </>
   );

@@ -1,11 +1,13 @@
+import { clearable } from '@rung/shared/core';
 import { JOB_FILTERS, jobCriteria, POSTED_WITHIN_LABELS, type JobCriteria } from '@rung/shared/jobs';
-import { EMPLOYMENT_TYPE_LABELS } from '@rung/shared/vacancies';
+import { currencyCode, EMPLOYMENT_TYPE_LABELS } from '@rung/shared/vacancies';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
 import { Button, Sheet } from '@/components/kit';
-import { ChoiceField, NumberField, optionsFrom, TextField } from '@/components/kit/fields';
+import { ChoiceField, optionsFrom, TextField } from '@/components/kit/fields';
 import { useSchemaForm } from '@/lib/forms';
 import { completeFilter } from '@/lib/jobs';
+import { LeastPayFields } from './least-pay-fields';
 
 const { field, location, remote, type, postedWithinDays, minPay } = jobCriteria.shape;
 
@@ -17,6 +19,7 @@ const filterForm = z.object({
   type: type.nullable(),
   postedWithinDays: postedWithinDays.nullable(),
   minPay: minPay.nullable(),
+  currency: clearable(currencyCode),
 });
 
 const ANY = { value: null, label: 'Any' };
@@ -31,11 +34,12 @@ export const NO_FILTERS: JobCriteria = Object.fromEntries(JOB_FILTERS.map((filte
 
 interface FilterSheetProps {
   criteria: JobCriteria;
+  usualCurrency: string | null;
   onChange: (filters: JobCriteria) => void;
   onClose: () => void;
 }
 
-export function FilterSheet({ criteria, onChange, onClose }: FilterSheetProps): ReactElement {
+export function FilterSheet({ criteria, usualCurrency, onChange, onClose }: FilterSheetProps): ReactElement {
   const { control, submit } = useSchemaForm(filterForm, {
     defaultValues: {
       field: criteria.field ?? '',
@@ -44,6 +48,7 @@ export function FilterSheet({ criteria, onChange, onClose }: FilterSheetProps): 
       type: criteria.type ?? null,
       postedWithinDays: criteria.postedWithinDays ?? null,
       minPay: criteria.minPay ?? null,
+      currency: criteria.currency ?? usualCurrency,
     },
   });
 
@@ -52,7 +57,10 @@ export function FilterSheet({ criteria, onChange, onClose }: FilterSheetProps): 
     onClose();
   }
   const apply = submit((chosen) =>
-    choose(Object.fromEntries(JOB_FILTERS.map((filter) => [filter, chosen[filter] ?? undefined]))),
+    choose({
+      ...Object.fromEntries(JOB_FILTERS.map((filter) => [filter, chosen[filter] ?? undefined])),
+      currency: chosen.currency ?? usualCurrency ?? undefined,
+    }),
   );
 
   return (
@@ -82,11 +90,12 @@ export function FilterSheet({ criteria, onChange, onClose }: FilterSheetProps): 
         suggest={(typed) => completeFilter('location', typed)}
         onSubmitEditing={apply}
       />
-      <NumberField
+      <LeastPayFields
         control={control}
-        name="minPay"
-        label="Minimum pay a year"
-        hint="Hourly pay counts as full-time. Jobs that state no pay are left out."
+        amount="minPay"
+        currency="currency"
+        usualCurrency={usualCurrency}
+        hint="Hourly pay counts as full-time. Jobs that state no pay, or pay in another currency, are left out."
         onSubmitEditing={apply}
       />
       <ChoiceField control={control} name="remote" label="Workplace" options={WORKPLACES} />

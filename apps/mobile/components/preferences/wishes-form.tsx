@@ -1,25 +1,30 @@
 import { type JobPreferences, MAX_PLACES, preferenceChanges } from '@rung/shared/preferences';
-import { EMPLOYMENT_TYPE_LABELS } from '@rung/shared/vacancies';
+import { commonestCurrency, EMPLOYMENT_TYPE_LABELS } from '@rung/shared/vacancies';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { toast } from '@/lib/feedback';
 import { useSchemaForm } from '@/lib/forms';
+import { useJobSearch } from '@/lib/jobs';
 import { useChangePreferences } from '@/lib/preferences';
+import { LeastPayFields } from '../jobs/least-pay-fields';
 import { Button, Card, Text } from '../kit';
-import { FormError, MultiChoiceField, NumberField, optionsFrom, SwitchField, TagsField } from '../kit/fields';
+import { FormError, MultiChoiceField, optionsFrom, SwitchField, TagsField } from '../kit/fields';
 
 export function WishesForm({
-  saved: { places, remote, types, minPay },
+  saved: { places, remote, types, minPay, currency },
 }: {
   saved: JobPreferences;
 }): ReactElement {
   const change = useChangePreferences();
+  const usualCurrency = commonestCurrency(useJobSearch({}).items);
   const { control, submit, formState } = useSchemaForm(preferenceChanges, {
-    defaultValues: { places, remote, types, minPay },
+    defaultValues: { places, remote, types, minPay, currency },
     draftKey: 'job-preferences',
   });
   const save = submit(async (body) => {
-    await change.submit({ body });
+    await change.submit({
+      body: { ...body, currency: body.minPay ? (body.currency ?? usualCurrency) : null },
+    });
     toast('Preferences saved.');
   });
   return (
@@ -44,12 +49,13 @@ export function WishesForm({
           hint="Choose none to see them all."
           options={optionsFrom(EMPLOYMENT_TYPE_LABELS)}
         />
-        <NumberField
+        <LeastPayFields
           control={control}
-          name="minPay"
-          label="Minimum pay a year"
+          amount="minPay"
+          currency="currency"
+          usualCurrency={usualCurrency}
           hint="Only for you. No employer can read it or work it out."
-          optional
+          onSubmitEditing={save}
         />
         <FormError control={control} />
         <Button label="Save preferences" loading={formState.isSubmitting} onPress={save} />

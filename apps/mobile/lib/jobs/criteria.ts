@@ -17,8 +17,9 @@ export function readJobsLink(link: JobsLink): JobChoices {
 
 /** Every choice is named, so that the link leaves nothing of an earlier search behind. */
 export function writeJobsLink(choices: JobChoices): JobsLink {
+  const linked = { ...choices, currency: choices.minPay ? choices.currency : undefined };
   return Object.fromEntries(
-    linkedSearch.keyof().options.map((name) => [name, choices[name]?.toString() || undefined]),
+    linkedSearch.keyof().options.map((name) => [name, linked[name]?.toString() || undefined]),
   );
 }
 

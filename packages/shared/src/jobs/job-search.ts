@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { line, pageOf, pageQuery, queryFlag, queryNumber, recordId } from '../core';
 import { searchText } from '../search';
-import { EMPLOYMENT_TYPE_LABELS, EMPLOYMENT_TYPES, formatMoney, MAX_PAY } from '../vacancies';
+import { currencyCode, EMPLOYMENT_TYPE_LABELS, EMPLOYMENT_TYPES, formatMoney, MAX_PAY } from '../vacancies';
 import { listedJob } from './jobs';
 
 export const jobCriteria = z
@@ -14,6 +14,8 @@ export const jobCriteria = z
     postedWithinDays: queryNumber(1, 3650),
     /** A yearly figure, compared with the top of each vacancy's range. */
     minPay: queryNumber(0, MAX_PAY),
+    /** That of `minPay`. Left out, it is the commonest among the jobs that the rest of the search finds. */
+    currency: currencyCode,
   })
   .partial();
 export type JobCriteria = z.output<typeof jobCriteria>;
@@ -54,14 +56,14 @@ export interface ActiveFilter {
 
 /** The filters that are set, each in the words of its chip. */
 export function activeFilters(criteria: JobCriteria): ActiveFilter[] {
-  const { field, location, remote, type, postedWithinDays: days, minPay } = criteria;
+  const { field, location, remote, type, postedWithinDays: days, minPay, currency = null } = criteria;
   const labels: Record<JobFilter, string | undefined> = {
     field,
     location,
     remote: remote === undefined ? undefined : remote ? 'Remote' : 'On site',
     type: type && EMPLOYMENT_TYPE_LABELS[type],
     postedWithinDays: days ? (POSTED_WITHIN_LABELS[days] ?? `Past ${days} days`) : undefined,
-    minPay: minPay ? `${formatMoney(minPay, null)}+ a year` : undefined,
+    minPay: minPay ? `${formatMoney(minPay, currency)}+ a year` : undefined,
   };
   return JOB_FILTERS.flatMap((filter) => (labels[filter] ? { filter, label: labels[filter] } : []));
 }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { clearable, nameList, recordId, route } from '../core';
 import { organizationSummary } from '../organizations';
 import { MAX_FIELDS } from '../profiles';
-import { EMPLOYMENT_TYPES, payAmount } from '../vacancies';
+import { currencyCode, EMPLOYMENT_TYPES, payAmount } from '../vacancies';
 
 export const MAX_PLACES = 10;
 export const MAX_HIDDEN_FROM = 50;
@@ -17,6 +17,7 @@ export const preferenceChanges = z
     remote: z.boolean(),
     types: z.array(z.enum(EMPLOYMENT_TYPES)).overwrite(distinct),
     minPay: clearable(payAmount),
+    currency: clearable(currencyCode),
     hiddenFromOrgIds: z.array(recordId).max(MAX_HIDDEN_FROM).overwrite(distinct),
     hiddenFieldIds: z.array(recordId).max(MAX_FIELDS).overwrite(distinct),
   })
@@ -34,6 +35,8 @@ export const jobPreferences = z.object({
   types: z.array(z.enum(EMPLOYMENT_TYPES)),
   /** A yearly amount. It shapes only what the member sees. */
   minPay: z.number().nullable(),
+  /** That of `minPay`. Null stands for the commonest among the newest jobs. */
+  currency: z.string().nullable(),
   /** Organizations whose admins never see that the member is open to work. */
   hiddenFromOrgIds: z.array(z.string()),
   hiddenFrom: z.array(organizationSummary),

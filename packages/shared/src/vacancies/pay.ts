@@ -43,6 +43,13 @@ export function yearlyCeiling({ salaryMin, salaryMax, salaryPeriod }: Pay): numb
   return ceiling === null ? null : yearlyAmount(ceiling, salaryPeriod);
 }
 
+/** The currency that most of these jobs pay in. */
+export function commonestCurrency(jobs: Pick<Pay, 'currency'>[]): string | null {
+  const named = jobs.flatMap(({ currency }) => currency ?? []);
+  const uses = (currency: string): number => named.filter((other) => other === currency).length;
+  return [...new Set(named)].sort((one, other) => uses(other) - uses(one))[0] ?? null;
+}
+
 // Building a formatter is slow, and a list shows hundreds of amounts.
 const formatters = new Map<string, Intl.NumberFormat>();
 

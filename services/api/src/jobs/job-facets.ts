@@ -34,6 +34,7 @@ export function jobDocument(vacancy: VacancyRow, organizationName: string): Sear
       `remote:${vacancy.remote}`,
       ...tagged(TAGS.field, terms(fieldTags.join('\n'))),
       ...tagged(TAGS.location, terms(place)),
+      `currency:${vacancy.currency ?? ''}`,
       ...payFacets(amount),
     ],
   };
@@ -46,7 +47,7 @@ function typedFacets(filter: TypedFilter, typed: string | undefined): string[] {
 }
 
 export function jobSearch(criteria: JobCriteria & { orgId?: string }): Search {
-  const { q, field, location, remote, type, postedWithinDays, minPay = 0, orgId } = criteria;
+  const { q, field, location, remote, type, postedWithinDays, minPay = 0, currency, orgId } = criteria;
   const chosen = [
     orgId && `org:${orgId}`,
     type && `type:${type}`,
@@ -57,6 +58,8 @@ export function jobSearch(criteria: JobCriteria & { orgId?: string }): Search {
     q,
     facets: [
       ...chosen.flatMap((facet) => (facet ? `'${facet}'` : [])),
+      // Pay that names no currency may be in any.
+      ...(minPay && currency ? [`('currency:${currency}' | 'currency:')`] : []),
       ...typedFacets('field', field),
       ...typedFacets('location', location),
     ],

@@ -1,6 +1,12 @@
 import { Injectable } from '@nestjs/common';
 import type { Page } from '@rung/shared/core';
-import { activeFilters, type JobFilter, type JobQuery, type TypedFilter } from '@rung/shared/jobs';
+import {
+  activeFilters,
+  type JobCriteria,
+  type JobFilter,
+  type JobQuery,
+  type TypedFilter,
+} from '@rung/shared/jobs';
 import { SearchIndexes } from '../search-index/search-indexes';
 import { keywords, stem, words } from '../text';
 import { completionSearch, jobSearch } from './job-facets';
@@ -26,7 +32,8 @@ export class JobSearchService {
     private readonly queries: JobQueries,
   ) {}
 
-  async search(userId: string, query: JobQuery): Promise<FoundJobs> {
+  async search(userId: string, asked: JobQuery): Promise<FoundJobs> {
+    const query = { ...asked, currency: await this.currencyOf(asked) };
     const search = { ...jobSearch(query), newestFirst: query.sort === 'newest', asTyped: query.asTyped };
     const found = await this.indexes.job.page(search, query);
     if (found.items.length > 0 || query.cursor) {
@@ -34,6 +41,15 @@ export class JobSearchService {
     }
     const filtersToDrop = await this.filtersToDrop({ ...query, q: found.correctedQuery ?? query.q });
     return { ...found, items: [], filtersToDrop };
+  }
+
+  /** The currency of a search's minimum pay, if it has one. */
+  async currencyOf({ minPay, currency, ...rest }: JobCriteria): Promise<string | undefined> {
+    if (!minPay) return undefined;
+    return (
+      currency ??
+      this.queries.commonestCurrency(await this.indexes.job.newest(jobSearch(rest), SAMPLED_VACANCIES))
+    );
   }
 
   /** Drawn from the newest vacancies that the typed text would find, so every value leads to a result. */

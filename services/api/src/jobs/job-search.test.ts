@@ -185,6 +185,24 @@ describe('filters', () => {
     expect(await titles({ minPay: 10 })).toEqual(['Printer', 'Nurse']);
   });
 
+  it('never takes one currency for another', async () => {
+    const paid = (title: string, salaryMin: number, currency: string | null) => ({
+      title,
+      salaryMin,
+      currency,
+    });
+    const { titles } = await board([
+      paid('Yen', 3_000_000, 'JPY'),
+      paid('Unnamed', 65_000, null),
+      paid('Low', 40_000, 'GBP'),
+      paid('High', 70_000, 'GBP'),
+    ]);
+    expect(await titles({ minPay: 60_000, currency: 'gbp' })).toEqual(['High', 'Unnamed']);
+    expect(await titles({ minPay: 60_000 })).toEqual(['High', 'Unnamed']);
+    expect(await titles({ minPay: 2_000_000, currency: 'JPY' })).toEqual(['Yen']);
+    expect(await titles({ currency: 'JPY' })).toHaveLength(4);
+  });
+
   it('counts the posted date from now', async () => {
     const { admin, titles } = await board(['Older']);
     await server.travelTo(addDays(new Date(), 3));

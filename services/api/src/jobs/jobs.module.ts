@@ -14,6 +14,6 @@ import { JobQueries } from './jobs.queries';
   imports: [HiringModule, OrganizationsModule, VacanciesModule, SearchIndexModule, MatchingModule],
   controllers: [JobsController],
   providers: [JobQueries, JobIndexer, JobSearchService, JobDetailService],
-  exports: [JobQueries],
+  exports: [JobQueries, JobSearchService],
 })
 export class JobsModule {}

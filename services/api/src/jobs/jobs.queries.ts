@@ -90,6 +90,12 @@ export class JobQueries {
     return new Map(rows.map(({ id, name }) => [id, name]));
   }
 
+  async commonestCurrency(ids: string[]): Promise<string | undefined> {
+    const [row] = await this.db.rows<{ currency: string | null }>(sql`
+      select mode() within group (order by currency) as currency from ${vacancies} where id = any(${sql.param(ids)})`);
+    return row?.currency ?? undefined;
+  }
+
   async commonestValues(filter: TypedFilter, ids: string[]): Promise<string[]> {
     const rows = await this.db.rows<{ value: string }>(sql`
       select mode() within group (order by value) as value

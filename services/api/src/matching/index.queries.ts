@@ -96,6 +96,7 @@ export class MatchIndexQueries {
           remote: sql`excluded.remote`,
           type: sql`excluded.type`,
           yearlyPay: sql`excluded.yearly_pay`,
+          currency: sql`excluded.currency`,
           skills: sql`excluded.skills`,
           edition: sql`excluded.edition`,
         },

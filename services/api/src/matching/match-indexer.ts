@@ -63,6 +63,7 @@ function vacancyItem(vocabulary: Vocabulary, vacancy: VacancyRow): VacancyItem &
     remote: vacancy.remote,
     type: vacancy.type,
     yearlyPay: yearlyCeiling(vacancy),
+    currency: vacancy.currency,
     skills: [...new Set(asked.map(({ name }) => name))],
     edition: vocabulary.edition,
     postings,

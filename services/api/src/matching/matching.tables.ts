@@ -83,6 +83,7 @@ export const indexedVacancies = pgTable('indexed_vacancies', {
   remote: boolean().notNull(),
   type: text({ enum: EMPLOYMENT_TYPES }).notNull(),
   yearlyPay: doublePrecision(),
+  currency: text(),
   /** The main names of the skills that it lists, or else mentions. */
   skills: text().array().notNull(),
   edition: fingerprintColumn(),

@@ -168,6 +168,16 @@ describe('suggested jobs', () => {
     expect((await member.get(`/vacancies/${leeds.id}/similar`)).items[0].id).toBe(applied.id);
   });
 
+  it('hold a minimum pay only against pay in its own currency', async () => {
+    const employer = await server.employer();
+    const publish = (currency: string) =>
+      employer.publish({ title: 'Team Member', fieldTags: ['Beekeeping'], salaryMin: 50_000, currency });
+    const [pounds, dollars] = [await publish('GBP'), await publish('USD')];
+    const member = await memberWith('Beekeeping');
+    await member.ok('PATCH', '/me/preferences', { minPay: 60_000, currency: 'USD' });
+    expect((await idsFor(member)).slice(0, 2)).toEqual([pounds.id, dollars.id]);
+  });
+
   it('learn from "Not for me", which can be undone', async () => {
     const employer = await server.employer();
     const publish = (title: string) => employer.publish({ title, fieldTags: ['Sailing'] });

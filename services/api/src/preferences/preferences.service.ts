@@ -17,6 +17,7 @@ const DEFAULTS: Preferences = {
   remote: false,
   types: [],
   minPay: null,
+  currency: null,
   hiddenFromOrgIds: [],
   hiddenFieldIds: [],
 };

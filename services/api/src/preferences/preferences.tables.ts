@@ -14,6 +14,7 @@ export const preferences = pgTable(
     remote: boolean().notNull().default(false),
     types: text({ enum: EMPLOYMENT_TYPES }).array().notNull().default([]),
     minPay: doublePrecision(),
+    currency: text(),
     hiddenFromOrgIds: uuid().array().notNull().default([]),
     hiddenFieldIds: uuid().array().notNull().default([]),
     /** Where the member works now, as `workplaceKeys` gives it. */

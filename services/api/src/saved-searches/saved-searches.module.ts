@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { JobsModule } from '../jobs/jobs.module';
 import { NotificationsModule } from '../notifications/notifications.module';
 import { SearchIndexModule } from '../search-index/search-index.module';
 import { SavedSearchesController } from './saved-searches.controller';
@@ -7,7 +8,7 @@ import { SavedSearchService } from './saved-searches.service';
 import { SearchAlerts } from './search-alerts';
 
 @Module({
-  imports: [NotificationsModule, SearchIndexModule],
+  imports: [JobsModule, NotificationsModule, SearchIndexModule],
   controllers: [SavedSearchesController],
   providers: [SavedSearchQueries, SavedSearchService, SearchAlerts],
 })

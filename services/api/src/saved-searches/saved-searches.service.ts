@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import type { Page, PageQuery } from '@rung/shared/core';
 import { type JobCriteria, MAX_SAVED_SEARCHES } from '@rung/shared/jobs';
+import { JobSearchService } from '../jobs/job-search.service';
 import { now } from '../platform/clock';
 import { againstRule, found } from '../platform/http/refusals';
 import { SavedSearchQueries } from './saved-searches.queries';
@@ -8,10 +9,14 @@ import type { SavedSearchRow } from './saved-searches.tables';
 
 @Injectable()
 export class SavedSearchService {
-  constructor(private readonly queries: SavedSearchQueries) {}
+  constructor(
+    private readonly queries: SavedSearchQueries,
+    private readonly jobs: JobSearchService,
+  ) {}
 
   async create(userId: string, criteria: JobCriteria): Promise<SavedSearchRow> {
-    const search = await this.queries.save(userId, criteria);
+    const currency = await this.jobs.currencyOf(criteria);
+    const search = await this.queries.save(userId, { ...criteria, currency });
     if ((await this.queries.count(userId)) > MAX_SAVED_SEARCHES) {
       throw againstRule(
         'too_many_searches',

@@ -32,13 +32,13 @@ const KEPT = { elsewhere: 0.7, otherType: 0.8, underpaid: 0.5 };
 const AVERSION = { each: 0.2, most: 0.6, titles: 20 };
 const LEAST_SIMILAR = 0.15;
 
-function keptFor({ places, remote, types, minPay }: Preferences): SQL {
+function keptFor({ places, remote, types, minPay, currency }: Preferences): SQL {
   const patterns = places.map((place) => `%${spacedWords(place.split(',')[0] ?? place)}%`);
   const unless = (wanted: boolean, met: SQL, kept: number): SQL =>
     wanted ? sql`case when ${met} then 1 else ${kept}::float8 end` : sql`1`;
   return sql`${unless(places.length > 0 || remote, sql`place like any(${sql.param(patterns)}::text[]) or (remote and ${remote})`, KEPT.elsewhere)}
     * ${unless(types.length > 0, sql`type = any(${sql.param(types)}::text[])`, KEPT.otherType)}
-    * ${unless(minPay !== null, sql`coalesce(yearly_pay >= ${minPay}::float8, true)`, KEPT.underpaid)}`;
+    * ${unless(minPay !== null, sql`coalesce(yearly_pay >= ${minPay}::float8, true) or coalesce(currency <> ${currency}::text, false)`, KEPT.underpaid)}`;
 }
 
 @Injectable()

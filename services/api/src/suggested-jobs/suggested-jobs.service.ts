@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type { Page, PageQuery } from '@rung/shared/core';
+import { JobSearchService } from '../jobs/job-search.service';
 import { JobQueries, type ListedJobRecord } from '../jobs/jobs.queries';
 import { listedTopics, topicOf } from '../matching/demand';
 import { Matcher } from '../matching/matcher';
@@ -27,6 +28,7 @@ export class SuggestedJobService {
     private readonly matcher: Matcher,
     private readonly vocabulary: VocabularyService,
     private readonly jobs: JobQueries,
+    private readonly searches: JobSearchService,
     private readonly vacancies: VacancyService,
     private readonly members: MemberService,
     private readonly preferences: PreferenceService,
@@ -105,6 +107,8 @@ export class SuggestedJobService {
     }
     for (const title of dismissed)
       for (const [feature, weight] of vocabulary.title(title).vector) addTo(aversion, feature, weight);
-    return { topics, skills, skillNames, aversion, preferences };
+    const currency =
+      preferences.currency ?? (await this.searches.currencyOf({ minPay: preferences.minPay ?? 0 })) ?? null;
+    return { topics, skills, skillNames, aversion, preferences: { ...preferences, currency } };
   }
 }
