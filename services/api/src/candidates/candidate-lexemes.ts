@@ -1,7 +1,7 @@
 import type { CandidateCriteria } from '@rung/shared/candidates';
 import { allOf, anyOf } from '../search-index/lexemes';
 import { mayBeUnfinished, startingWith, stem, terms } from '../text';
-import type { SkillBook } from '../vocabulary/skill-book';
+import type { Vocabulary } from '../vocabulary/vocabulary';
 import { mainName, parseSearch, type Phrase } from './search-syntax';
 
 // Tags are capitals, which no term holds, so a half-typed word never matches one. A phrase is found by its pairs of
@@ -43,13 +43,15 @@ function phraseQuery({ words, unfinished }: Phrase, tag = ''): string {
 }
 
 function groupQueries(wanted: Phrase[][], tag = ''): string[] {
-  return wanted.map((group) => anyOf(group.map((phrase) => phraseQuery(phrase, tag))));
+  return wanted.map((group) =>
+    anyOf(group.map((phrase) => phraseQuery(phrase, phrase.isSynonym ? ROLE : tag))),
+  );
 }
 
 /** The tsquery for the words and named filters, or null when there are none. Text such as `%` matches nothing. */
-export function criteriaQuery(criteria: CandidateCriteria, skills: SkillBook): string | null {
+export function criteriaQuery(criteria: CandidateCriteria, vocabulary: Vocabulary): string | null {
   const { q = '', field, skill = [], location = '' } = criteria;
-  const { wanted, unwanted } = parseSearch(q, skills);
+  const { wanted, unwanted } = parseSearch(q, vocabulary);
   if (q && wanted.length + unwanted.length === 0) return NOTHING;
   const named = (filter: NamedFilter, ...names: string[]): string =>
     anyOf(names.map((name) => `'${filterLexeme(filter, name)}'`));
@@ -57,18 +59,22 @@ export function criteriaQuery(criteria: CandidateCriteria, skills: SkillBook): s
     ...groupQueries(wanted),
     ...unwanted.map((phrase) => `!${phraseQuery(phrase)}`),
     ...(field ? [named('field', field)] : []),
-    ...skill.map((name) => named('skill', name, mainName(skills, name))),
+    ...skill.map((name) => named('skill', name, mainName(vocabulary.skills, name))),
     ...placesIn(location).map((place) => named('location', place)),
   ];
   return parts.length > 0 ? allOf(parts) : null;
 }
 
-/** Queries that share out a search's matches, best first: all its words in a role, some of them, and none. */
-export function rankQueries(q: string, skills: SkillBook): string[] {
-  const inRole = groupQueries(parseSearch(q, skills).wanted, ROLE);
-  if (inRole.length === 0) return [];
-  const [all, some] = [allOf(inRole), anyOf(inRole)];
-  return [all, ...(inRole.length > 1 ? [allOf([some, `!${all}`])] : []), `!${some}`];
+/**
+ * Queries that share out a search's matches, best first: all its words in a role, some of them or another name for
+ * the title, and none.
+ */
+export function rankQueries(q: string, vocabulary: Vocabulary): string[] {
+  const { wanted } = parseSearch(q, vocabulary);
+  if (wanted.length === 0) return [];
+  const asTyped = wanted.map((group) => group.filter(({ isSynonym }) => !isSynonym));
+  const [all, some] = [allOf(groupQueries(asTyped, ROLE)), anyOf(groupQueries(wanted, ROLE))];
+  return [all, ...(all === some ? [] : [allOf([some, `!${all}`])]), `!${some}`];
 }
 
 /** Whether one text holds a phrase, by the same rules as the index. */

@@ -41,7 +41,7 @@ export class CandidateSearchQueries {
 
   /** The condition that a field may be shown to the viewer and meets the criteria. */
   fieldMeets(fieldId: AnyColumn, view: EmployerView, criteria: CandidateCriteria): SQL {
-    const asked = criteriaQuery(criteria, this.vocabulary.current.skills);
+    const asked = criteriaQuery(criteria, this.vocabulary.current);
     return sql`exists (select from ${candidateEntries} found
       where found.field_id = ${fieldId} and ${rowHolds('found', asked)} and ${passes('found', view, criteria)})`;
   }
@@ -49,7 +49,7 @@ export class CandidateSearchQueries {
   /** Each member once, under their best field: by rank, and within a rank the latest edited profile first. */
   async page(view: EmployerView, query: CandidateCriteria & PageQuery): Promise<Page<FoundField>> {
     const from = query.cursor ? readCursor(query.cursor, position) : undefined;
-    const ranks = rankQueries(query.q ?? '', this.vocabulary.current.skills);
+    const ranks = rankQueries(query.q ?? '', this.vocabulary.current);
     const found: Ranked[] = [];
     for (
       let rank = from?.rank ?? 0;
@@ -78,7 +78,7 @@ export class CandidateSearchQueries {
     view: EmployerView,
     criteria: CandidateCriteria,
   ): Promise<Omit<CandidateCounts, 'seesOpenToWork'>> {
-    const asked = criteriaQuery(criteria, this.vocabulary.current.skills);
+    const asked = criteriaQuery(criteria, this.vocabulary.current);
     const commonest = (filter: NamedFilter): SQL => sql`array(
       select json_build_object('value', label, 'count', count) from tallies
       where left(lexeme, 2) = ${FILTER_TAGS[filter]} order by count desc, label limit ${VALUES_PER_FILTER})`;
@@ -108,7 +108,7 @@ export class CandidateSearchQueries {
     rank: string | undefined,
     betterRanks: string[],
   ): Promise<Omit<Ranked, 'rank'>[]> {
-    const asked = criteriaQuery(query, this.vocabulary.current.skills);
+    const asked = criteriaQuery(query, this.vocabulary.current);
     const thisRank = asked && rank ? allOf([asked, rank]) : asked;
     const inBetterRank =
       asked && betterRanks.length > 0 ? rowHolds('other', allOf([asked, anyOf(betterRanks)])) : sql`false`;

@@ -67,6 +67,29 @@ describe('words', () => {
   });
 });
 
+describe('other names for a job title', () => {
+  const titles: Record<string, string> = {};
+  beforeAll(async () => {
+    const held = ['RN', 'Registered Nurse, Ward 4', 'Student Nurse', 'Software Developer'];
+    for (const title of [...held, 'Senior Software Engineer', 'Python Developer', 'Golang Developer'])
+      titles[(await candidateIn(server, 'Titles', { title })).id] = title;
+  });
+
+  test.each([
+    ['RN', ['RN', 'Registered Nurse, Ward 4']],
+    ['registered nurse', ['Registered Nurse, Ward 4', 'RN']],
+    ['software developer', ['Software Developer', 'Senior Software Engineer']],
+    ['senior software developer', ['Senior Software Engineer']],
+    ['software engineer', ['Senior Software Engineer', 'Software Developer']],
+    ['"software engineer"', ['Senior Software Engineer']],
+    ['python developer', ['Python Developer']],
+  ])('%s finds %j, with the title as typed first', async (q, expected) => {
+    const rows = await admin.all(searchPath(admin, { q, field: 'Titles' }));
+    expect(rows.map(({ userId }) => titles[userId])).toEqual(expected);
+    for (const { userId, match } of rows) expect(match.criteria.at(-1).evidence).toBe(titles[userId]);
+  });
+});
+
 test('a member is listed once, under the best field, and an old job title outranks newer mentions', async () => {
   const word = rareWord();
   const both = await server.member({ fields: ['Baking', 'Brewing', 'Boating'] });

@@ -70,8 +70,7 @@ export class CandidateService {
           .flatMap(({ kind, title }) => (kind === 'skill' ? [title] : []))
           .slice(0, SKILLS_SHOWN),
         openToWork: row.wants !== null,
-        match:
-          fields[fieldIds.indexOf(row.fieldId)]?.match ?? searchMatch(q, row, this.vocabulary.current.skills),
+        match: fields[fieldIds.indexOf(row.fieldId)]?.match ?? searchMatch(q, row, this.vocabulary.current),
         isNew: false,
       }));
   }

@@ -7,6 +7,7 @@ import { MentionFinder } from './mentions';
 import type { Release } from './release';
 import { SkillBook } from './skill-book';
 import { TitleSpace } from './title-space';
+import { TitleSynonyms } from './title-synonyms';
 import { titleTerms } from './title-words';
 import { dot, type Vector } from './vectors';
 
@@ -40,6 +41,7 @@ export class Vocabulary {
   readonly edition: number;
   readonly credits: string[];
   readonly skills: SkillBook;
+  readonly titleSynonyms: TitleSynonyms;
   readonly mentions: MentionFinder;
   private readonly space: TitleSpace;
   private readonly completions: Record<VocabularyKind, Completions>;
@@ -52,6 +54,8 @@ export class Vocabulary {
     );
     this.credits = releases.map(({ credit }) => credit);
     this.skills = new SkillBook(releases.flatMap(({ skills }) => skills));
+    // An imported occupation has hundreds of names, which would make a search slow and loose.
+    this.titleSynonyms = new TitleSynonyms(builtIn.occupations, this.skills);
     // Only the built-in skills say which of their names prose may use in another sense.
     this.mentions = new MentionFinder(builtIn.skills, builtIn.ambiguousSkills);
     this.space = new TitleSpace(releases.flatMap(({ occupations }) => occupations));
