@@ -33,6 +33,7 @@ const RECORDS = {
   invitations: own('invitations'),
   media: `${own('files', 'owner_id')} and not is_public`,
   members: `select ${SEEKER} as id`,
+  'message-templates': any('message_templates'),
   'not-a-fit': `select ${SEEKER} as id`,
   notifications: own('notifications'),
   offers: any('offers'),

@@ -25,6 +25,8 @@ export const candidate = z.object({
   wants: z
     .object({ places: z.array(z.string()), remote: z.boolean(), types: z.array(z.enum(EMPLOYMENT_TYPES)) })
     .nullable(),
+  /** Those of their wishes that the vacancy does not meet. They never change the ranking. */
+  unmetWishes: z.array(z.string()),
   /** Against the vacancy when one is named, and otherwise against the words searched for. */
   match,
   /** Whether this is the viewer's first sight of them among the vacancy's matches. */

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { application, APPLICATION_STATUSES, type ApplicationStatus, MAX_TEXT_ANSWER } from '../applications';
 import { line, pageOf, pageQuery, queryFlag, queryNumber } from '../core';
-import { match } from '../matching';
+import { FIT_SCORES, match } from '../matching';
 import { memberSummary } from '../profiles';
 import { MAX_STARS } from './team';
 
@@ -20,6 +20,15 @@ export const APPLICANT_ORDER_LABELS: Record<ApplicantOrder, string> = {
   due: 'Reply due',
 };
 
+const FIT_BANDS = ['strong', 'good', 'weak'] as const;
+
+/** The scores that each choice of the fit filter keeps: from the first, to just under the second. */
+export const FIT_BAND_SCORES: Record<(typeof FIT_BANDS)[number], [number, number]> = {
+  strong: [FIT_SCORES.strong, Infinity],
+  good: [FIT_SCORES.good, FIT_SCORES.strong],
+  weak: [0, FIT_SCORES.good],
+};
+
 /** The filter for each screening question, in the questions' order. */
 export const ANSWER_FILTERS = ['answer1', 'answer2', 'answer3', 'answer4', 'answer5'] as const;
 
@@ -30,6 +39,7 @@ const answerFilter = line(1, MAX_TEXT_ANSWER)
 export const applicantFilters = z.object({
   q: line(0, 200).optional(),
   status: z.enum([...APPLICATION_STATUSES, 'undecided']).optional(),
+  fit: z.enum(FIT_BANDS).optional(),
   reply: z.enum(['owed', 'overdue']).optional(),
   minRating: queryNumber(1, MAX_STARS).optional(),
   hasCv: queryFlag.optional(),

@@ -1,71 +1,17 @@
 import { z } from 'zod';
-import { APPLICATION_STATUSES, type Decision, DECISIONS } from '../applications';
-import { clearable, prose, recordId } from '../core';
+import { APPLICATION_STATUSES, DECISIONS } from '../applications';
+import { clearable, recordId } from '../core';
+import { messageTemplate } from './templates';
 
 export const MAX_DECISIONS = 100;
 export const MAX_SELECTION = 5000;
-export const MAX_DECISION_MESSAGE = 2000;
-
-const PLACEHOLDERS = ['name', 'job', 'organization'] as const;
-export type TemplateValues = Record<(typeof PLACEHOLDERS)[number], string>;
-const PLACEHOLDER = /\{([^{}\n]{1,40})\}/g;
-
-export const PLACEHOLDER_HINT = '{name}, {job} and {organization} are filled in for each person.';
-
-function isPlaceholder(word: string | undefined): word is keyof TemplateValues {
-  return PLACEHOLDERS.some((known) => known === word);
-}
-
-export function fillTemplate(template: string, values: TemplateValues): string {
-  return template.replace(PLACEHOLDER, (written, word: string) =>
-    isPlaceholder(word) ? values[word] : written,
-  );
-}
-
-/** A mistyped placeholder is refused, since it would go out as it stands to everyone chosen. */
-export const messageTemplate = prose(1, MAX_DECISION_MESSAGE).refine(
-  (text) => Array.from(text.matchAll(PLACEHOLDER)).every(([, word]) => isPlaceholder(word)),
-  { error: `Only ${PLACEHOLDER_HINT}` },
-);
-
-export interface MessageTemplate {
-  label: string;
-  text: string;
-}
-
-export const MESSAGE_TEMPLATES: Record<Decision, readonly [MessageTemplate, ...MessageTemplate[]]> = {
-  rejected: [
-    {
-      label: 'Not this time',
-      text: 'Dear {name},\n\nThank you for applying for {job} at {organization}. We are going ahead with people whose experience is closer to what the role needs. We wish you well in your search.',
-    },
-    {
-      label: 'Role filled',
-      text: 'Dear {name},\n\nThank you for applying for {job} at {organization}. The role has now been filled. We are grateful for the time you gave us.',
-    },
-    {
-      label: 'Apply again',
-      text: 'Dear {name},\n\nThank you for applying for {job}. We are not going ahead this time, but we liked what we read, and hope that you will apply to {organization} again.',
-    },
-  ],
-  shortlisted: [
-    {
-      label: 'Next steps',
-      text: 'Dear {name},\n\nThank you for applying for {job} at {organization}. We would like to take your application further, and will send you interview times shortly.',
-    },
-  ],
-  hired: [
-    {
-      label: 'Welcome',
-      text: 'Dear {name},\n\nWelcome to {organization}! We are delighted that you are joining us as {job}, and will be in touch about your first day.',
-    },
-  ],
-};
 
 export const decisionsInput = z.object({
   applicationIds: z.array(recordId).min(1).max(MAX_DECISIONS),
   status: z.enum(DECISIONS),
   message: clearable(messageTemplate),
+  /** Skips whoever is on the shortlist by now, so that a late rejection cannot undo a colleague's choice. */
+  undecidedOnly: z.boolean().default(false),
 });
 export type DecisionsInput = z.output<typeof decisionsInput>;
 

@@ -1,10 +1,11 @@
 import { z } from 'zod';
-import { recordId, route } from '../core';
+import { queryFlag, recordId, route } from '../core';
 import { match } from '../matching';
 import { applicantFilters, applicantPage, applicantQuery } from './applicants';
 import { decisionsInput, decisionsReport, MAX_SELECTION } from './decisions';
 import { hiringOverview, replyRecord, vacancyFunnel } from './figures';
 import { MAX_STARS, teamNote, teamNoteInput, teamRecord } from './team';
+import { teamTemplate, teamTemplateInput } from './templates';
 
 const adminRead = { method: 'GET', access: 'admin' } as const;
 
@@ -27,7 +28,7 @@ export const hiringRoutes = {
     ...adminRead,
     path: '/vacancies/:id/applications/export.csv',
     summary: 'The applicants that match the filters, as a spreadsheet',
-    query: applicantFilters,
+    query: applicantFilters.extend({ hideNames: queryFlag.optional() }),
     response: 'file',
   }),
   fit: route({
@@ -97,5 +98,29 @@ export const teamReviewRoutes = {
     access: 'admin',
     body: z.object({ stars: z.int().min(1).max(MAX_STARS).nullable() }),
     response: teamRecord,
+  }),
+};
+
+const templates = { path: '/organizations/:orgId/message-templates', access: 'admin' } as const;
+
+export const templateRoutes = {
+  all: route({
+    ...templates,
+    method: 'GET',
+    summary: "The decision messages that an organization's admins share, latest saved first",
+    response: z.object({ items: z.array(teamTemplate) }),
+  }),
+  save: route({
+    ...templates,
+    method: 'POST',
+    summary: 'Save a template for the team, in place of any with the same decision and name',
+    body: teamTemplateInput,
+    response: teamTemplate,
+  }),
+  remove: route({
+    method: 'DELETE',
+    path: '/message-templates/:id',
+    summary: "Delete a team's template",
+    access: 'admin',
   }),
 };

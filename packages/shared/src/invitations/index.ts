@@ -22,6 +22,18 @@ export const invitationInput = z.object({
 });
 export type InvitationInput = z.output<typeof invitationInput>;
 
+export const invitationsInput = z.object({
+  userIds: z.array(recordId).min(1).max(INVITATIONS_PER_DAY),
+  message: invitationInput.shape.message,
+});
+export type InvitationsInput = z.output<typeof invitationsInput>;
+
+export const invitationsReport = z.object({
+  invited: z.array(z.string()),
+  skipped: z.array(z.object({ userId: z.string(), reason: z.string() })),
+});
+export type InvitationsReport = z.output<typeof invitationsReport>;
+
 export const invitation = z.object({
   id: z.string(),
   vacancyId: z.string(),
@@ -52,6 +64,14 @@ export const invitationRoutes = {
     body: invitationInput,
     response: invitation,
     status: 201,
+  }),
+  sendMany: route({
+    method: 'POST',
+    path: '/vacancies/:id/invitations/batch',
+    summary: 'Invite several members with one message, and report on those who cannot be invited',
+    access: 'admin',
+    body: invitationsInput,
+    response: invitationsReport,
   }),
   sent: route({
     ...ofVacancy,

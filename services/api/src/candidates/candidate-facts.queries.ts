@@ -20,7 +20,7 @@ import {
 
 const LATEST_DEALINGS = 10;
 
-export type CandidateFacts = Omit<Candidate, 'match' | 'skills' | 'isNew' | 'openToWork'> & {
+export type CandidateFacts = Omit<Candidate, 'match' | 'skills' | 'isNew' | 'openToWork' | 'unmetWishes'> & {
   entries: Pick<Entry, 'id' | 'kind' | 'title'>[];
 };
 

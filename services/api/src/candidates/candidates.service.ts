@@ -10,6 +10,7 @@ import { VocabularyService } from '../vocabulary/vocabulary.service';
 import { CandidateFactQueries } from './candidate-facts.queries';
 import { CandidateSearchQueries, type FoundField } from './candidate-search.queries';
 import { searchMatch } from './search-match';
+import { type Terms, unmetWishes } from './unmet-wishes';
 
 const SKILLS_SHOWN = 8;
 
@@ -58,10 +59,10 @@ export class CandidateService {
   async describe(
     view: EmployerView,
     fields: { fieldId: string; match?: Match }[],
-    { q = '', vacancyId }: { q?: string; vacancyId?: string } = {},
+    { q = '', vacancy }: { q?: string; vacancy?: Terms & { id: string } } = {},
   ): Promise<Candidate[]> {
     const fieldIds = fields.map(({ fieldId }) => fieldId);
-    const rows = fields.length > 0 ? await this.facts.of(view, fieldIds, vacancyId) : [];
+    const rows = fields.length > 0 ? await this.facts.of(view, fieldIds, vacancy?.id) : [];
     return rows
       .sort((one, other) => fieldIds.indexOf(one.fieldId) - fieldIds.indexOf(other.fieldId))
       .map((row) => ({
@@ -70,6 +71,7 @@ export class CandidateService {
           .flatMap(({ kind, title }) => (kind === 'skill' ? [title] : []))
           .slice(0, SKILLS_SHOWN),
         openToWork: row.wants !== null,
+        unmetWishes: vacancy ? unmetWishes(row.wants, vacancy) : [],
         match: fields[fieldIds.indexOf(row.fieldId)]?.match ?? searchMatch(q, row, this.vocabulary.current),
         isNew: false,
       }));

@@ -44,7 +44,7 @@ export class VacancyMatchService {
 
     const userIds = page.items.map(({ userId }) => userId);
     const [rows, seen] = await Promise.all([
-      this.candidates.describe(view, page.items, { vacancyId }),
+      this.candidates.describe(view, page.items, { vacancy }),
       this.facts.sight(viewerId, vacancyId, userIds, subMinutes(now(), MINUTES_NEW)),
       this.candidates.shown.run({ viewerId, userIds }),
     ]);
@@ -62,7 +62,7 @@ export class VacancyMatchService {
     const view = await this.preferences.employerView(viewerId, vacancy.orgId);
     const matches = await this.matcher.matchMember(vacancy, asked.userId);
     const fields = matches.map((match) => ({ fieldId: match.fieldId, match }));
-    const rows = await this.candidates.describe(view, fields, { vacancyId });
+    const rows = await this.candidates.describe(view, fields, { vacancy });
     return found(rows.find(({ fieldId }) => fieldId === asked.fieldId) ?? rows[0], 'candidate');
   }
 

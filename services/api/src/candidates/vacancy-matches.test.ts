@@ -64,3 +64,21 @@ test('search knows a skill by its other names', async () => {
   const [row] = await admin.all(searchPath(admin, { field: title, q: 'PostgreSQL' }));
   expect(row.match.criteria).toMatchObject([{ state: 'met', evidence: 'postgres' }]);
 });
+
+test('a wish that the vacancy does not meet is stated, to an employer who may see it', async () => {
+  const { best, admin, path, matches } = await scene();
+  await admin.ok('PATCH', path, { location: 'Zürich, Switzerland', remote: false, type: 'full' });
+  async function unmet(wishes: object) {
+    await best.ok('PATCH', '/me/preferences', wishes);
+    return (await matches())[0].unmetWishes;
+  }
+
+  expect(await unmet({ places: ['Bern'], remote: true, types: ['part', 'contract'] })).toEqual([]);
+  expect(await unmet({ openToWork: true })).toEqual([
+    'Prefers Bern or remote work',
+    'Prefers part-time or contract',
+  ]);
+  expect(await unmet({ places: ['Bern', 'zurich, CH'], types: [] })).toEqual([]);
+  await admin.ok('PATCH', path, { remote: true });
+  expect(await unmet({ places: ['Bern'] })).toEqual([]);
+});

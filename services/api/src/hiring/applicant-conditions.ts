@@ -1,8 +1,15 @@
 import { APPLICATION_STATUSES, type ApplicationStatus } from '@rung/shared/applications';
-import { ANSWER_FILTERS, type ApplicantFilters, type StatusCounts, UNDECIDED } from '@rung/shared/hiring';
+import {
+  ANSWER_FILTERS,
+  type ApplicantFilters,
+  FIT_BAND_SCORES,
+  type StatusCounts,
+  UNDECIDED,
+} from '@rung/shared/hiring';
 import type { Question } from '@rung/shared/vacancies';
 import { and, eq, inArray, isNotNull, isNull, lte, ne, type SQL, sql } from 'drizzle-orm';
 import { applications, applicationSnapshots } from '../applications/applications.tables';
+import { applicationFits } from '../matching/matching.tables';
 import { now } from '../platform/clock';
 import { invalid } from '../platform/http/refusals';
 import { keywords } from '../text';
@@ -22,6 +29,8 @@ export const replyOwed = sql`(${isUndecided} and ${isNull(applications.repliedAt
 
 export const teamRating = sql<number | null>`(
   select avg(stars)::float8 from ${teamRatings} where application_id = applications.id)`;
+
+export const fitScore = sql<number>`coalesce((select score from ${applicationFits} where application_id = applications.id), 0)`;
 
 /** An admin who has applied is only an applicant as far as that application goes. */
 export function notOwnApplication(adminId: string): SQL {
@@ -60,8 +69,12 @@ function answered(asked: Question, place: number, wanted: string): SQL {
   }
 }
 
+function scoresWithin([least, under]: [number, number]): SQL {
+  return sql`(${fitScore} >= ${least}::float8 and ${fitScore} < ${under}::float8)`;
+}
+
 export function matching({ adminId, vacancy }: ApplicantScope, filters: ApplicantFilters): SQL | undefined {
-  const { q, status, reply, minRating, hasCv } = filters;
+  const { q, status, fit, reply, minRating, hasCv } = filters;
   const answers = ANSWER_FILTERS.map((name, place) => {
     const [asked, wanted] = [vacancy.questions[place], filters[name]];
     return asked && wanted ? answered(asked, place, wanted) : undefined;
@@ -70,6 +83,7 @@ export function matching({ adminId, vacancy }: ApplicantScope, filters: Applican
     eq(applications.vacancyId, vacancy.id),
     notOwnApplication(adminId),
     status && (status === 'undecided' ? isUndecided : eq(applications.status, status)),
+    fit && scoresWithin(FIT_BAND_SCORES[fit]),
     reply && replyOwed,
     reply === 'overdue' ? lte(applications.replyDueAt, now()) : undefined,
     minRating ? sql`${teamRating} >= ${minRating}` : undefined,

@@ -1,4 +1,5 @@
 import { APPLICATION_STATUS_LABELS, formatAnswer } from '@rung/shared/applications';
+import { maskName, withoutName } from '@rung/shared/hiring';
 import type { Question } from '@rung/shared/vacancies';
 import { writeCsv } from '../tables';
 import type { ApplicantRecord } from './applicants.queries';
@@ -10,7 +11,7 @@ const COLUMNS: [string, Cell][] = [
   ['Headline', ({ applicant }) => applicant.headline],
   ['Field', ({ fieldName }) => fieldName],
   ['Location', ({ snapshot }) => snapshot.location],
-  ['E-mail', ({ snapshot }) => snapshot.contactEmail],
+  ['Email', ({ snapshot }) => snapshot.contactEmail],
   ['Phone', ({ snapshot }) => snapshot.phone],
   ['Status', ({ status }) => APPLICATION_STATUS_LABELS[status]],
   ['Applied', ({ createdAt }) => createdAt],
@@ -27,6 +28,23 @@ function answerColumn({ text }: Question, place: number): [string, Cell] {
     return typeof value === 'boolean' ? formatAnswer(value) : value;
   };
   return [text, cell];
+}
+
+/** A row without what would tell who the applicant is. */
+export function anonymous(row: ApplicantRecord): ApplicantRecord {
+  const { applicant, snapshot, coverNote, cvName, answers } = row;
+  const mask = (text: string): string => maskName(text, applicant.displayName);
+  return {
+    ...row,
+    applicant: { ...withoutName(applicant), headline: mask(applicant.headline) },
+    snapshot: { ...snapshot, contactEmail: null, phone: null },
+    coverNote: coverNote && mask(coverNote),
+    cvName: cvName && 'Attached',
+    answers: answers.map(({ question, value }) => ({
+      question,
+      value: typeof value === 'string' ? mask(value) : value,
+    })),
+  };
 }
 
 export function applicantsCsv(questions: Question[], applicants: ApplicantRecord[]): string {

@@ -12,11 +12,17 @@ import type { MemberSummary } from '@rung/shared/profiles';
 import { and, count, desc, eq, getTableColumns, inArray, type SQL, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { type ApplicationRow, applications, applicationSnapshots } from '../applications/applications.tables';
-import { applicationFits } from '../matching/matching.tables';
 import { Database } from '../platform/database/database';
 import { creationOf, cutPage, readCursor, TimeOrder } from '../platform/database/paging';
 import { members, memberSummaryColumns } from '../profiles/profiles.tables';
-import { type ApplicantScope, countsFrom, matching, replyOwed, teamRating } from './applicant-conditions';
+import {
+  type ApplicantScope,
+  countsFrom,
+  fitScore,
+  matching,
+  replyOwed,
+  teamRating,
+} from './applicant-conditions';
 import { teamNotes } from './hiring.tables';
 
 export type NamedApplication = ApplicationRow & { applicant: MemberSummary };
@@ -40,7 +46,7 @@ const applicantColumns = {
 
 /** Highest first. */
 const RANKS: Record<Exclude<ApplicantOrder, 'newest'>, SQL<number>> = {
-  fit: sql`coalesce((select score from ${applicationFits} where application_id = applications.id), 0)`,
+  fit: fitScore,
   rating: sql`coalesce(${teamRating}, 0)`,
   due: sql`(case when ${replyOwed} then -extract(epoch from ${applications.replyDueAt}) else -1e12 end)::float8`,
 };

@@ -6,7 +6,8 @@ import { ApplicationService } from '../applications/applications.service';
 import { ApplicationFits } from '../matching/application-fits';
 import { Matcher } from '../matching/matcher';
 import { VacancyService } from '../vacancies/vacancies.service';
-import { applicantsCsv } from './applicants-csv';
+import type { VacancyRecord } from '../vacancies/vacancies.queries';
+import { anonymous, applicantsCsv } from './applicants-csv';
 import { ApplicantQueries, type ApplicantRecord } from './applicants.queries';
 
 @Injectable()
@@ -24,8 +25,7 @@ export class ApplicantService {
     vacancyId: string,
     query: ApplicantQuery,
   ): Promise<Page<ApplicantRecord & { match: Match }> & { counts: StatusCounts }> {
-    const scope = { adminId, vacancy: await this.vacancies.administered(adminId, vacancyId) };
-    if (query.sort === 'fit') await this.fits.refresh(scope.vacancy);
+    const scope = await this.scopeOf(adminId, vacancyId, query);
     const [page, counts] = await Promise.all([
       this.queries.page(scope, query),
       this.queries.counts(scope, query),
@@ -44,15 +44,28 @@ export class ApplicantService {
     return this.matcher.match(vacancy, snapshot, createdAt);
   }
 
-  async csv(adminId: string, vacancyId: string, filters: ApplicantFilters): Promise<string> {
-    const vacancy = await this.vacancies.administered(adminId, vacancyId);
-    return applicantsCsv(vacancy.questions, await this.queries.all({ adminId, vacancy }, filters));
+  async csv(
+    adminId: string,
+    vacancyId: string,
+    query: ApplicantFilters & { hideNames?: boolean },
+  ): Promise<string> {
+    const scope = await this.scopeOf(adminId, vacancyId, query);
+    const applicants = await this.queries.all(scope, query);
+    return applicantsCsv(scope.vacancy.questions, query.hideNames ? applicants.map(anonymous) : applicants);
   }
 
   async ids(adminId: string, vacancyId: string, filters: ApplicantFilters): Promise<string[]> {
-    return this.queries.ids(
-      { adminId, vacancy: await this.vacancies.administered(adminId, vacancyId) },
-      filters,
-    );
+    return this.queries.ids(await this.scopeOf(adminId, vacancyId, filters), filters);
+  }
+
+  /** Refuses all but the vacancy's admins, and brings the stored fits up to date for a query that reads them. */
+  private async scopeOf(
+    adminId: string,
+    vacancyId: string,
+    { fit, sort }: Partial<ApplicantQuery>,
+  ): Promise<{ adminId: string; vacancy: VacancyRecord }> {
+    const vacancy = await this.vacancies.administered(adminId, vacancyId);
+    if (fit || sort === 'fit') await this.fits.refresh(vacancy);
+    return { adminId, vacancy };
   }
 }

@@ -77,6 +77,11 @@ describe('the applicant list', () => {
     expect(await ann.member.get(ann.fit)).toEqual(await admin.get(ann.fit));
     expect((await bo.member.send('GET', ann.fit)).status).toBe(404);
     await admin.ok('PATCH', path, { mustHave: ['Payroll'] });
+    const { items } = await admin.get(`${path}/applications`);
+    for (const [band, levels] of Object.entries({ strong: /strong/, good: /good/, weak: /partial|slight/ })) {
+      const inBand = items.filter(({ match }) => levels.test(match.level)).map(({ id }) => id);
+      expect((await admin.get(`${path}/applications/ids?fit=${band}`)).ids).toEqual(inBand);
+    }
     expect(await listed('sort=fit&limit=1')).toEqual(['Bo', 'Ann']);
   });
 
@@ -90,6 +95,17 @@ describe('the applicant list', () => {
       /Cover note,Can you work nights\?,Which ward\?,Years on a ward\?,Anything else\?$/,
     );
     expect(row).toMatch(/^"Zoë ""Z"", Jr",.*,Submitted,.*,"'=1\+1",No,Children,2.5,$/);
+  });
+
+  test('an export with names hidden holds no name or contact details', async () => {
+    const { admin, vacancy, path } = await vacancyWith(server, []);
+    const member = await server.member({ displayName: 'Zoë Müller', headline: 'Zoë the nurse' });
+    await member.ok('PATCH', '/me', { phone: '+44 20 7946 0000', contactEmail: 'zm@example.com' });
+    await member.apply(vacancy, { coverNote: 'Write to zm@example.com. ZOË MÜLLER' });
+
+    const csv = await admin.get(`${path}/applications/export.csv?hideNames=true`);
+    expect(csv).toMatch(/Candidate \d{4},••• the nurse,Nursing/);
+    expect(csv).not.toMatch(/zoë|müller|zm@|7946/i);
   });
 
   test('nobody but the team can read or change any of it', async () => {

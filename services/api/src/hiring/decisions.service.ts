@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { canDecide, stepsToDecide } from '@rung/shared/applications';
-import { type DecisionsInput, type DecisionsReport, fillTemplate } from '@rung/shared/hiring';
+import { type DecisionsInput, type DecisionsReport, fillTemplate, UNDECIDED } from '@rung/shared/hiring';
 import { ApplicationService } from '../applications/applications.service';
 import { ChatService } from '../chat/chat.service';
 import { Refusal } from '../platform/http/refusals';
@@ -30,7 +30,7 @@ export class DecisionService {
     for (const application of held) {
       const { id, status, userId } = application;
       const name = application.applicant.displayName;
-      if (!canDecide(status, input.status)) {
+      if (!canDecide(status, input.status) || (input.undecidedOnly && !UNDECIDED.includes(status))) {
         const reason = status === 'withdrawn' ? 'Withdrew their application' : `Already ${status}`;
         report.skipped.push({ id, name, status, reason });
         continue;

@@ -19,6 +19,10 @@ import { ReplyPromiseService } from './reply-promise.service';
 import { TeamReviewController } from './team-review.controller';
 import { TeamReviewQueries } from './team-review.queries';
 import { TeamReviewService } from './team-review.service';
+import { TeamUpdates } from './team-updates';
+import { TemplatesController } from './templates.controller';
+import { TemplateQueries } from './templates.queries';
+import { TemplateService } from './templates.service';
 import { ViewCounter } from './view-counter';
 
 @Module({
@@ -32,7 +36,7 @@ import { ViewCounter } from './view-counter';
     ApplicationsModule,
     MatchingModule,
   ],
-  controllers: [HiringController, TeamReviewController],
+  controllers: [HiringController, TeamReviewController, TemplatesController],
   providers: [
     ApplicantQueries,
     ApplicantService,
@@ -44,6 +48,9 @@ import { ViewCounter } from './view-counter';
     ReplyPromiseService,
     TeamReviewQueries,
     TeamReviewService,
+    TeamUpdates,
+    TemplateQueries,
+    TemplateService,
     ViewCounter,
   ],
   exports: [ViewCounter],

@@ -1,4 +1,15 @@
-import { date, index, integer, pgTable, primaryKey, smallint, text, uuid } from 'drizzle-orm/pg-core';
+import type { Decision } from '@rung/shared/applications';
+import {
+  date,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  smallint,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { applications } from '../applications/applications.tables';
 import { organizations } from '../organizations/organizations.tables';
 import { idColumn, instantColumn, stampColumn } from '../platform/database/columns';
@@ -31,6 +42,22 @@ export const teamRatings = pgTable(
   },
   (table) => [primaryKey({ columns: [table.applicationId, table.authorId] }), index().on(table.authorId)],
 );
+
+export const messageTemplates = pgTable(
+  'message_templates',
+  {
+    id: idColumn(),
+    orgId: uuid()
+      .notNull()
+      .references(() => organizations.id, { onDelete: 'cascade' }),
+    decision: text().$type<Decision>().notNull(),
+    label: text().notNull(),
+    text: text().notNull(),
+    savedAt: stampColumn(),
+  },
+  (table) => [uniqueIndex().on(table.orgId, table.decision, table.label)],
+);
+export type MessageTemplateRow = typeof messageTemplates.$inferSelect;
 
 /** Who has been counted as viewing a vacancy. Rows go once their day (in UTC) is over. */
 export const vacancyViewers = pgTable(

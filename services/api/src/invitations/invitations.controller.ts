@@ -12,6 +12,11 @@ export class InvitationsController {
     return this.invitations.send(userId, params.id, body);
   }
 
+  @Endpoint(routes.sendMany)
+  sendMany({ userId, params, body }: Call<typeof routes.sendMany>): Promise<Answer<typeof routes.sendMany>> {
+    return this.invitations.sendMany(userId, params.id, body);
+  }
+
   @Endpoint(routes.sent)
   sent({ userId, params, query }: Call<typeof routes.sent>): Promise<Answer<typeof routes.sent>> {
     return this.invitations.sent(userId, params.id, query);

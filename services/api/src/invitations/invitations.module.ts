@@ -3,6 +3,7 @@ import { ApplicationsModule } from '../applications/applications.module';
 import { BlocksModule } from '../blocks/blocks.module';
 import { NotificationsModule } from '../notifications/notifications.module';
 import { OpportunitiesModule } from '../opportunities/opportunities.module';
+import { OrganizationsModule } from '../organizations/organizations.module';
 import { PreferencesModule } from '../preferences/preferences.module';
 import { VacanciesModule } from '../vacancies/vacancies.module';
 import { InvitationsController } from './invitations.controller';
@@ -15,6 +16,7 @@ import { InvitationService } from './invitations.service';
     BlocksModule,
     NotificationsModule,
     OpportunitiesModule,
+    OrganizationsModule,
     PreferencesModule,
     VacanciesModule,
   ],

@@ -109,3 +109,17 @@ test('an organization has a daily limit', async ({ onTestFinished }) => {
   await server.travelTo(addHours(new Date(), 25));
   expect((await invite()).status).toBe(201);
 });
+
+test('several are invited at once, with a reason for each who cannot be', async () => {
+  const { admin, ada, path, invite } = await scene();
+  const ben = await server.member();
+  await invite();
+
+  expect(
+    await admin.ok('POST', `${path}/batch`, { userIds: [ada.id, ben.id, ben.id], message: 'Hello.' }),
+  ).toEqual({
+    invited: [ben.id],
+    skipped: [{ userId: ada.id, reason: 'This member has already been invited to this vacancy.' }],
+  });
+  expect(await ben.all('/invitations/mine')).toMatchObject([{ message: 'Hello.' }]);
+});

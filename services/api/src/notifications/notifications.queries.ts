@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type { Page, PageQuery } from '@rung/shared/core';
-import { and, eq, not, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, not, type SQL } from 'drizzle-orm';
 import { Database } from '../platform/database/database';
 import { creationOf, cutPage, TimeOrder } from '../platform/database/paging';
 import {
@@ -55,6 +55,17 @@ export class NotificationQueries {
 
   async markEveryRead(userId: string, targetPath?: string): Promise<void> {
     await this.db.orm.update(notifications).set({ read: true }).where(unreadOf(userId, targetPath));
+  }
+
+  /** Gives the members who had any unread. */
+  async markReadFor(userIds: string[], targetPath: string): Promise<string[]> {
+    const { userId, read } = notifications;
+    const marked = await this.db.orm
+      .update(notifications)
+      .set({ read: true })
+      .where(and(inArray(userId, userIds), not(read), eq(notifications.targetPath, targetPath)))
+      .returning({ userId });
+    return marked.map((row) => row.userId);
   }
 
   async removeUnread(userId: string, type: NotificationRow['type'], targetPath: string): Promise<void> {

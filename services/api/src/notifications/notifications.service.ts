@@ -57,6 +57,12 @@ export class NotificationService {
     return this.queries.markEveryRead(userId, targetPath);
   }
 
+  /** Marks as read, for each of a team, what led to something that one of them has seen to. */
+  async markDealtWith(userIds: string[], targetPath: string): Promise<void> {
+    const relieved = await this.queries.markReadFor(userIds, targetPath);
+    this.live.publish(relieved, 'stale', { paths: ['/notifications'] });
+  }
+
   registerDevice(device: DeviceTokenRow): Promise<void> {
     return this.queries.saveDevice(device);
   }

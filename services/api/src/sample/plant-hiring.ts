@@ -2,6 +2,7 @@ import type { ScreeningAnswer } from '@rung/shared/applications';
 import type { Question } from '@rung/shared/vacancies';
 import { ReplyPromiseQueries } from '../hiring/reply-promise.queries';
 import { TeamReviewService } from '../hiring/team-review.service';
+import { TemplateService } from '../hiring/templates.service';
 import { ViewCounter } from '../hiring/view-counter';
 import { atTime } from '../platform/clock';
 import { VacancyService } from '../vacancies/vacancies.service';
@@ -19,6 +20,12 @@ const NOTES = [
   'Lighter on the must-haves than some, but has clearly grown in each role.',
   'Has worked at about our size before. I would like a second opinion.',
 ];
+
+const TEMPLATE = {
+  decision: 'shortlisted',
+  label: 'Phone call',
+  text: 'Dear {name},\n\nWe enjoyed reading your application for {job}. Could we call you for twenty minutes this week?',
+} as const;
 
 function employersVacancies(world: SampleWorld): SampleVacancy[] {
   return world.vacancies.filter(({ adminId, status }) => adminId === world.employer.id && status !== 'draft');
@@ -52,6 +59,9 @@ export const plantHiring: Planter = async (world) => {
     if (turn % 3 === 0)
       await atTime(updatedAt, () => team.addNote(world.employer.id, id, cycle(NOTES, turn / 3)));
   }
+
+  for (const orgId of new Set(vacancies.map((vacancy) => vacancy.orgId)))
+    await world.services.get(TemplateService).save(world.employer.id, orgId, TEMPLATE);
 
   const views = world.services.get(ViewCounter);
   for (const [place, { id }] of vacancies.entries()) {

@@ -162,7 +162,7 @@ export class VacancyService {
 
   async admitApplicant({ id, questions }: VacancyRow): Promise<void> {
     const admitted = await this.queries.admitApplicant(id);
-    if (!admitted) throw againstRule('vacancy_closed', 'Closed. This vacancy no longer takes applications.');
+    if (!admitted) throw againstRule('vacancy_closed', 'Closed. This job no longer takes applications.');
     if (!isDeepStrictEqual(admitted.questions, questions)) {
       throw againstRule('questions_changed', 'The questions have just changed. Read them and apply again.');
     }

@@ -1,0 +1,45 @@
+import { expect, test } from 'vitest';
+import { joinTeam, vacancyWith } from '../../test/hiring';
+import { useServer } from '../../test/test-server';
+
+const server = useServer();
+
+test('a rejection of the undecided spares whoever a colleague has shortlisted meanwhile', async () => {
+  const { admin, ids, path, listed, decide } = await vacancyWith(server, ['Ann', 'Bo']);
+  const colleague = await joinTeam(server, admin, await server.member());
+  await decide([ids[0]], 'shortlisted');
+
+  const body = { applicationIds: ids, status: 'rejected', undecidedOnly: true };
+  expect(await colleague.ok('POST', `${path}/decisions`, body)).toMatchObject({
+    moved: [ids[1]],
+    skipped: [{ name: 'Ann', reason: 'Already shortlisted' }],
+  });
+  expect(await listed('status=shortlisted')).toEqual(['Ann']);
+});
+
+test('an application that one admin has opened is no longer unread news to another', async () => {
+  const { admin, ids } = await vacancyWith(server, ['Ann', 'Bo']);
+  const colleague = await joinTeam(server, admin, await server.member());
+  await colleague.ok('POST', `/applications/${ids[0]}/view`);
+
+  expect(await admin.notifications()).toMatchObject([
+    { text: 'Bo applied for Registered Nurse.', read: false },
+    { text: 'Ann applied for Registered Nurse.', read: true },
+  ]);
+});
+
+test('templates are shared by the team, and saving under the same name replaces one', async () => {
+  const admin = await server.employer();
+  const colleague = await joinTeam(server, admin, await server.member());
+  const path = `/organizations/${admin.orgId}/message-templates`;
+  const template = { decision: 'rejected', label: 'No licence', text: 'Sorry, {name}.' };
+  const { id } = await admin.ok('POST', path, template);
+  await colleague.ok('POST', path, { ...template, text: 'Dear {name}, sorry.' });
+
+  expect((await admin.get(path)).items).toEqual([{ ...template, id, text: 'Dear {name}, sorry.' }]);
+  expect((await admin.send('POST', path, { ...template, text: 'Dear {nmae}' })).body.fields).toHaveProperty(
+    'text',
+  );
+  await colleague.ok('DELETE', `/message-templates/${id}`);
+  expect((await admin.get(path)).items).toEqual([]);
+});
