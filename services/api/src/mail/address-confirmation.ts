@@ -14,7 +14,7 @@ const REQUESTS: RateLimit = { name: 'confirmation-mails', times: 5, perSeconds: 
 const CONFIRM: LinkPurpose<{ userId: string }> = {
   name: 'confirm-address',
   lifetime: { days: 7 },
-  whenExpired: 'This link has expired. Ask for a new one in Settings, under E-mail.',
+  whenExpired: 'This link has expired. Ask for a new one in Settings, under Email.',
 };
 
 @Injectable()
@@ -35,8 +35,8 @@ export class AddressConfirmation {
     await this.limits.spend(REQUESTS, userId);
     await this.mail.send(userId, {
       kind: null,
-      subject: 'Confirm your address for Rung',
-      text: 'Open this link to confirm your address. If you did not sign up for Rung, ignore this message.',
+      subject: 'Confirm your email address for Rung',
+      text: 'Open this link to confirm your address. Until you do, we send you no news of applications, interviews or messages. If you did not sign up for Rung, ignore this message.',
       targetPath: appLinks.confirmAddress(await this.tokens.sign(CONFIRM, { userId })),
     });
   }
@@ -56,7 +56,7 @@ export class AddressConfirmation {
     throw new Refusal(403, {
       code: 'address_unconfirmed',
       message:
-        'Confirm your e-mail address first. Open the link we sent, or ask for a new one in Settings, under E-mail.',
+        'Confirm your email address first. Open the link we sent, or ask for a new one in Settings, under Email.',
     });
   }
 }

@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { API_PREFIX } from '@rung/shared/core';
 import { appLinks } from '@rung/shared/links';
 import { MAIL_KIND_LABELS, type MailKind } from '@rung/shared/mail';
-import { createTransport, type SendMailOptions, type Transporter } from 'nodemailer';
+import type { SendMailOptions, Transporter } from 'nodemailer';
 import { LinkTokens, type LinkPurpose } from '../platform/link-tokens';
 import { Log } from '../platform/log';
 import { Scheduler } from '../platform/scheduler';
@@ -17,7 +17,7 @@ const MAX_ATTEMPTS = 12;
 export const UNSUBSCRIBE: LinkPurpose<{ userId: string; kind: MailKind }> = {
   name: 'unsubscribe',
   lifetime: { days: 365 },
-  whenExpired: 'This link has expired. Choose your e-mail in Settings.',
+  whenExpired: 'This link has expired. Choose your email in Settings.',
 };
 
 /** Hands waiting mail to the operator's mail server. */
@@ -33,8 +33,10 @@ export class MailDelivery {
   ) {
     const { SMTP_URL, MAIL_FROM = `Rung <no-reply@${new URL(settings.publicUrl).hostname}>` } = settings.env;
     if (!SMTP_URL) return;
-    const transport = createTransport(SMTP_URL, { from: MAIL_FROM });
-    scheduler.every(2, 'Sending mail', () => this.deliverAll(transport));
+    const transport = import('nodemailer').then(({ createTransport }) =>
+      createTransport(SMTP_URL, { from: MAIL_FROM }),
+    );
+    scheduler.every(2, 'Sending mail', async () => this.deliverAll(await transport));
   }
 
   private async deliverAll(transport: Transporter): Promise<void> {

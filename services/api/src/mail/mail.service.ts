@@ -34,10 +34,10 @@ export class MailService {
     });
   }
 
-  /** Queues an e-mail in the caller's transaction, unless the member has turned its kind off. */
+  /** Queues an email in the caller's transaction, if it is about the account itself or is welcome. */
   async send(userId: string, { kind, subject, text, targetPath }: Letter): Promise<void> {
     if (!this.available) return;
-    if (kind && (await this.queries.choicesOf(userId)).muted.includes(kind)) return;
+    if (kind && !(await this.isWelcome(userId, kind))) return;
     await this.queries.enqueue({
       userId,
       kind,
@@ -54,5 +54,11 @@ export class MailService {
   async mute(userId: string, kinds: readonly MailKind[]): Promise<MailSettings> {
     await this.queries.saveChoices(userId, { muted: [...new Set(kinds)] });
     return this.settingsOf(userId);
+  }
+
+  /** An unconfirmed address may be a slip of the finger, which would tell a stranger where the member has applied. */
+  private async isWelcome(userId: string, kind: MailKind): Promise<boolean> {
+    const { confirmedAt, muted } = await this.queries.choicesOf(userId);
+    return confirmedAt !== null && !muted.includes(kind);
   }
 }

@@ -10,7 +10,7 @@ export const mailChoices = pgTable('mail_choices', {
 });
 export type MailChoices = Omit<typeof mailChoices.$inferSelect, 'userId'>;
 
-/** E-mail that has yet to reach the mail server. It commits with the change that it tells of. */
+/** Email that has yet to reach the mail server. It commits with the change that it tells of. */
 export const waitingMail = pgTable(
   'waiting_mail',
   {

@@ -11,16 +11,16 @@ async function mailTo(member, minutesLater = 0) {
   return mailbox.to(member);
 }
 
-async function confirmedEmployer(name?) {
-  const admin = await server.employer(name);
-  await server.visitor.ok('POST', '/mail/confirm', { token: tokenIn((await mailTo(admin))[0]) });
-  return admin;
+async function confirmed(member) {
+  await server.visitor.ok('POST', '/mail/confirm', { token: tokenIn((await mailTo(member))[0]) });
+  return member;
 }
 
+const confirmedEmployer = async (name?) => confirmed(await server.employer(name));
+
 async function applicantOf(admin) {
-  const member = await server.member();
+  const member = await confirmed(await server.member());
   const application = await member.apply(await admin.publish());
-  await mailTo(member);
   return { member, application, news: async (later?) => (await mailTo(member, later)).slice(1) };
 }
 
@@ -29,7 +29,7 @@ test('publishing needs a confirmed address', async () => {
   const publish = async () => admin.send('POST', `/vacancies/${(await admin.draft()).id}/publish`);
   expect(await publish()).toMatchObject({ status: 403, body: { code: 'address_unconfirmed' } });
 
-  await server.visitor.ok('POST', '/mail/confirm', { token: tokenIn((await mailTo(admin))[0]) });
+  await confirmed(admin);
   expect((await publish()).status).toBe(200);
 });
 
@@ -37,6 +37,18 @@ test('discovery needs a confirmed address', async () => {
   const search = (admin) => admin.send('GET', `/candidates?orgId=${admin.orgId}`);
   expect((await search(await server.employer())).body.code).toBe('address_unconfirmed');
   expect((await search(await confirmedEmployer())).status).toBe(200);
+});
+
+test('an address hears nothing of applications until it is confirmed', async () => {
+  const [admin, member] = [await confirmedEmployer(), await server.member()];
+  const application = await member.apply(await admin.publish());
+  const subjects = async () => (await mailTo(member)).map(({ subject }) => subject);
+  await admin.ok('POST', `/applications/${application.id}/view`);
+  expect(await subjects()).toEqual(['Confirm your email address for Rung']);
+
+  await confirmed(member);
+  await admin.decide(application, 'shortlisted');
+  expect((await subjects()).slice(1)).toEqual([expect.stringContaining('shortlisted')]);
 });
 
 test('a status change is mailed as plain text, with a link and a one-click opt-out', async () => {
