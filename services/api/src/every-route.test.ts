@@ -1,27 +1,32 @@
 import fc from 'fast-check';
 import { beforeAll, expect, test, vi } from 'vitest';
-import { inputSchema, routeExamples, sampleMember, send } from '../test/route-examples';
+import { examplesOn, inputSchema, sampleMember, send } from '../test/route-examples';
+import { openSocket } from '../test/socket-client';
 import { useServer } from '../test/test-server';
 import { RouteCatalog } from './platform/http/route-catalog';
 import { plantSampleWorld } from './sample/plant-sample-world';
+import { SocketServer } from './socket/socket-server';
 
 vi.setConfig({ testTimeout: 300_000, hookTimeout: 300_000 });
 
 const server = useServer();
-let routes, exampleFor, seeker, employer;
+let routes, events, examples, seeker, employer;
 
 beforeAll(async () => {
   await plantSampleWorld(server.app);
   routes = server.app.get(RouteCatalog).all();
-  exampleFor = await routeExamples(server);
+  events = server.app.get(SocketServer).events;
+  examples = await examplesOn(server);
   [seeker, employer] = [await sampleMember(server, 'seeker'), await sampleMember(server, 'employer')];
 });
+
+const callerOf = ({ access }) => ({ anyone: server.visitor, admin: employer })[access] ?? seeker;
 
 /** Calls each route with its example, and lists the answers whose status is not among those allowed. */
 async function surprises(client, chosen, allowed) {
   const found = [];
   for (const route of chosen) {
-    const { status, body } = await send(client, route, exampleFor(route));
+    const { status, body } = await send(client, route, examples.forRoute(route));
     if (!allowed.includes(status))
       found.push(`${route.method} ${route.path}: ${status} ${JSON.stringify(body.fields) ?? ''}`);
   }
@@ -46,6 +51,26 @@ const STRANGERS = {
   },
 };
 
+const GUARDED = ['owner', 'admin', 'party', 'moderator'];
+const isGuarded = ({ access }) => GUARDED.includes(access);
+
+test('every route and socket event states who may call it', () => {
+  const unstated = [...routes, ...events].filter(
+    ({ access }) => !['anyone', 'member', ...GUARDED].includes(access),
+  );
+  expect(unstated).toEqual([]);
+});
+
+test('every socket event turns a visitor away, and accepts the same frame from its rightful sender', async () => {
+  expect(events.length).toBeGreaterThan(0);
+  for (const event of events) {
+    const [visiting, rightful] = [await openSocket(server.visitor), await openSocket(callerOf(event))];
+    visiting.send(event.name, examples.forEvent(event));
+    expect(await visiting.closed, event.name).toBe(4401);
+    expect(await rightful.statusOf(event.name, examples.forEvent(event)), event.name).toBe(200);
+  }
+});
+
 test('a visitor is turned away from every route that is not open to anyone', async () => {
   expect(
     await surprises(
@@ -57,10 +82,13 @@ test('a visitor is turned away from every route that is not open to anyone', asy
 });
 
 test.each(Object.keys(STRANGERS))(
-  "%s is turned away from other people's records on every route",
+  "%s is turned away from other people's records on every route and socket event",
   async (who) => {
-    const guarded = routes.filter(({ access }) => !['anyone', 'member'].includes(access));
-    expect(await surprises(await STRANGERS[who](), guarded, [403, 404])).toEqual([]);
+    const stranger = await STRANGERS[who]();
+    expect(await surprises(stranger, routes.filter(isGuarded), [403, 404])).toEqual([]);
+    const socket = await openSocket(stranger);
+    for (const event of events.filter(isGuarded))
+      expect([403, 404], event.name).toContain(await socket.statusOf(event.name, examples.forEvent(event)));
   },
 );
 
@@ -96,7 +124,7 @@ const HOSTILE = [
 ];
 
 function spoiled(route) {
-  const example = exampleFor(route);
+  const example = examples.forRoute(route);
   const value = fc.constantFrom(...HOSTILE);
   const changing = (part, values) =>
     Object.keys(inputSchema(route[part])?.properties ?? {}).map((name) =>
@@ -118,18 +146,31 @@ function spoiled(route) {
   ];
 }
 
-test('malformed and extreme values never get a 500', async () => {
+test('malformed and extreme values in a socket event never get a 500', async () => {
+  const faults = [];
+  for (const event of events) {
+    const socket = await openSocket(callerOf(event));
+    const example = examples.forEvent(event);
+    const changed = Object.keys(inputSchema(event.data).properties).flatMap((name) =>
+      HOSTILE.map((value) => ({ ...example, [name]: value })),
+    );
+    for (const data of [...HOSTILE, ...changed])
+      if ((await socket.statusOf(event.name, data)) >= 500) faults.push([event.name, data]);
+  }
+  expect(faults).toEqual([]);
+});
+
+test('malformed and extreme values in a request never get a 500', async () => {
   const faults = new Set();
   // Those that end things go last, so that the others still have records to work on.
   const ordered = routes.toSorted((a, b) => Number(a.method === 'DELETE') - Number(b.method === 'DELETE'));
   for (const route of ordered) {
-    const client = { anyone: server.visitor, admin: employer }[route.access] ?? seeker;
     for (const [seed, requests] of spoiled(route).entries()) {
       for (const request of fc.sample(requests, {
         seed: seed + route.path.length * 100,
         numRuns: Number(process.env.FUZZ_RUNS ?? 3),
       })) {
-        const { status } = await send(client, route, request);
+        const { status } = await send(callerOf(route), route, request);
         if (status >= 500) faults.add(`${route.method} ${JSON.stringify(request).slice(0, 300)}`);
       }
     }

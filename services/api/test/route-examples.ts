@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { Database } from '../src/platform/database/database';
 import { newId } from '../src/platform/database/columns';
 import { SAMPLE_ACCOUNTS, SAMPLE_PASSWORD } from '../src/sample/sample-accounts';
+import type { SocketEvent } from '../src/socket/socket-server';
 import { form, Member, SMALL_PDF } from './client';
 import type { TestServer } from './test-server';
 
@@ -64,8 +65,8 @@ export function inputSchema(schema: z.ZodType | undefined) {
   return schema && z.toJSONSchema(schema, { io: 'input', unrepresentable: 'any' });
 }
 
-/** Makes a request that each route would accept, aimed at records of the sample world. */
-export async function routeExamples(server: TestServer) {
+/** Makes a request that each route and socket event would accept, aimed at records of the sample world. */
+export async function examplesOn(server: TestServer) {
   const ids: Record<string, string> = {};
   for (const [word, query] of Object.entries(RECORDS)) {
     const [record] = await server.app.get(Database).rows(sql.raw(`${query} limit 1`));
@@ -77,6 +78,7 @@ export async function routeExamples(server: TestServer) {
     vacancyId: ids.vacancies,
     fieldId: ids.fields,
     userId: ids.users,
+    threadId: ids.threads,
     applicationIds: [ids.applications],
     url: `/api/v1/media/${ids.media}`,
     currency: 'USD',
@@ -101,7 +103,7 @@ export async function routeExamples(server: TestServer) {
     return isInstant ? '2099-01-01T09:00:00Z' : 'example'.padEnd(schema.minLength ?? 0, ' example');
   }
 
-  return (route: Route) => ({
+  const forRoute = (route: Route) => ({
     path: route.path
       .replace(':targetType/:targetId', `user/${ids.follows}`)
       .replace(/([\w-]+)\/:(\w+)/g, (_, word, name) => {
@@ -112,6 +114,8 @@ export async function routeExamples(server: TestServer) {
     query: route.query ? valueFor(inputSchema(route.query)) : {},
     body: route.upload ? form(SMALL_PDF, 'cv.pdf') : route.body && valueFor(inputSchema(route.body)),
   });
+  const forEvent = ({ data }: SocketEvent) => ({ text: 'example', ...valueFor(inputSchema(data)) });
+  return { forRoute, forEvent };
 }
 
 export function send(client, { method }: Route, { path, query, body }) {

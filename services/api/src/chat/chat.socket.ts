@@ -10,11 +10,13 @@ const MESSAGES: RateLimit = { name: 'messages', times: 240, perSeconds: 60 };
 @Injectable()
 export class ChatSocket {
   constructor(socket: SocketServer, chat: ChatService, limits: RateLimits) {
-    socket.on('message.send', messageInput, async (userId, message) => {
+    socket.on({ name: 'message.send', access: 'party', data: messageInput }, async (userId, message) => {
       await limits.spend(MESSAGES, userId);
       await chat.send(userId, message);
     });
-    socket.on('thread.read', readingInput, (userId, reading) => chat.markRead(userId, reading));
+    socket.on({ name: 'thread.read', access: 'party', data: readingInput }, (userId, reading) =>
+      chat.markRead(userId, reading),
+    );
     socket.presenceChanged.listen(({ userId, online }) => chat.announcePresence(userId, online));
   }
 }

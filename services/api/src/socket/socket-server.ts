@@ -2,6 +2,7 @@ import type { Server } from 'node:http';
 import { type BeforeApplicationShutdown, Injectable, type OnModuleInit } from '@nestjs/common';
 import { HttpAdapterHost } from '@nestjs/core';
 import { type ClientEvents, SOCKET_PATH } from '@rung/shared/chat';
+import type { Access } from '@rung/shared/core';
 import { type RawData, type WebSocket, WebSocketServer } from 'ws';
 import type { z } from 'zod';
 import { SessionService } from '../accounts/sessions.service';
@@ -18,6 +19,13 @@ const MAX_FRAME_BYTES = 64 * 1024;
 const AUTH_DEADLINE_MS = 10_000;
 const PULSE_SECONDS = 30;
 
+/** One of the client's events, declared as a route is. Every socket is signed in, so none is open to `anyone`. */
+export interface SocketEvent<Name extends keyof ClientEvents = keyof ClientEvents> {
+  name: Name;
+  access: Exclude<Access, 'anyone'>;
+  data: z.ZodType<ClientEvents[Name]>;
+}
+
 type Handler = (userId: string, data: unknown) => Promise<unknown>;
 
 /** The one WebSocket: it signs sockets in, passes their frames to domains, and forwards live events. */
@@ -25,6 +33,8 @@ type Handler = (userId: string, data: unknown) => Promise<unknown>;
 export class SocketServer implements OnModuleInit, BeforeApplicationShutdown {
   /** A member's first socket opened, or their last one closed. */
   readonly presenceChanged = new Hook<{ userId: string; online: boolean }>();
+  /** Every event that is served. */
+  readonly events: SocketEvent[] = [];
   private readonly sockets = new WebSocketServer({
     noServer: true,
     path: SOCKET_PATH,
@@ -52,13 +62,13 @@ export class SocketServer implements OnModuleInit, BeforeApplicationShutdown {
   }
 
   /** Serves one of the client's events. Like a route's write, it is checked first and runs as one transaction. */
-  on<Event extends keyof ClientEvents>(
-    event: Event,
-    schema: z.ZodType<ClientEvents[Event]>,
-    handle: (userId: string, data: ClientEvents[Event]) => Promise<unknown>,
+  on<Name extends keyof ClientEvents>(
+    event: SocketEvent<Name>,
+    handle: (userId: string, data: ClientEvents[Name]) => Promise<unknown>,
   ): void {
-    this.handlers.set(event, (userId, data) =>
-      this.db.transaction(() => handle(userId, checked(schema, data))),
+    this.events.push(event);
+    this.handlers.set(event.name, (userId, data) =>
+      this.db.transaction(() => handle(userId, checked(event.data, data))),
     );
   }
 
