@@ -52,7 +52,7 @@ export const recordId = z.guid('This is not one of our records.').toLowerCase();
 
 export const emailAddress = line(1, 254)
   .toLowerCase()
-  .regex(z.regexes.unicodeEmail, 'Enter an e-mail address, such as name@example.com.');
+  .regex(z.regexes.unicodeEmail, 'Enter an email address, such as name@example.com.');
 
 /** Only http and https, so that a stored link can never run as script. `example.com` gains its scheme. */
 export const webLink = line(1, 2000)

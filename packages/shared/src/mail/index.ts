@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { route } from '../core';
 import type { NotificationTopic } from '../notifications';
 
-/** The kinds of e-mail, each of which a member can turn off. */
+/** The kinds of email, each of which a member can turn off. */
 export const MAIL_KINDS = [
   'status',
   'interviews',
@@ -38,7 +38,7 @@ export const MAILED_TOPICS: Partial<Record<NotificationTopic, MailKind>> = {
 const muted = z.array(z.enum(MAIL_KINDS)).max(MAIL_KINDS.length);
 
 export const mailSettings = z.object({
-  /** Whether this server sends e-mail at all. */
+  /** Whether this server sends email at all. */
   available: z.boolean(),
   confirmed: z.boolean(),
   muted,
@@ -51,14 +51,14 @@ export const mailRoutes = {
   settings: route({
     method: 'GET',
     path: '/me/mail',
-    summary: 'Which e-mail you get, and whether your address is confirmed',
+    summary: 'Which email you get, and whether your address is confirmed',
     access: 'member',
     response: mailSettings,
   }),
   mute: route({
     method: 'PUT',
     path: '/me/mail',
-    summary: 'Choose the kinds of e-mail that you do not want',
+    summary: 'Choose the kinds of email that you do not want',
     access: 'member',
     body: z.object({ muted }),
     response: mailSettings,
@@ -79,7 +79,7 @@ export const mailRoutes = {
   unsubscribe: route({
     method: 'POST',
     path: '/mail/unsubscribe/:token',
-    summary: "Turn off one kind of e-mail; a mail program's own Unsubscribe button calls this",
+    summary: "Turn off one kind of email; a mail program's own Unsubscribe button calls this",
     access: 'anyone',
   }),
 };

@@ -19,7 +19,7 @@ export const passwordRoutes = {
   askToReset: route({
     method: 'POST',
     path: '/auth/password-resets',
-    summary: 'E-mail a reset link. The answer does not tell whether the address has an account',
+    summary: 'Email a reset link. The answer does not tell whether the address has an account',
     access: 'anyone',
     body: resetRequest,
   }),

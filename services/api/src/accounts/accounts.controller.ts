@@ -4,6 +4,7 @@ import { API_PREFIX } from '@rung/shared/core';
 import { milliseconds } from 'date-fns';
 import type { CookieOptions, Request, Response } from 'express';
 import { type Answer, type Call, Endpoint } from '../platform/http/endpoint';
+import { networkOf } from '../platform/network-of';
 import { Settings } from '../platform/settings';
 import { MemberService } from '../profiles/members.service';
 import { AccountService } from './accounts.service';
@@ -36,12 +37,12 @@ export class AccountsController {
 
   @Endpoint(routes.signUp)
   async signUp({ body, request, response }: Call<typeof routes.signUp>): Promise<SignedIn> {
-    return this.handOver(await this.accounts.signUp(body, request.ip ?? ''), body.cookie, response);
+    return this.handOver(await this.accounts.signUp(body, networkOf(request)), body.cookie, response);
   }
 
   @Endpoint(routes.signIn)
   async signIn({ body, request, response }: Call<typeof routes.signIn>): Promise<SignedIn> {
-    return this.handOver(await this.accounts.signIn(body, request.ip ?? ''), body.cookie, response);
+    return this.handOver(await this.accounts.signIn(body, networkOf(request)), body.cookie, response);
   }
 
   @Endpoint(routes.refresh)

@@ -50,7 +50,7 @@ export class AccountService {
     if (!member || !known) {
       throw new Refusal(401, {
         code: 'wrong_credentials',
-        message: 'This e-mail and password do not match.',
+        message: 'This email and password do not match.',
       });
     }
     await this.limits.refund(FAILURES_BY_NETWORK, network);

@@ -20,7 +20,7 @@ test('an address is one account whatever its letter case or surrounding spaces',
 
 test('bad input is refused in plain words beside its field', async () => {
   expect((await post('/auth/signup', { email: 'ada', password: 'short' })).body.fields).toEqual({
-    email: 'Enter an e-mail address, such as name@example.com.',
+    email: 'Enter an email address, such as name@example.com.',
     password: 'Use at least 8 characters.',
   });
   const long = await post('/auth/signup', { email: 'long@example.com', password: 'é'.repeat(37) });

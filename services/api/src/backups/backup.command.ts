@@ -37,12 +37,12 @@ function writeTables(db: Database, folder: string): Promise<string[]> {
 
 async function writeFiles(store: FileStore, keys: string[], folder: string, output: Output): Promise<void> {
   for (const [index, key] of keys.entries()) {
-    const bytes = await store.read(key).catch(() => {
+    const content = await store.read(key).catch(() => {
       throw new OperatorError(
         `The file ${key} could not be read. If it was deleted just now, back up again.`,
       );
     });
-    await writeFile(join(folder, 'files', key), bytes);
+    await writeFile(join(folder, 'files', key), content);
     if (index % 500 === 499) output.progress(index + 1, keys.length);
   }
 }

@@ -1,10 +1,13 @@
-import { existsSync, statSync } from 'node:fs';
+import { once } from 'node:events';
+import { existsSync, statSync, writeFileSync } from 'node:fs';
+import { request } from 'node:http';
 import { join } from 'node:path';
 import { setTimeout as pause } from 'node:timers/promises';
 import { expect, test, vi } from 'vitest';
 import { SMALL_PDF } from '../../test/client';
-import { launch, rung, scratchFolder } from '../../test/rung-process';
+import { closedPort, launch, rung, scratchFolder } from '../../test/rung-process';
 import { copyEmptyData } from '../../test/test-server';
+import { connectEmbedded } from '../platform/database/embedded/connect-embedded';
 
 vi.setConfig({ testTimeout: 240_000 });
 
@@ -15,17 +18,46 @@ function expectOneLine({ code, stderr }, message) {
   });
 }
 
-test('a bad setting and an unreachable database each give one clear line', async () => {
+test('a bad setting, an unusable folder and a service that cannot be reached each give one clear line', async () => {
   const DATA_DIR = scratchFolder();
-  expectOneLine(await rung(['serve'], { DATA_DIR, PORT: 'many' }), /PORT: Enter a number/);
-  const DATABASE_URL = 'postgres://rung:secret@127.0.0.1:1/rung';
-  expectOneLine(
-    await rung(['serve'], { DATA_DIR, DATABASE_URL }),
-    /^rung: Cannot reach the database at 127.0.0.1:1: /,
+  const nowhere = `127.0.0.1:${await closedPort()}`;
+  writeFileSync(join(DATA_DIR, 'a-file'), '');
+  const faults = [
+    [{ PORT: 'many' }, /^rung: Check these settings. PORT: Enter a number/],
+    [{ DATA_DIR: join(DATA_DIR, 'a-file') }, /^rung: Cannot write in the data folder .*Check DATA_DIR/],
+    [
+      { DATABASE_URL: `postgres://rung:secret@${nowhere}/rung` },
+      /^rung: Cannot reach the database at 127.0.0.1:\d+: (?!.*secret)/,
+    ],
+  ];
+  await Promise.all(
+    faults.map(async ([env, line]) => expectOneLine(await rung(['serve'], { DATA_DIR, ...env }), line)),
   );
 });
 
-test('a running server guards its folder and port, carries out commands, and keeps its data', async () => {
+test('data from a newer release is refused', async () => {
+  const DATA_DIR = copyEmptyData(scratchFolder());
+  const { pool, close } = await connectEmbedded(join(DATA_DIR, 'database'));
+  await pool.query(
+    `insert into drizzle.__drizzle_migrations (hash, created_at) values ('later', 4102444800000)`,
+  );
+  await close();
+  expectOneLine(await rung(['serve'], { DATA_DIR }), /written by a newer release/);
+});
+
+/** Starts a post and holds back its body, until the server has taken the request up. */
+async function halfSentPost(member) {
+  const headers = {
+    authorization: `Bearer ${member.accessToken}`,
+    'content-type': 'application/json',
+    expect: '100-continue',
+  };
+  const posting = request(`${member.serverUrl}/api/v1/posts`, { method: 'POST', headers });
+  await once(posting, 'continue');
+  return async () => (await once(posting.end('{"text":"Last"}'), 'response'))[0].resume().statusCode;
+}
+
+test('a running server guards its folder and port, carries out commands, and finishes open requests on SIGTERM', async () => {
   const DATA_DIR = copyEmptyData(scratchFolder());
   const server = await launch({ DATA_DIR }).ready();
   const admin = await server.employer();
@@ -39,7 +71,15 @@ test('a running server guards its folder and port, carries out commands, and kee
   expect((await admin.get(`/organizations/${admin.orgId}`)).verified).toBe(true);
   expect(statSync(join(DATA_DIR, 'control.json')).mode & 0o077).toBe(0);
 
-  expect(await server.stop('SIGTERM')).toBe(0);
+  const finishPost = await halfSentPost(admin);
+  const exitCode = server.stop('SIGTERM');
+  const isRefused = () =>
+    server.visitor.get('/health').then(
+      () => false,
+      () => true,
+    );
+  await vi.waitUntil(isRefused, { timeout: 60_000 });
+  expect([await finishPost(), await exitCode]).toEqual([201, 0]);
   expect((await rung(['reset-link', admin.credentials.email], { DATA_DIR })).stdout).toMatch(
     /reset-password\?token=/,
   );

@@ -13,7 +13,17 @@ import { lockDataFolder } from './data-lock';
 import { isExplained } from './operator-command';
 import { carryOut } from './operator-commands';
 
+/** Node's five minutes would cut off the largest video on a slow line. */
+const REQUEST_DEADLINE_MS = 30 * 60_000;
+
+/** Takes no new connection, and ends each open one as soon as its request has been answered. */
+function stop(app: NestExpressApplication): void {
+  setInterval(() => app.getHttpServer().closeIdleConnections(), 100).unref();
+  void app.close();
+}
+
 async function listen(app: NestExpressApplication, { env: { PORT, HOST } }: Settings): Promise<string> {
+  app.getHttpServer().requestTimeout = REQUEST_DEADLINE_MS;
   const server = await app.listen(PORT, HOST).catch((error: NodeJS.ErrnoException) => {
     throw new OperatorError(
       error.code === 'EADDRINUSE'
@@ -51,7 +61,7 @@ export async function serve(flags: ServeFlags): Promise<void> {
     if (METRICS_PORT) await serveMetrics(app.getHttpServer(), METRICS_PORT, METRICS_HOST);
     const address = await listen(app, settings);
     app.get(Scheduler).start();
-    for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void app.close());
+    for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => stop(app));
     console.log(`Rung is running at ${address}${settings.sample ? ' with sample data' : ''}`);
   } catch (error) {
     await app.close();

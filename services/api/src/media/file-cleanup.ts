@@ -1,25 +1,38 @@
+import { readdir, rm, stat } from 'node:fs/promises';
+import { join } from 'node:path';
 import { Injectable } from '@nestjs/common';
 import { subDays } from 'date-fns';
 import { and, eq, lt, type SQL, sql } from 'drizzle-orm';
 import { now } from '../platform/clock';
 import { Database } from '../platform/database/database';
 import { Scheduler } from '../platform/scheduler';
+import { Settings } from '../platform/settings';
 import { FileStore } from '../platform/storage/file-store';
-import { storageKey } from './media.service';
+import { storageKey, UNUSED_DAYS } from './media.service';
 import { files } from './media.tables';
 
-/** An upload may wait this long in a draft, or in an offline queue, before anything refers to it. */
-const UNUSED_DAYS = 30;
+/** A request clears up after itself, so only a crash leaves anything here for a day. */
+async function removeInterrupted(incoming: string): Promise<void> {
+  for (const name of await readdir(incoming)) {
+    const path = join(incoming, name);
+    const left = await stat(path).catch(() => null);
+    if (left && left.mtime < subDays(now(), 1)) await rm(path, { recursive: true, force: true });
+  }
+}
 
 @Injectable()
 export class FileCleanup {
   constructor(
     private readonly db: Database,
     private readonly store: FileStore,
+    settings: Settings,
     scheduler: Scheduler,
   ) {
+    scheduler.every(6 * 3600, 'Clearing interrupted uploads', () =>
+      removeInterrupted(settings.folder('incoming')),
+    );
     scheduler.every(6 * 3600, 'Clearing unused uploads', () =>
-      this.removeUnused(lt(files.createdAt, subDays(now(), UNUSED_DAYS))),
+      db.transaction(() => this.removeUnused(lt(files.createdAt, subDays(now(), UNUSED_DAYS)))),
     );
   }
 

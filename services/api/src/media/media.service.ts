@@ -14,6 +14,9 @@ import { prepareUpload } from './prepare-upload';
 
 const UPLOADS: RateLimit = { name: 'uploads', times: 600, perSeconds: 3600 };
 
+/** An upload may wait this long in a draft, or in an offline queue, before anything refers to it. */
+export const UNUSED_DAYS = 30;
+
 const TYPE_NAMES: Record<MediaType, string> = {
   photo: 'a photo',
   video: 'a video',
@@ -55,7 +58,7 @@ export class MediaService {
     const { path, thumbnailPath, ...details } = await prepareUpload(received);
     if ((await this.queries.bytesOf(ownerId)) + details.bytes > MEDIA_LIMITS.bytesPerMember) {
       throw tooLarge(
-        `You have reached your ${MEDIA_LIMITS.bytesPerMember / 2 ** 30} GB of files. Delete some posts first.`,
+        `You have reached your ${MEDIA_LIMITS.bytesPerMember / 2 ** 30} GB of files. Delete some posts, and their room comes back within ${UNUSED_DAYS} days.`,
       );
     }
     // Wholly random, because a public file's address is all that is needed to read it.

@@ -1,5 +1,14 @@
 import { randomBytes } from 'node:crypto';
-import { existsSync, mkdirSync, mkdtempSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
+import {
+  accessSync,
+  constants,
+  existsSync,
+  mkdirSync,
+  mkdtempSync,
+  readFileSync,
+  renameSync,
+  writeFileSync,
+} from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { messagesByField } from '@rung/shared/core';
@@ -56,6 +65,17 @@ function readEnvironment(variables: NodeJS.ProcessEnv): Environment {
   throw new OperatorError(`Check these settings. ${faults.join(' ')}`);
 }
 
+function makeDataFolder(path: string): void {
+  try {
+    mkdirSync(path, { recursive: true, mode: 0o700 });
+    accessSync(path, constants.W_OK);
+  } catch (error) {
+    throw new OperatorError(
+      `Cannot write in the data folder ${path} (${(error as NodeJS.ErrnoException).code}). Check DATA_DIR.`,
+    );
+  }
+}
+
 function newSecret(): string {
   return randomBytes(32).toString('base64url');
 }
@@ -87,7 +107,7 @@ export class Settings {
     this.sample = sample;
     this.scratchDir = memory ? mkdtempSync(join(tmpdir(), 'rung-')) : null;
     this.dataDir = resolve(env.DATA_DIR ?? this.scratchDir ?? (sample ? '.data/sample' : '.data/live'));
-    mkdirSync(this.dataDir, { recursive: true, mode: 0o700 });
+    makeDataFolder(this.dataDir);
     this.databaseUrl = memory ? null : (env.DATABASE_URL ?? null);
     this.tokenSecret = env.TOKEN_SECRET ?? (memory ? newSecret() : storedSecret(this.dataDir));
     this.publicUrl = (env.PUBLIC_URL ?? `http://localhost:${env.PORT}`).replace(/\/+$/, '');

@@ -1,7 +1,4 @@
-import { join } from 'node:path';
-import sharp from 'sharp';
 import { MediaService } from '../media/media.service';
-import { Settings } from '../platform/settings';
 import type { SampleWorld } from './sample-world';
 
 /** Uploads a picture of a bar chart, with bars from 0 to 10 high, and gives its URL. */
@@ -16,7 +13,7 @@ export async function samplePicture(
   );
   const drawing = `<svg xmlns="http://www.w3.org/2000/svg" width="960" height="540">
     <rect width="960" height="540" fill="#1a2744"/><g fill="#6b9ae8">${shapes.join('')}</g></svg>`;
-  const path = join(services.get(Settings).folder('incoming'), `${ownerId}.jpg`);
-  const { size } = await sharp(Buffer.from(drawing)).toFile(path);
-  return (await services.get(MediaService).save(ownerId, { path, name: 'chart.jpg', bytes: size })).url;
+  const { default: sharp } = await import('sharp');
+  const picture = await sharp(Buffer.from(drawing)).jpeg().toBuffer();
+  return (await services.get(MediaService).saveMade(ownerId, 'chart.jpg', picture)).url;
 }

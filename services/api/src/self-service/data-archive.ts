@@ -13,6 +13,8 @@ import { ownRecords } from './own-records';
 const DOWNLOADS: RateLimit = { name: 'data-archives', times: 10, perSeconds: 3600 };
 const UNSAFE_IN_A_PATH = /[\\/:*?"<>|]/g;
 
+type Pieces = Iterable<Buffer> | AsyncIterable<Buffer>;
+
 @Injectable()
 export class DataArchive {
   constructor(
@@ -21,23 +23,26 @@ export class DataArchive {
     private readonly limits: RateLimits,
   ) {}
 
-  /** Writes a zip with a JSON file for each kind of record and the member's uploads, one entry at a time. */
+  /** Writes a zip with a JSON file for each kind of record and the member's uploads, one piece at a time. */
   async write(userId: string, output: Writable): Promise<void> {
     await this.limits.spend(DOWNLOADS, userId);
     const zip = new Zip((error, chunk) => (error ? output.destroy(error) : output.write(chunk)));
     const readerLeft = once(output, 'close');
     for await (const [name, content] of this.contents(userId)) {
-      if (output.destroyed) return;
       const entry = new ZipPassThrough(name);
       zip.add(entry);
-      entry.push(content, true);
-      if (output.writableNeedDrain) await Promise.race([once(output, 'drain'), readerLeft]);
+      for await (const piece of content) {
+        if (output.destroyed) return;
+        entry.push(piece);
+        if (output.writableNeedDrain) await Promise.race([once(output, 'drain'), readerLeft]);
+      }
+      entry.push(new Uint8Array(), true);
     }
     zip.end();
     output.end();
   }
 
-  private async *contents(userId: string): AsyncGenerator<[name: string, content: Buffer]> {
+  private async *contents(userId: string): AsyncGenerator<[name: string, content: Pieces]> {
     for (const [name, records] of Object.entries(ownRecords(userId))) {
       const rows = await this.db.rows<{ record: object }>(
         sql`select to_json(own) as record from (${records}) own`,
@@ -47,7 +52,7 @@ export class DataArchive {
         null,
         2,
       );
-      yield [`${name}.json`, Buffer.from(json)];
+      yield [`${name}.json`, [Buffer.from(json)]];
     }
     for (const { url, name } of await this.db.orm.select().from(files).where(eq(files.ownerId, userId))) {
       yield [

@@ -39,7 +39,7 @@ export class PasswordChanges {
 
   async mailResetLink(email: string, network: string): Promise<void> {
     if (!this.mail.available) {
-      throw againstRule('no_mail', 'This server cannot send e-mail. Ask whoever runs it for a reset link.');
+      throw againstRule('no_mail', 'This server cannot send email. Ask whoever runs it for a reset link.');
     }
     await this.limits.spend(RESETS_BY_NETWORK, network);
     await this.limits.spend(RESETS_BY_ADDRESS, email);

@@ -1,6 +1,7 @@
 import { Controller } from '@nestjs/common';
 import { ownDataRoutes as data, passwordRoutes as passwords } from '@rung/shared/self-service';
 import { type Call, Endpoint } from '../platform/http/endpoint';
+import { networkOf } from '../platform/network-of';
 import { AccountDeletion } from './account-deletion';
 import { DataArchive } from './data-archive';
 import { PasswordChanges } from './password-changes';
@@ -20,7 +21,7 @@ export class SelfServiceController {
 
   @Endpoint(passwords.askToReset)
   askToReset({ body, request }: Call<typeof passwords.askToReset>): Promise<void> {
-    return this.passwordChanges.mailResetLink(body.email, request.ip ?? '');
+    return this.passwordChanges.mailResetLink(body.email, networkOf(request));
   }
 
   @Endpoint(passwords.reset)

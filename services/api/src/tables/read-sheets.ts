@@ -4,7 +4,6 @@ import AutoDetectDecoderStream from 'autodetect-decoder-stream';
 import { zipSync } from 'fflate';
 import { fileTypeFromBuffer } from 'file-type';
 import Papa from 'papaparse';
-import readWorkbook from 'read-excel-file/node';
 import { invalid, wrongFile } from '../platform/http/refusals';
 import { unzipChosen } from './unzip-chosen';
 import { withoutFormulaGuard } from './write-csv';
@@ -45,6 +44,7 @@ function workbookCell(value: unknown): Cell {
 async function workbookSheets(bytes: Uint8Array): Promise<Sheet[]> {
   // The workbook library unzips without a limit, so it gets a copy that is known to be within ours.
   const parts = unzipChosen(bytes, (path) => /\.(xml|rels)$/.test(path), MAX_UNPACKED_BYTES);
+  const { default: readWorkbook } = await import('read-excel-file/node');
   const sheets = await readWorkbook(Buffer.from(zipSync(parts, { level: 0 }))).catch(() => {
     throw wrongFile('This is not a workbook that can be read. Save it as .xlsx or CSV.');
   });

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import type { NestExpressApplication } from '@nestjs/platform-express';
-import { SwaggerModule } from '@nestjs/swagger';
 import { API_PREFIX, recordId, type Route } from '@rung/shared/core';
 import compression from 'compression';
 import cookieParser from 'cookie-parser';
@@ -9,7 +8,7 @@ import helmet from 'helmet';
 import { pinoHttp } from 'pino-http';
 import { Log } from '../log';
 import { Settings } from '../settings';
-import { describeApi } from './openapi';
+import { serveApiDocs } from './api-docs';
 import { paramNames, RouteCatalog } from './route-catalog';
 import { serveWebApp } from './web-app';
 
@@ -81,5 +80,5 @@ export function configureHttp(app: NestExpressApplication): void {
   app.use(`${API_PREFIX}/auth`, cookieParser());
   app.useBodyParser('json', { limit: '1mb' });
   matchIdsStrictly(app.getHttpAdapter().getInstance(), routes);
-  SwaggerModule.setup('api/docs', app, () => describeApi(routes));
+  app.use(serveApiDocs(routes));
 }

@@ -10,6 +10,8 @@ import { checked } from './refusals';
 import { UploadReceiver } from './upload-receiver';
 
 const SEARCHES: RateLimit = { name: 'searches', times: 1200, perSeconds: 60 };
+/** Bounds whatever has no count of its own, such as posts, follows and vacancies. */
+const WRITES: RateLimit = { name: 'writes', times: 20_000, perSeconds: 3600 };
 
 /** Does what a route's declaration promises: checks its input, makes a write atomic, and trims its answer. */
 @Injectable()
@@ -58,6 +60,7 @@ export class EndpointInterceptor implements NestInterceptor {
     };
     if (route.method === 'GET') return answer();
 
+    if (request.user) await this.limits.spend(WRITES, request.user.userId);
     const write = (work: () => Promise<unknown>): Promise<unknown> =>
       route.ownTransactions ? work() : this.db.transaction(work);
     const key = route.access === 'anyone' ? undefined : this.idempotency.keyOf(request);

@@ -1,5 +1,6 @@
-import { open, readFile, rename, rm } from 'node:fs/promises';
+import { open, rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
+import type { Readable } from 'node:stream';
 import type { Response } from 'express';
 import type { Settings } from '../settings';
 import { FileStore } from './file-store';
@@ -18,8 +19,8 @@ export class FolderStore extends FileStore {
     await rename(localPath, join(this.root, key));
   }
 
-  read(key: string): Promise<Buffer> {
-    return readFile(join(this.root, key));
+  async read(key: string): Promise<Readable> {
+    return (await open(join(this.root, key))).createReadStream();
   }
 
   send(key: string, response: Response): Promise<void> {

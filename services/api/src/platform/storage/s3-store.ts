@@ -1,7 +1,6 @@
 import { createReadStream } from 'node:fs';
 import { rm } from 'node:fs/promises';
 import type { Readable } from 'node:stream';
-import { buffer } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
 import { S3 } from '@aws-sdk/client-s3';
 import type { Response } from 'express';
@@ -45,8 +44,8 @@ export class S3Store extends FileStore {
     await rm(localPath);
   }
 
-  async read(key: string): Promise<Buffer> {
-    return buffer((await this.s3.getObject({ Bucket: this.bucket, Key: key })).Body as Readable);
+  async read(key: string): Promise<Readable> {
+    return (await this.s3.getObject({ Bucket: this.bucket, Key: key })).Body as Readable;
   }
 
   async send(key: string, response: Response): Promise<void> {
