@@ -1,13 +1,11 @@
 import { Injectable } from '@nestjs/common';
 import { type EntryKind, yearsOfExperience } from '@rung/shared/profiles';
-import { eq, inArray } from 'drizzle-orm';
+import { eq, inArray, sql } from 'drizzle-orm';
 import { MatchIndexer } from '../matching/match-indexer';
 import { now } from '../platform/clock';
 import { Database } from '../platform/database/database';
-import { EntryService } from '../profiles/entries.service';
-import { MemberService } from '../profiles/members.service';
 import { ProfileHooks } from '../profiles/profile-hooks';
-import type { EntryRow, FieldRow } from '../profiles/profiles.tables';
+import { entries, type EntryRow, type FieldRow, fields, members } from '../profiles/profiles.tables';
 import { tsvectorOf } from '../text';
 import type { SkillBook } from '../vocabulary/skill-book';
 import { VocabularyService } from '../vocabulary/vocabulary.service';
@@ -56,31 +54,38 @@ export function candidateEntryOf(
 export class CandidateIndexer {
   constructor(
     private readonly db: Database,
-    private readonly members: MemberService,
-    private readonly entries: EntryService,
     private readonly vocabulary: VocabularyService,
     profiles: ProfileHooks,
     matches: MatchIndexer,
   ) {
-    profiles.changed.listen(({ userId }) => this.index(userId, now()));
-    matches.respelled.listen(async ({ userIds }) => {
-      // Each keeps the time of its last edit, or every saved search would announce it as new.
-      const indexed = await db.orm
-        .selectDistinct({ userId: candidateEntries.userId, editedAt: candidateEntries.editedAt })
-        .from(candidateEntries)
-        .where(inArray(candidateEntries.userId, userIds));
-      for (const { userId, editedAt } of indexed) await this.index(userId, editedAt);
-    });
+    profiles.changed.listen(({ userId }) => this.index([userId], { edited: true }));
+    matches.caughtUp.listen(({ userIds }) => this.index(userIds, { edited: false }));
   }
 
-  private async index(userId: string, editedAt: Date): Promise<void> {
-    const { fields, location } = await this.members.withFields(userId);
-    const entries = await this.entries.ofMember(userId);
-    const rows = fields.map((field) => {
-      const own = entries.filter(({ fieldId }) => fieldId === field.id);
-      return { ...candidateEntryOf(field, own, location, this.vocabulary.current.skills), editedAt };
-    });
-    await this.db.orm.delete(candidateEntries).where(eq(candidateEntries.userId, userId));
-    if (rows.length > 0) await this.db.orm.insert(candidateEntries).values(rows);
+  private async index(userIds: string[], { edited }: { edited: boolean }): Promise<void> {
+    const { orm } = this.db;
+    const own = await orm
+      .select({
+        field: fields,
+        location: members.location,
+        entries: sql<SearchedEntry[]>`array(
+          select json_build_object('kind', kind, 'title', title, 'startDate', start_date, 'endDate', end_date)
+          from ${entries} where field_id = ${fields.id} order by ${entries.order})`,
+      })
+      .from(fields)
+      .innerJoin(members, eq(members.id, fields.userId))
+      .where(inArray(fields.userId, userIds));
+    const earlier = await orm
+      .delete(candidateEntries)
+      .where(inArray(candidateEntries.userId, userIds))
+      .returning({ userId: candidateEntries.userId, editedAt: candidateEntries.editedAt });
+    // Without an edit each keeps its time, or every saved search would announce it as new.
+    const kept = new Map(edited ? [] : earlier.map(({ userId, editedAt }) => [userId, editedAt]));
+    const [{ skills }, today] = [this.vocabulary.current, now()];
+    const rows = own.map(({ field, entries, location }) => ({
+      ...candidateEntryOf(field, entries, location, skills),
+      editedAt: kept.get(field.userId) ?? today,
+    }));
+    if (rows.length > 0) await orm.insert(candidateEntries).values(rows);
   }
 }

@@ -74,8 +74,8 @@ function vacancyItem(vocabulary: Vocabulary, vacancy: VacancyRow): VacancyItem &
 /** Keeps every field and every open vacancy in the index, in the transaction that changes them. */
 @Injectable()
 export class MatchIndexer {
-  /** These members were indexed again because the vocabulary changed, not their profiles. */
-  readonly respelled = new Hook<{ userIds: string[] }>();
+  /** These members were indexed without an edit: the vocabulary changed, or they were not in the index. */
+  readonly caughtUp = new Hook<{ userIds: string[] }>();
   private caughtUpWith: number | undefined;
 
   constructor(
@@ -115,9 +115,8 @@ export class MatchIndexer {
 
   private async catchUpMembers(userIds: string[]): Promise<void> {
     await this.index.lockMembers(userIds);
-    const indexedBefore = (await this.index.fieldContents(userIds)).size > 0;
     await this.indexMembers(userIds);
-    if (indexedBefore) await this.respelled.run({ userIds });
+    await this.caughtUp.run({ userIds });
   }
 
   private async indexMembers(userIds: string[]): Promise<void> {

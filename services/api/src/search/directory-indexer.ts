@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { GroupService } from '../groups/groups.service';
+import { MatchIndexer } from '../matching/match-indexer';
 import { OrganizationService } from '../organizations/organizations.service';
 import { ProfileHooks } from '../profiles/profile-hooks';
 import { SearchIndexes } from '../search-index/search-indexes';
@@ -12,10 +13,14 @@ export class DirectoryIndexer {
     indexes: SearchIndexes,
     queries: SearchQueries,
     profiles: ProfileHooks,
+    matches: MatchIndexer,
     organizations: OrganizationService,
     groups: GroupService,
   ) {
-    profiles.changed.listen(async ({ userId }) => indexes.person.put(await queries.memberDocuments(userId)));
+    const putPeople = async (userIds: string[]): Promise<void> =>
+      indexes.person.put(await queries.memberDocuments(userIds));
+    profiles.changed.listen(({ userId }) => putPeople([userId]));
+    matches.caughtUp.listen(({ userIds }) => putPeople(userIds));
 
     organizations.changed.listen(async ({ orgId }) => {
       const { id, createdAt, name, location, description } = await organizations.get(orgId);

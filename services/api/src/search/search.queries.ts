@@ -79,12 +79,12 @@ export class SearchQueries {
   }
 
   /** Only what any member can read on the profile's header, and nothing before onboarding. */
-  async memberDocuments(userId: string): Promise<SearchDocument[]> {
+  async memberDocuments(userIds: string[]): Promise<SearchDocument[]> {
     const rows = await this.db.orm
       .select({ member: members, fieldNames: sql<string>`coalesce(string_agg(${fields.name}, ', '), '')` })
       .from(members)
       .leftJoin(fields, eq(fields.userId, members.id))
-      .where(and(eq(members.id, userId), isNotNull(members.onboardedAt)))
+      .where(and(inArray(members.id, userIds), isNotNull(members.onboardedAt)))
       .groupBy(members.id);
     return rows.map(({ member, fieldNames }) => ({
       id: member.id,
