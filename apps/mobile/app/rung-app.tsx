@@ -8,11 +8,14 @@ import { DialogHost } from '@/components/kit/dialog-host';
 import { ToastHost } from '@/components/kit/toast-host';
 import { useAccountDataReady } from '@/lib/account-data';
 import { queryClient } from '@/lib/api';
+import { enableKeyboard } from '@/lib/keyboard';
 import { useScheme } from '@/lib/theme';
 import { FONT_FILES } from '@/lib/theme/fonts';
 import { useAppliedScheme } from '@/lib/theme/use-applied-scheme';
 import { DeviceRoot } from './shell/device-root';
 import { RootNavigator } from './shell/root-navigator';
+
+enableKeyboard();
 
 export function RungApp(): ReactElement {
   useAppliedScheme();

@@ -9,7 +9,8 @@ export function useKeys(actions: KeyActions): void {
     const action = actions[event.key];
     const typing = event.target instanceof Element && event.target.matches('input, textarea, select');
     const combined = event.ctrlKey || event.metaKey || event.altKey;
-    if (!action || typing || combined || event.repeat || document.querySelector('[aria-modal]')) return;
+    if (event.defaultPrevented || event.repeat) return;
+    if (!action || typing || combined || document.querySelector('[aria-modal]')) return;
     event.preventDefault();
     action();
   });

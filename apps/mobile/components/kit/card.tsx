@@ -43,7 +43,7 @@ export function Card({
             role="button"
             aria-label={label}
             onPress={onPress}
-            className="absolute inset-0 z-10 hover:bg-accent/5 active:bg-accent/10"
+            className="absolute inset-0 z-10 hover:bg-accent/5 active:bg-accent/10 web:focus-visible:rounded-lg"
           />
         )}
         {children}

@@ -1,0 +1,13 @@
+import './focus-ring.css';
+import { navigationRef } from '../navigation';
+import { answerKey } from './control-keys';
+import { catchDroppedFocus, followScreen, noteFocus } from './screen-focus';
+
+export function enableKeyboard(): void {
+  // React Native's own handlers stop some keys from bubbling.
+  document.addEventListener('keydown', answerKey, true);
+  document.addEventListener('focusin', noteFocus);
+  navigationRef.addListener('state', followScreen);
+  // Sheets come and go as children of the body.
+  new MutationObserver(catchDroppedFocus).observe(document.body, { childList: true });
+}
