@@ -1,32 +1,19 @@
 import type { ReactElement } from 'react';
-import { Button, PagedList, Screen, ScreenHeading } from '@/components/kit';
-import { MemberRowCard } from '@/components/safety/member-row-card';
+import { Screen, ScreenHeading } from '@/components/kit';
+import { BarredMembers } from '@/components/safety/barred-members';
 import { setBlocked, useBlockedMembers } from '@/lib/safety';
 
 export default function BlockedScreen(): ReactElement {
   return (
     <Screen scroll={false}>
-      <PagedList
+      <BarredMembers
         list={useBlockedMembers()}
-        keyOf={({ id }) => id}
-        renderItem={(member) => (
-          <MemberRowCard
-            member={member}
-            trailing={
-              <Button
-                label="Unblock"
-                spokenLabel={`Unblock ${member.displayName}`}
-                size="small"
-                variant="secondary"
-                onPress={() => setBlocked(member, false)}
-              />
-            }
-          />
-        )}
+        liftLabel="Unblock"
+        onLift={(member) => setBlocked(member, false)}
         header={<ScreenHeading eyebrow="Settings" title="Blocked members" />}
         empty={{
           icon: 'ban-outline',
-          title: 'You have blocked no one',
+          title: 'No blocked members',
           message: 'You can block a member from the menu on their profile.',
         }}
       />

@@ -1,8 +1,8 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { Button, PagedList, Screen, ScreenHeading, SegmentedTabs } from '@/components/kit';
+import { PagedList, Screen, ScreenHeading, SegmentedTabs } from '@/components/kit';
 import { optionsFrom } from '@/components/kit/fields';
 import { VerificationQueue } from '@/components/organizations/verification-queue';
-import { MemberRowCard } from '@/components/safety/member-row-card';
+import { BarredMembers } from '@/components/safety/barred-members';
 import { ReportCard } from '@/components/safety/report-card';
 import { useModerationWrite, useReportQueue, useSuspendedMembers } from '@/lib/safety';
 
@@ -20,7 +20,7 @@ function ReportsTab({ header }: TabProps): ReactElement {
       empty={{
         icon: 'shield-checkmark-outline',
         title: 'No open reports',
-        message: 'New ones show here, oldest first.',
+        message: 'New ones will appear here, oldest first.',
       }}
     />
   );
@@ -29,27 +29,14 @@ function ReportsTab({ header }: TabProps): ReactElement {
 function SuspendedTab({ header }: TabProps): ReactElement {
   const reinstate = useModerationWrite('reinstate');
   return (
-    <PagedList
+    <BarredMembers
       list={useSuspendedMembers()}
-      keyOf={({ id }) => id}
-      renderItem={(member) => (
-        <MemberRowCard
-          member={member}
-          trailing={
-            <Button
-              label="Reinstate"
-              spokenLabel={`Reinstate ${member.displayName}`}
-              size="small"
-              variant="secondary"
-              onPress={() => reinstate.send({ params: { userId: member.id } })}
-            />
-          }
-        />
-      )}
+      liftLabel="Reinstate"
+      onLift={({ id }) => reinstate.send({ params: { userId: id } })}
       header={header}
       empty={{
         icon: 'people-outline',
-        title: 'No one is suspended',
+        title: 'No suspended members',
         message: 'Members whom you suspend can be reinstated here.',
       }}
     />

@@ -1,7 +1,8 @@
-import { MAX_REPORT_REASON, REPORT_TARGETS, reportInput, type ReportInput } from '@rung/shared/moderation';
+import { MAX_REPORT_REASON, reportInput, type ReportInput } from '@rung/shared/moderation';
 import type { ReactElement } from 'react';
 import { Button, Card, Screen } from '@/components/kit';
 import { FormError, TextField } from '@/components/kit/fields';
+import { reportedNoun } from '@/components/safety/reported-noun';
 import { toast } from '@/lib/feedback';
 import { useSchemaForm } from '@/lib/forms';
 import { goBack } from '@/lib/navigation';
@@ -24,7 +25,7 @@ export default function ReportScreen(target: Pick<ReportInput, 'targetType' | 't
     <Screen
       width="narrow"
       eyebrow="Safety"
-      title={`Report this ${REPORT_TARGETS.find((known) => known === target.targetType) ?? 'item'}`}
+      title={`Report this ${reportedNoun(target.targetType)}`}
       subtitle="Only moderators see a report, and they are not told who sent it."
       footer={
         <Button label="Send report" className="flex-1" loading={formState.isSubmitting} onPress={send} />
@@ -36,7 +37,7 @@ export default function ReportScreen(target: Pick<ReportInput, 'targetType' | 't
           name="reason"
           label="What is wrong?"
           optional
-          multiline
+          lines={4}
           limit={MAX_REPORT_REASON}
         />
         <FormError control={control} />

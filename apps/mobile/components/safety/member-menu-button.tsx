@@ -16,5 +16,5 @@ export function MemberMenuButton({ member }: { member: MemberSummary }): ReactEl
       },
       { label: 'Block', icon: 'ban-outline', destructive: true, onPress: () => setBlocked(member, true) },
     ]);
-  return <IconButton label={`More on ${member.displayName}`} icon="ellipsis-horizontal" onPress={offer} />;
+  return <IconButton label={`More for ${member.displayName}`} icon="ellipsis-horizontal" onPress={offer} />;
 }
