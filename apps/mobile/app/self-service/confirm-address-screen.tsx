@@ -1,6 +1,6 @@
 import { mailRoutes } from '@rung/shared/mail';
 import type { ReactElement } from 'react';
-import { WelcomeFrame } from '@/components/account/welcome-frame';
+import { MailedLinkFrame } from '@/components/self-service/mailed-link-frame';
 import { Button } from '@/components/kit';
 import { useWrite } from '@/lib/api';
 import { toast } from '@/lib/feedback';
@@ -11,13 +11,16 @@ export default function ConfirmAddressScreen({ token }: { token: string }): Reac
   const confirm = useWrite(mailRoutes.confirm, {
     invalidates: [mailRoutes.settings.path],
     onSuccess() {
-      toast('Your address is confirmed.');
+      toast('Your email address is confirmed.');
       goBack();
     },
   });
   return (
-    <WelcomeFrame title="Confirm your address" subtitle="Confirm it if it was you who signed up for Rung.">
+    <MailedLinkFrame
+      title="Confirm your email address"
+      subtitle="Confirm it if it was you who signed up for Rung."
+    >
       <Button label="Confirm" loading={confirm.isPending} onPress={() => confirm.send({ body: { token } })} />
-    </WelcomeFrame>
+    </MailedLinkFrame>
   );
 }

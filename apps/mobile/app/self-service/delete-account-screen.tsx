@@ -8,7 +8,7 @@ import { saveFile } from '@/lib/files';
 import { useSchemaForm } from '@/lib/forms';
 import { forgetAccount } from '@/lib/session';
 
-const CONSEQUENCES = `• Your profile, files, posts, comments, follows, messages and tracker are erased.
+const CONSEQUENCES = `• Your profile, files, posts, comments, follows, messages and tracker are deleted.
 • Employers lose your applications and the CVs that you sent.
 • A group that you own passes to its longest-standing member.
 • An organization that has no other admin has its vacancies closed.`;

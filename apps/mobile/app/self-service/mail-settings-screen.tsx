@@ -15,14 +15,14 @@ function Choices({ settings: { available, confirmed, muted } }: { settings: Mail
   return (
     <>
       {!available && (
-        <Banner title="This server sends no email" message="Everything still shows under Notifications." />
+        <Banner title="This server sends no email" message="Everything still appears under Notifications." />
       )}
       {available && !confirmed && (
         <Banner
           tone="warning"
           icon="mail-unread"
-          title="Confirm your address"
-          message="You need to before you publish a vacancy or search for candidates."
+          title="Confirm your email address"
+          message="Until you do, we send you no news by email, and you cannot publish a vacancy or search for candidates."
           action={{ label: 'Send the link again', onPress: () => askAgain.send() }}
         />
       )}

@@ -1,6 +1,6 @@
 import { passwordReset, passwordRoutes } from '@rung/shared/self-service';
 import type { ReactElement } from 'react';
-import { WelcomeFrame } from '@/components/account/welcome-frame';
+import { MailedLinkFrame } from '@/components/self-service/mailed-link-frame';
 import { Button } from '@/components/kit';
 import { FormError, SecretField } from '@/components/kit/fields';
 import { call } from '@/lib/api';
@@ -18,7 +18,7 @@ export default function NewPasswordScreen({ token }: { token: string }): ReactEl
     goBack();
   });
   return (
-    <WelcomeFrame title="Set a new password" subtitle="This signs you out everywhere.">
+    <MailedLinkFrame title="Set a new password" subtitle="This signs you out everywhere.">
       <SecretField
         control={control}
         name="password"
@@ -29,6 +29,6 @@ export default function NewPasswordScreen({ token }: { token: string }): ReactEl
       />
       <FormError control={control} />
       <Button label="Set password" loading={formState.isSubmitting} onPress={save} />
-    </WelcomeFrame>
+    </MailedLinkFrame>
   );
 }
