@@ -1,8 +1,16 @@
 import { groupRoutes } from '@rung/shared/groups';
 import { postRoutes } from '@rung/shared/posts';
-import { chooseFiles, expect, expectAccessible, PASSWORD, shown, test, uniqueWord } from '../support';
-
-const button = (page, name) => page.getByRole('button', { name }).filter({ visible: true });
+import {
+  box,
+  button,
+  chooseFiles,
+  expect,
+  expectAccessible,
+  PASSWORD,
+  shown,
+  test,
+  uniqueWord,
+} from '../support';
 
 /** Films a changing canvas for a moment, which gives a real video without a file in the repository. */
 async function recordVideo(page) {
@@ -67,11 +75,11 @@ test("acceptance 11: a post that the group's owner removes is not shown to anoth
   await button(writing, 'Write a post').click();
   await writing.getByRole('textbox', { name: 'Post' }).fill('Buy my course');
   await button(writing, 'Publish').click();
-  await expect(button(writing, `More on the post by ${author.displayName}`)).toBeVisible();
+  await expect(button(writing, `More for the post by ${author.displayName}`)).toBeVisible();
   await expect(writing).toHaveURL(`/groups/${id}`);
 
   const moderating = await openAs(owner, `/groups/${id}`);
-  await button(moderating, `More on the post by ${author.displayName}`).click();
+  await button(moderating, `More for the post by ${author.displayName}`).click();
   await button(moderating, 'Remove from group').click();
   await button(moderating, /^Remove$/).click();
   await expect(shown(moderating, 'Buy my course')).toHaveCount(0);
@@ -80,6 +88,33 @@ test("acceptance 11: a post that the group's owner removes is not shown to anoth
   await expect(shown(reading, 'Welcome, everyone')).toBeVisible();
   await expect(shown(reading, 'Buy my course')).toHaveCount(0);
   await expectAccessible(reading);
+
+  await writing.reload();
+  await expect(shown(writing, 'This post was removed. Only you can see it.')).toBeVisible();
+});
+
+test('a newcomer follows several people at a sitting, then joins a group to answer a post', async ({
+  world,
+  openAs,
+}) => {
+  const fields = [uniqueWord()];
+  const [ann, bo] = [await world.member({ fields }), await world.member({ fields })];
+  const { id: groupId, name } = await ann.call(groupRoutes.create, { body: { name: uniqueWord() } });
+  await ann.call(postRoutes.publish, { body: { text: 'My study (https://example.test/a?b=1).', groupId } });
+  const page = await openAs(await world.member({ fields }));
+
+  await button(page, `Follow ${ann.displayName}`).click();
+  await expect(shown(page, 'Your Feed has begun')).toBeVisible();
+  await button(page, `Follow ${bo.displayName}`).click();
+  await expect(button(page, `Following ${ann.displayName}`)).toBeVisible();
+
+  await page.reload();
+  await button(page, /^Comment/).click();
+  await expect(page.getByRole('link', { name: 'https://example.test/a?b=1', exact: true })).toBeVisible();
+  await button(page, `Join ${name}`).click();
+  await box(page, 'Comment').fill('Well done');
+  await button(page, 'Send comment').click();
+  await expect(button(page, 'Comment, 1 comment')).toBeVisible();
 });
 
 test("acceptance 12: a member's message reaches an admin's open app, with an unread badge", async ({

@@ -1,9 +1,10 @@
+import { MEDIA_LIMITS } from '@rung/shared/media';
 import { MAX_POST_LENGTH, MAX_POST_PHOTOS, postText } from '@rung/shared/posts';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { z } from 'zod';
-import { Button, Card, Screen } from '@/components/kit';
+import { Button, Card, Screen, Text } from '@/components/kit';
 import { ChoiceField, FormError, TextField } from '@/components/kit/fields';
 import { PickedFiles } from '@/components/posts/picked-files';
 import { pickPhotos, pickVideo, type PickedFile } from '@/lib/files';
@@ -62,7 +63,8 @@ export default function ComposerScreen({ groupId = '' }: { groupId?: string }): 
             name="text"
             label="Post"
             placeholder="What have you been working on?"
-            multiline
+            lines={8}
+            autoFocus
             limit={MAX_POST_LENGTH}
           />
           <PickedFiles
@@ -92,6 +94,9 @@ export default function ComposerScreen({ groupId = '' }: { groupId?: string }): 
               onPress={async () => attach([await pickVideo()])}
             />
           </View>
+          <Text variant="caption" className="-mt-2">
+            Up to {MAX_POST_PHOTOS} photos, or one video of up to {MEDIA_LIMITS.videoSeconds / 60} minutes.
+          </Text>
           {organizations.length > 0 && (
             <ChoiceField
               control={control}

@@ -1,38 +1,66 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { Post } from '@rung/shared/posts';
-import { useMemo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useMemo, useState, type ReactElement } from 'react';
 import { OrganizationsToFollow, PeopleToFollow } from '@/components/follows/follow-suggestions';
 import { ArrivalOffer } from '@/components/jobs/arrival-offer';
 import { Banner, PagedList, Screen } from '@/components/kit';
 import { PostCard } from '@/components/posts/post-card';
 import { PostStarter } from '@/components/posts/post-starter';
 import { TodayPanel } from '@/components/today/today-panel';
-import { useFeed } from '@/lib/posts';
+import { useFeed, type PostList } from '@/lib/posts';
 
-type Row = Post | 'people' | 'organizations';
+const CARDS = {
+  empty: (
+    <Banner
+      icon="people"
+      title="No posts yet"
+      message="Follow people and organizations to see what they share."
+    />
+  ),
+  filled: (
+    <Banner
+      icon="checkmark-circle"
+      tone="success"
+      title="Your Feed has begun"
+      message="Follow as many as you like. Their posts are under these lists."
+    />
+  ),
+  people: <PeopleToFollow />,
+  organizations: <OrganizationsToFollow />,
+  fewPeople: <PeopleToFollow limit={3} />,
+  fewOrganizations: <OrganizationsToFollow limit={3} />,
+};
 
-/** Suggestions follow the third and the eighth post, or the last one in a shorter feed. */
-function withSuggestions(posts: Post[]): Row[] {
+type Row = Post | keyof typeof CARDS;
+
+/** Suggestions lead while someone is choosing whom to follow. Later they follow the third and the eighth post. */
+function withSuggestions(posts: Post[], choosing: boolean): Row[] {
+  if (choosing) return [posts.length === 0 ? 'empty' : 'filled', 'people', 'organizations', ...posts];
   if (posts.length === 0) return [];
-  return [...posts.slice(0, 3), 'people', ...posts.slice(3, 8), 'organizations', ...posts.slice(8)];
+  return [...posts.slice(0, 3), 'fewPeople', ...posts.slice(3, 8), 'fewOrganizations', ...posts.slice(8)];
 }
 
-function FeedRow({ row }: { row: Row }): ReactElement {
-  if (row === 'people') return <PeopleToFollow limit={3} />;
-  if (row === 'organizations') return <OrganizationsToFollow limit={3} />;
-  return <PostCard post={row} />;
+/** An empty Feed keeps its lists until the member leaves or posts, so that the first Follow does not take them away. */
+function useChoosing({ items, firstPage }: PostList): boolean {
+  const focused = useIsFocused();
+  const [wasChoosing, setWasChoosing] = useState(false);
+  const empty = firstPage !== undefined && items.length === 0;
+  const choosing = empty || (wasChoosing && focused && !items.some(({ own }) => own));
+  if (choosing !== wasChoosing) setWasChoosing(choosing);
+  return choosing;
 }
 
 export default function FeedScreen(): ReactElement {
   const feed = useFeed();
-  const rows = useMemo(() => withSuggestions(feed.items), [feed.items]);
+  const choosing = useChoosing(feed);
+  const rows = useMemo(() => withSuggestions(feed.items, choosing), [feed.items, choosing]);
   return (
     <Screen scroll={false}>
       <PagedList
         list={{ ...feed, items: rows }}
         keyOf={(row) => (typeof row === 'string' ? row : row.id)}
         kindOf={(row) => (typeof row === 'string' ? row : 'post')}
-        renderItem={(row) => <FeedRow row={row} />}
+        renderItem={(row) => (typeof row === 'string' ? CARDS[row] : <PostCard post={row} />)}
         header={
           <>
             <ArrivalOffer />
@@ -40,17 +68,7 @@ export default function FeedScreen(): ReactElement {
             <PostStarter />
           </>
         }
-        empty={
-          <View className="gap-4">
-            <Banner
-              icon="people"
-              title="No posts yet"
-              message="Follow people and organizations to see what they share."
-            />
-            <PeopleToFollow />
-            <OrganizationsToFollow />
-          </View>
-        }
+        empty={CARDS.empty}
       />
     </Screen>
   );

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { IconButton, Photo, Screen, Text } from '@/components/kit';
 import { setScreenParams } from '@/lib/navigation';
+import { useKeys } from '@/lib/use-keys';
 
 const ZOOMED = 2.5;
 
@@ -23,7 +24,10 @@ export default function PhotosScreen({ urls = '', index, signed }: PhotosProps):
   const url = photos[place];
   const zoomable = useRef<ZoomableRef>(null);
   const [centre, setCentre] = useState({ x: 0, y: 0 });
-  const show = (step: number): void => setScreenParams({ index: String(place + step) });
+  function show(step: number): void {
+    if (photos[place + step]) setScreenParams({ index: String(place + step) });
+  }
+  useKeys({ ArrowLeft: () => show(-1), ArrowRight: () => show(1) });
 
   return (
     <Screen

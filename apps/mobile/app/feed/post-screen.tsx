@@ -1,6 +1,7 @@
 import { MAX_COMMENT_LENGTH, type PostComment } from '@rung/shared/posts';
 import { useRef, useState, type ReactElement } from 'react';
 import { View, type TextInput } from 'react-native';
+import { JoinToComment } from '@/components/groups/join-to-comment';
 import { Banner, Loaded, PagedList, Screen, SectionHeading, SendBox, Text } from '@/components/kit';
 import { CommentCard } from '@/components/posts/comment-card';
 import { PostCard } from '@/components/posts/post-card';
@@ -32,31 +33,31 @@ export default function PostScreen({ postId }: { postId: string }): ReactElement
     <Loaded read={post}>{(loaded) => <PostCard post={loaded} onComment={() => startComment()} />}</Loaded>
   );
   if (!post.data || isFinal(post.error)) return <Screen>{top}</Screen>;
+  const { removed, groupId } = post.data;
+  const form = (
+    <View className="flex-1 gap-2">
+      {answered && (
+        <Banner
+          icon="arrow-undo"
+          message={`Replying to ${answered.author.displayName}`}
+          onDismiss={() => setAnswered(undefined)}
+        />
+      )}
+      <SendBox
+        ref={box}
+        label="Comment"
+        limit={MAX_COMMENT_LENGTH}
+        value={text}
+        onChange={setText}
+        onSend={send}
+        sending={add.isPending}
+      />
+    </View>
+  );
   return (
     <Screen
       scroll={false}
-      footer={
-        !post.data.removed && (
-          <View className="flex-1 gap-2">
-            {answered && (
-              <Banner
-                icon="arrow-undo"
-                message={`Replying to ${answered.author.displayName}`}
-                onDismiss={() => setAnswered(undefined)}
-              />
-            )}
-            <SendBox
-              ref={box}
-              label="Comment"
-              limit={MAX_COMMENT_LENGTH}
-              value={text}
-              onChange={setText}
-              onSend={send}
-              sending={add.isPending}
-            />
-          </View>
-        )
-      }
+      footer={!removed && (groupId ? <JoinToComment groupId={groupId}>{form}</JoinToComment> : form)}
     >
       <PagedList
         list={comments}

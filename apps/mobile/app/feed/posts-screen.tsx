@@ -15,7 +15,7 @@ export default function PostsScreen({ authorId }: { authorId: string }): ReactEl
         empty={{
           icon: 'newspaper-outline',
           title: 'No posts yet',
-          message: 'Anything that they share will be here.',
+          message: 'Anything that they share will appear here.',
         }}
       />
     </Screen>

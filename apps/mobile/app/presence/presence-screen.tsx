@@ -38,12 +38,13 @@ export default function PresenceScreen(): ReactElement {
               </>
             )}
           </Loaded>
-          <SkillsInDemand />
+          {wide && <SkillsInDemand />}
         </View>
         <View className={wide ? 'flex-[2] gap-4' : 'gap-4'}>
           <FeaturedItems userId={member.id} invites />
           <PublicPageCard />
           <PeopleToAsk />
+          {!wide && <SkillsInDemand />}
           <PeopleToFollow limit={3} />
           <GroupsToJoin />
         </View>

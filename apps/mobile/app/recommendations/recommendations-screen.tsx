@@ -1,6 +1,8 @@
 import type { RecommendationRequest } from '@rung/shared/recommendations';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { PagedList, Screen, ScreenHeading, SegmentedTabs } from '@/components/kit';
+import { View } from 'react-native';
+import { Banner, PagedList, Screen, ScreenHeading, SegmentedTabs } from '@/components/kit';
+import { PeopleToAsk } from '@/components/presence/next-steps';
 import { ReceivedCard, RequestCard } from '@/components/recommendations/recommendation-cards';
 import { WriteSheet } from '@/components/recommendations/write-sheet';
 import { setScreenParams } from '@/lib/navigation';
@@ -22,8 +24,8 @@ function IncomingTab({ header }: { header: ReactNode }): ReactElement {
         header={header}
         empty={{
           icon: 'mail-open-outline',
-          title: 'No requests',
-          message: 'When someone asks you to recommend them, it shows here.',
+          title: 'No requests yet',
+          message: 'When someone asks you to recommend them, it will appear here.',
         }}
       />
       {answering && (
@@ -44,11 +46,17 @@ function ReceivedTab({ header }: { header: ReactNode }): ReactElement {
       keyOf={({ id }) => id}
       renderItem={(recommendation) => <ReceivedCard recommendation={recommendation} />}
       header={header}
-      empty={{
-        icon: 'ribbon-outline',
-        title: 'No recommendations yet',
-        message: "Open a colleague's profile and choose Request recommendation.",
-      }}
+      footer={<PeopleToAsk />}
+      empty={
+        <View className="gap-4">
+          <Banner
+            icon="ribbon"
+            title="No recommendations yet"
+            message="Ask someone who has seen your work."
+          />
+          <PeopleToAsk />
+        </View>
+      }
     />
   );
 }

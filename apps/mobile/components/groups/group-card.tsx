@@ -1,4 +1,4 @@
-import { counted } from '@rung/shared/core';
+import { cleanLine, counted } from '@rung/shared/core';
 import type { Group } from '@rung/shared/groups';
 import type { ReactElement } from 'react';
 import { go } from '@/lib/navigation';
@@ -14,7 +14,8 @@ export function GroupCard({ group }: { group: Group }): ReactElement {
     <Card flush>
       <IconRow
         label={group.name}
-        detail={describeGroup(group)}
+        detail={[describeGroup(group), cleanLine(group.description)].join('\n').trim()}
+        detailLines={3}
         leading={<Avatar name={group.name} shape="square" />}
         onPress={() => go('Group', { groupId: group.id })}
         trailing={group.role ? undefined : <MembershipButton group={group} />}

@@ -21,16 +21,18 @@ export function NewGroupSheet({ onClose }: { onClose: () => void }): ReactElemen
     <Sheet
       title="Create a group"
       onClose={onClose}
-      footer={<Button label="Create" className="flex-1" loading={formState.isSubmitting} onPress={save} />}
+      footer={
+        <Button label="Create group" className="flex-1" loading={formState.isSubmitting} onPress={save} />
+      }
     >
-      <TextField control={control} name="name" label="Name" />
+      <TextField control={control} name="name" label="Name" autoFocus />
       <TextField
         control={control}
         name="description"
         label="Description"
         hint="Who it is for. Any member can read and join it."
         optional
-        multiline
+        lines={3}
       />
       <FormError control={control} />
     </Sheet>

@@ -7,6 +7,8 @@ import type { Tone } from './tones';
 interface IconRowProps {
   label: string;
   detail?: string;
+  /** Cuts a long detail short. */
+  detailLines?: number;
   icon?: IconName;
   /** In place of the icon, such as an avatar. */
   leading?: ReactNode;
@@ -21,6 +23,7 @@ interface IconRowProps {
 export function IconRow({
   label,
   detail,
+  detailLines,
   icon,
   leading,
   tone = 'accent',
@@ -36,7 +39,11 @@ export function IconRow({
         <Text variant="strong" tone={tone === 'danger' ? 'danger' : 'heading'}>
           {label}
         </Text>
-        {detail ? <Text variant="caption">{detail}</Text> : null}
+        {detail ? (
+          <Text variant="caption" numberOfLines={detailLines}>
+            {detail}
+          </Text>
+        ) : null}
       </View>
       <CountBadge count={badge} />
       {onPress && trailing === undefined && <Icon name="chevron-forward" size={16} />}

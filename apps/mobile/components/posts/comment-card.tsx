@@ -7,8 +7,9 @@ import { go } from '@/lib/navigation';
 import { useEraseComment } from '@/lib/posts';
 import { useMember } from '@/lib/session';
 import { formatAgo } from '@/lib/time';
-import { Card, IconButton, Text } from '../kit';
+import { Card, IconButton } from '../kit';
 import { Byline } from './byline';
+import { LinkedText } from './linked-text';
 
 export function CommentCard({
   comment,
@@ -63,7 +64,7 @@ export function CommentCard({
           path={appLinks.member(author.id)}
           className="mr-20"
         />
-        <Text selectable>{comment.text}</Text>
+        <LinkedText text={comment.text} />
       </Card>
     </View>
   );

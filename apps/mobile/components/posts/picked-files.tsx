@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import type { PickedFile } from '@/lib/files';
 import { formatBytes } from '@/lib/words';
-import { IconButton, IconTile, Photo } from '../kit';
+import { Icon, IconTile, Photo } from '../kit';
 import { FileRow } from '../kit/fields';
 
 interface PickedFilesProps {
@@ -30,13 +30,16 @@ export function PickedFiles({ files, onRemove }: PickedFilesProps): ReactElement
         <View key={file.pickedId}>
           <Photo source={file} label={`Photo ${index + 1}`} className="h-24 w-24 rounded-md" />
           {onRemove && (
-            <IconButton
-              label={`Remove photo ${index + 1}`}
-              icon="close"
-              tone="white"
-              className="absolute right-0 top-0 scale-75 bg-scrim/70"
+            <Pressable
+              role="button"
+              aria-label={`Remove photo ${index + 1}`}
               onPress={() => onRemove(file)}
-            />
+              className="absolute right-0 top-0 h-11 w-11 items-end rounded-md p-1 active:opacity-70"
+            >
+              <View className="rounded-full bg-scrim/70 p-1">
+                <Icon name="close" size={16} tone="white" />
+              </View>
+            </Pressable>
           )}
         </View>
       ))}

@@ -10,6 +10,7 @@ import { endPost, toggleLike } from '@/lib/posts';
 import { formatAgo } from '@/lib/time';
 import { Banner, Button, Card, IconButton, Text } from '../kit';
 import { Byline } from './byline';
+import { LinkedText } from './linked-text';
 import { PostMediaGrid } from './post-media';
 
 const LINES_IN_A_LIST = 8;
@@ -63,7 +64,7 @@ export function PostCard({ post, onComment, inGroup }: PostCardProps): ReactElem
     <Card
       corner={
         <IconButton
-          label={`More on the post by ${author.name}`}
+          label={`More for the post by ${author.name}`}
           icon="ellipsis-horizontal"
           tone="muted"
           onPress={offerActions}
@@ -109,7 +110,7 @@ export function PostCard({ post, onComment, inGroup }: PostCardProps): ReactElem
       {post.removed && (
         <Banner tone="warning" icon="eye-off" message="This post was removed. Only you can see it." />
       )}
-      {post.text && onComment ? <Text selectable>{post.text}</Text> : null}
+      {post.text && onComment ? <LinkedText text={post.text} /> : null}
       {post.text && !onComment ? (
         <Pressable role="link" onPress={open} className="active:opacity-70">
           <Text numberOfLines={LINES_IN_A_LIST}>{post.text}</Text>

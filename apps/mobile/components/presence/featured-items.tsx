@@ -7,7 +7,7 @@ import { useFeaturable, useFeature, useFeatured } from '@/lib/presence';
 import { useMember } from '@/lib/session';
 import { Button, Card, IconRow, Loaded, SectionHeading, Sheet, Text } from '../kit';
 import { SwitchRow } from '../kit/fields';
-import { openingOf } from './opening';
+import { openingOf } from '../posts/opening';
 
 const KIND_LABELS = { post: 'Post', achievement: 'Achievement' };
 

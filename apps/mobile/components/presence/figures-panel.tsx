@@ -10,12 +10,12 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { go } from '@/lib/navigation';
 import { Banner, Card, IconRow, LineChart, SectionHeading, Text } from '../kit';
-import { openingOf } from './opening';
+import { openingOf } from '../posts/opening';
 
 const MEANINGS: Record<PresenceMeasure, string> = {
   followers: 'Everyone who follows you now, by the day they began.',
   profileViews: 'Members who opened your profile, each once a day.',
-  searchAppearances: "Employers who had you in a search or among a vacancy's matches, each once a day.",
+  searchAppearances: "Employers who had you in a search or among a job's matches, each once a day.",
   postViews: 'Members who were shown one of your posts, each once a day for each post.',
   reactions: 'Members who liked or commented, each once a day for each post.',
 };
@@ -48,9 +48,11 @@ function MeasureTile({
         <Text variant="small" className="grow">
           {label}
         </Text>
-        <Text variant="small" weight="bold" tone={total > earlier ? 'success' : 'muted'}>
-          {change}
-        </Text>
+        {total + earlier > 0 && (
+          <Text variant="small" weight="bold" tone={total > earlier ? 'success' : 'muted'}>
+            {change}
+          </Text>
+        )}
       </View>
     </Card>
   );
@@ -101,7 +103,7 @@ export function BestPosts({ posts }: { posts: PresenceFigures['bestPosts'] }): R
       {posts.length === 0 ? (
         <Banner
           icon="create"
-          message="The posts that people read and react to most will show here."
+          message="The posts that people read and react to most will appear here."
           action={{ label: 'Write a post', onPress: () => go('Composer') }}
         />
       ) : (

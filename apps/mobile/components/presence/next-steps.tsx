@@ -46,7 +46,7 @@ export function PeopleToAsk(): ReactElement {
             ))}
             {items.length === 0 && (
               <Text tone="muted" className="p-4">
-                Followers who know your work will show here. You can also ask anyone from their profile.
+                Followers who know your work will appear here. You can also ask anyone from their profile.
               </Text>
             )}
           </Card>

@@ -1,7 +1,9 @@
 import { publicLinks } from '@rung/shared/links';
 import { type PublicProfile, publicProfileInput } from '@rung/shared/presence';
 import { useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
+import { absoluteUrl } from '@/lib/api';
 import { openLink, shareLink } from '@/lib/files';
 import { useSchemaForm } from '@/lib/forms';
 import { usePublicProfile, useSavePublicProfile } from '@/lib/presence';
@@ -9,10 +11,16 @@ import { useMember } from '@/lib/session';
 import { Button, Card, Loaded, SectionHeading, Sheet, StatusPill, Text } from '../kit';
 import { FormError, MultiChoiceField, SwitchField, TextField } from '../kit/fields';
 
+const fullAddress = (path: string): string => absoluteUrl(path).replace(/^https?:\/\//, '');
+
 function SettingsSheet({ page, onClose }: { page: PublicProfile; onClose: () => void }): ReactElement {
   const { fields } = useMember();
   const savePage = useSavePublicProfile();
-  const { control, submit, formState } = useSchemaForm(publicProfileInput, { defaultValues: page });
+  const { control, submit, formState } = useSchemaForm(publicProfileInput, {
+    // Someone who comes to set it up means to turn it on.
+    defaultValues: { ...page, enabled: true },
+  });
+  const handle = useWatch({ control, name: 'handle' });
   const save = submit((body) => savePage.submit({ body }).then(onClose));
   return (
     <Sheet
@@ -30,7 +38,7 @@ function SettingsSheet({ page, onClose }: { page: PublicProfile; onClose: () => 
         control={control}
         name="handle"
         label="Address"
-        hint={`It follows ${publicLinks.member('')}`}
+        hint={fullAddress(publicLinks.member(handle))}
         autoCapitalize="none"
         autoCorrect={false}
       />
@@ -56,8 +64,8 @@ function PageStanding({ page }: { page: PublicProfile }): ReactElement {
       <StatusPill label={page.enabled ? 'On' : 'Off'} tone={page.enabled ? 'success' : 'muted'} />
       <Text tone={page.enabled ? 'body' : 'muted'}>
         {page.enabled
-          ? `Anyone can open ${path}`
-          : 'A page with a readable address, for a CV or an e-mail signature. You pick the fields that it shows.'}
+          ? `Anyone can open ${fullAddress(path)}`
+          : 'A page with a readable address, for a CV or an email signature. You pick the fields that it shows.'}
       </Text>
       <View className="flex-row flex-wrap gap-2">
         {page.enabled && (

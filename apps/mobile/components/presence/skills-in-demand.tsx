@@ -18,7 +18,7 @@ function DemandChart({
     return (
       <Card>
         <Text tone="muted">
-          No open vacancy is near this field just now. Its skills will show here when one is.
+          No open job is near this field just now. Its skills will appear here when one is.
         </Text>
       </Card>
     );
@@ -28,11 +28,9 @@ function DemandChart({
       <Text variant="strong">
         Your profile shows {held} of the {skills.length} most asked for
       </Text>
-      <Text variant="caption">
-        In {counted(vacancyCount, 'open vacancy', 'open vacancies')} near this field.
-      </Text>
+      <Text variant="caption">In {counted(vacancyCount, 'open job')} near this field.</Text>
       <BarChart
-        label="Vacancies that ask for each skill"
+        label="Jobs that ask for each skill"
         max={vacancyCount}
         points={skills.map(({ name, count, shown }) => ({
           label: shown ? `${name} · on your profile` : name,

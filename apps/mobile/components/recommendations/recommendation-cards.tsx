@@ -3,6 +3,7 @@ import type { MemberSummary } from '@rung/shared/profiles';
 import type { Recommendation, RecommendationRequest } from '@rung/shared/recommendations';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { askToConfirm } from '@/lib/feedback';
 import { useRecommendationWrite } from '@/lib/recommendations';
 import { formatAgo } from '@/lib/time';
 import { Button, Card, StatusPill, Text } from '../kit';
@@ -37,6 +38,16 @@ export function RequestCard({
 }): ReactElement {
   const { id, from, status, message } = request;
   const decline = useRecommendationWrite('decline');
+
+  async function confirmDecline(): Promise<void> {
+    const question = {
+      title: `Decline the request from ${from.displayName}?`,
+      message: 'They are not told.',
+      confirmLabel: 'Decline',
+    };
+    if (await askToConfirm(question)) decline.send({ params: { id } });
+  }
+
   const footers = {
     written: <StatusPill label="Written" tone="success" />,
     declined: <StatusPill label="Declined" tone="muted" />,
@@ -47,7 +58,7 @@ export function RequestCard({
           spokenLabel={`Decline ${from.displayName}`}
           variant="ghost"
           size="small"
-          onPress={() => decline.send({ params: { id } })}
+          onPress={confirmDecline}
         />
         <Button label="Write" spokenLabel={`Write for ${from.displayName}`} size="small" onPress={onWrite} />
       </>

@@ -46,7 +46,7 @@ export function RequestSheet({ member, onClose }: RequestSheetProps): ReactEleme
         label="Message"
         hint="Remind them what you worked on together."
         optional
-        multiline
+        lines={3}
         limit={MAX_REQUEST_MESSAGE}
       />
       <FormError control={control} />

@@ -49,7 +49,7 @@ export function WriteSheet({ member, fields, onClose }: WriteSheetProps): ReactE
         name="text"
         label="Recommendation"
         hint={`At least ${RECOMMENDATION_LENGTH.min} characters. Say what you saw them do.`}
-        multiline
+        lines={6}
         limit={RECOMMENDATION_LENGTH.max}
       />
       <FormError control={control} />

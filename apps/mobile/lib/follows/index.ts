@@ -42,7 +42,7 @@ export function useFollowing(target: FollowTarget, name: string, known: boolean 
       {
         label: `${following ? 'Unfollowing' : 'Following'} ${name}`,
         subject,
-        invalidates: ['/feed', '/users', `/organizations/${target.targetId}`, '/search'],
+        invalidates: ['/feed', '/users', `/organizations/${target.targetId}`, '/search', '/today'],
       },
     );
     if (status === 'refused') useConfirmed.setState({ [subject]: following });

@@ -11,8 +11,8 @@ import {
 } from '../api';
 import { askToConfirm } from '../feedback';
 
-/** Everywhere that a post can show. */
-export const POST_PATHS = ['/feed', '/posts', '/groups'];
+/** Everywhere that a post can show, or be counted. */
+export const POST_PATHS = ['/feed', '/posts', '/groups', '/today'];
 
 export type PostList = PagedReadOf<typeof postRoutes.feed>;
 
@@ -24,8 +24,8 @@ export function useGroupPosts(id: string): PostList {
   return usePagedRead(postRoutes.inGroup, { params: { id } });
 }
 
-export function usePostsBy(authorId: string): PostList {
-  return usePagedRead(postRoutes.byAuthor, { query: { authorId } });
+export function usePostsBy(authorId: string, limit?: number): PostList {
+  return usePagedRead(postRoutes.byAuthor, { query: { authorId, limit } });
 }
 
 export function usePost(id: string): Read<Post> {

@@ -1,3 +1,4 @@
+import { useFocusEffect } from '@react-navigation/native';
 import type { SuggestedPerson } from '@rung/shared/follows';
 import { matchingRoutes, type SkillDemand } from '@rung/shared/matching';
 import {
@@ -8,9 +9,14 @@ import {
   type PublicProfile,
   showcaseRoutes,
 } from '@rung/shared/presence';
-import { useRead, useWrite, type Read, type Write } from '../api';
+import { useCallback } from 'react';
+import { invalidate, useRead, useWrite, type Read, type Write } from '../api';
 
+/** The tab stays mounted while others follow and look, so it is read again on each return. */
 export function usePresenceFigures(days: PresencePeriod): Read<PresenceFigures> {
+  useFocusEffect(
+    useCallback(() => void invalidate([presenceRoutes.figures.path, presenceRoutes.recommenders.path]), []),
+  );
   return useRead(presenceRoutes.figures, { query: { days } }, { keepPrevious: true });
 }
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { instant, line, pageOf, pageQuery, route } from '../core';
 
-/** The part before the dot is the topic, which picks the icon and the e-mail opt-out. */
+/** The part before the dot is the topic, which picks the icon and the email opt-out. */
 export const NOTIFICATION_TOPICS = [
   'application',
   'applicant',

@@ -9,7 +9,7 @@ import type { DeviceTokenRow, NotificationRow } from './notifications.tables';
 
 export interface News {
   type: NotificationType;
-  /** A whole sentence. It is also the subject of the e-mail, for the topics that are mailed. */
+  /** A whole sentence. It is also the subject of the email, for the topics that are mailed. */
   text: string;
   targetPath: string;
   actorId?: string;

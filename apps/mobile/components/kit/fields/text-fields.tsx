@@ -5,7 +5,10 @@ import { InputBox, type InputBoxProps } from '../input-box';
 import { FieldFrame, useBoundField, type FieldProps } from './field-frame';
 import { Suggestions, type SuggestionSource } from './suggestions';
 
-type InputOptions = Omit<InputBoxProps, 'value' | 'onChangeText' | 'label' | 'className' | 'ref'>;
+type InputOptions = Omit<
+  InputBoxProps,
+  'value' | 'onChangeText' | 'label' | 'className' | 'ref' | 'multiline'
+>;
 
 interface TextOptions extends InputOptions {
   /** Shows a counter. It never cuts off a paste: the schema refuses what is too long. */
@@ -84,11 +87,11 @@ export function SecretField<Values extends FieldValues, Output>(
   );
 }
 
-/** Reads "55,000" and "18,75" as people mean them. What is no number stays text, for the schema to refuse. */
+/** Reads "55,000", "55k" and "18,75" as people mean them. What is no number stays text, for the schema to refuse. */
 function readNumber(typed: string): number | string | null {
   const plain = typed.replace(/\s|,(?=\d{3}(\D|$))/g, '').replace(',', '.');
   if (plain === '') return null;
-  return /^-?(\d+\.?\d*|\.\d+)$/.test(plain) ? Number(plain) : typed;
+  return /^-?(\d+\.?\d*|\.\d+)k?$/i.test(plain) ? Number(plain.replace(/k/i, 'e3')) : typed;
 }
 
 /** Its value is a number, or null while it is empty. */
