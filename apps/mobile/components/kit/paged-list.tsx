@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { isValidElement, type ReactElement, type ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { isValidElement, useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { isFinal, type PagedRead } from '@/lib/api';
 import { CONTENT_WIDTHS, type ContentWidth } from './screen';
@@ -13,6 +13,8 @@ interface PagedListProps<Row> {
   renderItem: (row: Row, index: number) => ReactNode;
   keyOf: (row: Row) => string;
   kindOf?: (row: Row) => string;
+  /** The row that is open beside the list. When it changes, the list follows it. */
+  currentKey?: string;
   /** Scrolls with the list, and stays while it loads. Its children are stacked 12 px apart. */
   header?: ReactNode;
   /** Shown after the last page. */
@@ -28,6 +30,7 @@ export function PagedList<Row>({
   renderItem,
   keyOf,
   kindOf,
+  currentKey,
   header,
   footer,
   empty,
@@ -40,6 +43,17 @@ export function PagedList<Row>({
   const rows = isFinal(list.error) || (list.isPrevious && list.isPaused) ? [] : list.items;
   const complete = list.firstPage !== undefined && !list.hasMore && !list.isPrevious && !isFinal(list.error);
 
+  const scroller = useRef<FlashListRef<Row>>(null);
+  const follow = useEffectEvent((key: string) => {
+    const index = rows.findIndex((row) => keyOf(row) === key);
+    const visible = index >= 0 ? scroller.current?.computeVisibleIndices() : undefined;
+    if (visible && (index <= visible.startIndex || index >= visible.endIndex))
+      void scroller.current?.scrollToIndex({ index, viewPosition: 0.5 });
+  });
+  useEffect(() => {
+    if (currentKey) follow(currentKey);
+  }, [currentKey]);
+
   function ending(): ReactNode {
     if (rows.length > 0 && complete) return footer;
     if (complete) return isValidElement(empty) ? empty : <EmptyCard {...empty} />;
@@ -51,6 +65,7 @@ export function PagedList<Row>({
 
   return (
     <FlashList
+      ref={scroller}
       data={rows}
       keyExtractor={keyOf}
       getItemType={kindOf}
