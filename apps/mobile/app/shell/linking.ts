@@ -1,4 +1,10 @@
-import type { LinkingOptions, NavigationState, ParamListBase, PartialState } from '@react-navigation/native';
+import {
+  getPathFromState,
+  type LinkingOptions,
+  type NavigationState,
+  type ParamListBase,
+  type PartialState,
+} from '@react-navigation/native';
 import { createURL } from 'expo-linking';
 import { SERVER_URL } from '@/lib/api';
 import { destinationOf, isTab, TABS_ROUTE, useArrivalPath, type Destination } from '@/lib/navigation';
@@ -48,10 +54,19 @@ export function stateForPath(path: string, stage: Stage): State {
   };
 }
 
+/** A browser starts each stage from its address. A phone has none, and would start from its launch link again. */
+let lastShown: NavigationState | undefined;
+
+export function rememberAddress(state: NavigationState | undefined): void {
+  lastShown = state;
+}
+
 export function linkingFor(stage: Stage): LinkingOptions<ParamListBase> {
+  const address = lastShown && `rung:/${getPathFromState(lastShown, config)}`;
   return {
     prefixes: [createURL('/'), 'rung://', SERVER_URL],
     config,
+    getInitialURL: address ? () => address : undefined,
     getStateFromPath: (path) => stateForPath(path, stage),
   };
 }

@@ -1,19 +1,14 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useCrashReports } from '@/lib/crash-reports';
 import { isTab, navigationRef, TABS_ROUTE } from '@/lib/navigation';
 import { adoptNewRelease } from '@/lib/release';
 import { usePalette, useScheme } from '@/lib/theme';
 import { DECLARED_SCREENS, isOpenTo, screenNamed, useStage, type Stage } from './declared-screens';
-import { FIRST_SCREENS, linkingFor } from './linking';
+import { FIRST_SCREENS, linkingFor, rememberAddress } from './linking';
 import { GuestFrame, MemberFrame } from './frames';
+import { Stack, Tabs } from './navigators';
 import { ScreenHost } from './screen-host';
-import { STACK_OPTIONS } from './stack-options';
-
-const Stack = createNativeStackNavigator();
-const Tabs = createBottomTabNavigator();
 
 function TabScreens(): ReactElement {
   return (
@@ -39,7 +34,10 @@ function StageNavigator({ stage }: { stage: Stage }): ReactElement {
   );
   const linking = useMemo(() => linkingFor(stage), [stage]);
   const [current, setCurrent] = useState<string>();
-  const noteCurrent = (): void => setCurrent(navigationRef.getCurrentRoute()?.name);
+  function noteCurrent(): void {
+    setCurrent(navigationRef.getCurrentRoute()?.name);
+    rememberAddress(navigationRef.getRootState());
+  }
   useEffect(() => adoptNewRelease(), [current]);
   const Frame = stage === 'member' ? MemberFrame : GuestFrame;
 
@@ -55,7 +53,7 @@ function StageNavigator({ stage }: { stage: Stage }): ReactElement {
       onStateChange={noteCurrent}
     >
       <Frame current={current}>
-        <Stack.Navigator initialRouteName={FIRST_SCREENS[stage]} screenOptions={STACK_OPTIONS}>
+        <Stack.Navigator initialRouteName={FIRST_SCREENS[stage]} screenOptions={{ headerShown: false }}>
           {stage === 'member' && <Stack.Screen name={TABS_ROUTE} component={TabScreens} />}
           {DECLARED_SCREENS.filter((declared) => !isTab(declared.name) && isOpenTo(stage, declared)).map(
             ({ name }) => (

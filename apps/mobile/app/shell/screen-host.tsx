@@ -1,4 +1,4 @@
-import { useIsFocused, useRoute } from '@react-navigation/native';
+import { useRoute } from '@react-navigation/native';
 import { Component, Suspense, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { ErrorCard, Glow, Screen, Skeleton } from '@/components/kit';
@@ -37,10 +37,8 @@ class CrashBoundary extends Component<{ children: ReactNode }, { error?: Error }
 export function ScreenHost(): ReactElement {
   const { name, params } = useRoute();
   const declared = screenNamed(name);
-  // A browser would otherwise let the keyboard reach the tabs behind the one showing.
-  const visibility = useIsFocused() ? '' : 'web:invisible';
   return (
-    <View className={`flex-1 bg-page ${visibility}`}>
+    <View className="flex-1 bg-page">
       <Glow />
       <CrashBoundary>
         <Suspense

@@ -3,9 +3,9 @@ import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle } from 'react-native-svg';
 import { absoluteUrl } from '@/lib/api';
 import { usePalette } from '@/lib/theme';
+import { Circle, Svg } from './svg';
 import { Text } from './text';
 
 // Each is dark enough for a white initial, in either theme.

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import Svg, { Circle, Line, Polygon, Polyline } from 'react-native-svg';
 import { usePalette } from '@/lib/theme';
+import { Circle, Line, Polygon, Polyline, Svg } from './svg';
 import { Text } from './text';
 import { TONE_FILLS, type Tone } from './tones';
 

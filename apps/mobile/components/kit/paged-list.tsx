@@ -6,6 +6,9 @@ import { CONTENT_WIDTHS, type ContentWidth } from './screen';
 import { EmptyCard, ErrorCard, OfflineCard, Skeleton, type EmptyCardProps } from './states';
 import { usePullToRefresh } from './use-pull-to-refresh';
 
+/** Recycled rows lie out of order in a page. The mark lets the Tab key put them back. */
+const ROW_MARK = { dataSet: { row: '' } };
+
 interface PagedListProps<Row> {
   /** To mix in headings or other rows, pass `{ ...list, items: rows }` and give `kindOf`. */
   list: PagedRead<Row, unknown>;
@@ -69,7 +72,11 @@ export function PagedList<Row>({
       data={rows}
       keyExtractor={keyOf}
       getItemType={kindOf}
-      renderItem={({ item, index }) => <View {...column}>{renderItem(item, index)}</View>}
+      renderItem={({ item, index }) => (
+        <View {...column} {...ROW_MARK}>
+          {renderItem(item, index)}
+        </View>
+      )}
       ListHeaderComponent={
         <View {...column} className={`${column.className} gap-3 ${header ? 'pt-4' : ''}`}>
           {header}
