@@ -1,5 +1,5 @@
 import { useHeldDecisionDelivery } from '@/lib/hiring/decisions';
-import { useMessageDelivery, useThreadUpdates } from '@/lib/chat';
+import { useThreadUpdates } from '@/lib/chat';
 import { useReviewAfterOnboarding } from '@/lib/cvs/review-after-onboarding';
 import { useLiveUpdates } from '@/lib/live';
 import { usePush } from '@/lib/push';
@@ -15,5 +15,4 @@ export function useMemberServices(): void {
   useHeldDecisionDelivery();
   useLiveUpdates();
   useThreadUpdates();
-  useMessageDelivery();
 }

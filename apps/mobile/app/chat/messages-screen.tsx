@@ -51,7 +51,7 @@ export default function MessagesScreen(): ReactElement {
         placeholder={{
           icon: 'chatbubble-outline',
           title: 'Choose a conversation',
-          message: 'It opens here.',
+          message: 'It will appear here.',
         }}
       />
     </Screen>

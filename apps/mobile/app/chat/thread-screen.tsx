@@ -45,7 +45,7 @@ export default function ThreadScreen({ threadId }: { threadId: string }): ReactE
   return (
     <View className="flex-1">
       <ThreadHeader thread={thread.data} />
-      <MessageList threadId={threadId} list={messages} box={<MessageBox threadId={threadId} />} />
+      <MessageList threadId={threadId} list={messages} box={<MessageBox thread={thread.data} />} />
     </View>
   );
 }

@@ -3,28 +3,23 @@ import type { ChatMessage } from '@rung/shared/chat';
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { PagedRead } from '@/lib/api';
-import { useUnsentMessages } from '@/lib/chat';
+import { useUnsentMessages, type MessageContent, type UnsentMessage } from '@/lib/chat';
 import { showActions } from '@/lib/feedback';
+import { useSocketStatus } from '@/lib/live';
 import { go } from '@/lib/navigation';
 import { useMember } from '@/lib/session';
 import { usePalette, type Palette } from '@/lib/theme';
 import { formatDayAndTime } from '@/lib/time';
-import { Icon, Photo, Text } from '../kit';
+import { Icon, Photo, QueuedNote, Text } from '../kit';
 
-interface Content {
-  text?: string | null;
-  imageUrl?: string | null;
+interface Content extends MessageContent {
+  queued?: UnsentMessage;
 }
 
 function themeFrom(palette: Palette): Theme {
   return {
     ...defaultTheme,
-    colors: {
-      ...defaultTheme.colors,
-      background: 'transparent',
-      primary: palette.accent,
-      secondary: palette.card,
-    },
+    colors: { ...defaultTheme.colors, background: 'transparent' },
     fonts: {
       ...defaultTheme.fonts,
       dateDividerTextStyle: { color: palette.muted, fontFamily: 'PlusJakartaSans_600SemiBold', fontSize: 12 },
@@ -34,15 +29,31 @@ function themeFrom(palette: Palette): Theme {
 }
 
 /** Drawn here and not by the library, which would fetch a preview of every link that someone sends. */
-function Bubble({ content: { text, imageUrl }, own }: { content: Content; own: boolean }): ReactElement {
+function Bubble({
+  content: { text, imageUrl, queued },
+  own,
+}: {
+  content: Content;
+  own: boolean;
+}): ReactElement {
+  const connected = useSocketStatus() === 'ready';
+  // Text that is on its way is there in a moment, and has only its clock.
+  const held = queued && (!connected || queued.parked || queued.serverErrors > 0 || imageUrl);
   return (
-    <View>
-      {imageUrl ? <Photo source={imageUrl} isPrivate thumbnail label="Photo" className="h-48 w-56" /> : null}
-      {text ? (
-        <Text selectable tone={own ? 'on-accent' : 'heading'} className="px-3.5 py-2.5">
-          {text}
-        </Text>
-      ) : null}
+    <View className={`gap-1 ${own ? 'items-end' : 'items-start'}`}>
+      <View
+        className={`max-w-full overflow-hidden rounded-lg ${own ? 'bg-accent' : 'border border-line bg-card'}`}
+      >
+        {imageUrl ? (
+          <Photo source={imageUrl} isPrivate thumbnail label="Photo" className="h-48 w-56" />
+        ) : null}
+        {text ? (
+          <Text selectable tone={own ? 'on-accent' : 'heading'} className="px-3.5 py-2.5">
+            {text}
+          </Text>
+        ) : null}
+      </View>
+      {held ? <QueuedNote item={queued} /> : null}
     </View>
   );
 }
@@ -57,18 +68,18 @@ interface MessageListProps {
 export function MessageList({ threadId, list, box }: MessageListProps): ReactElement {
   const { id: ownId } = useMember();
   const palette = usePalette();
-  const unsent = useUnsentMessages();
+  const unsent = useUnsentMessages(threadId);
 
   const messages = useMemo((): MessageType.Custom[] => {
-    const waiting = unsent.filter((message) => message.threadId === threadId).reverse();
+    const waiting = unsent.filter(({ id }) => !list.items.some(({ clientId }) => clientId === id)).reverse();
     return [
-      ...waiting.map((message): MessageType.Custom => ({
+      ...waiting.map((queued): MessageType.Custom => ({
         type: 'custom',
-        id: message.clientId,
+        id: queued.id,
         author: { id: ownId },
-        createdAt: message.writtenAt,
+        createdAt: Date.parse(queued.queuedAt),
         status: 'sending',
-        metadata: message,
+        metadata: { ...queued.input.body, queued },
       })),
       ...list.items.map((message): MessageType.Custom => ({
         type: 'custom',
@@ -78,10 +89,11 @@ export function MessageList({ threadId, list, box }: MessageListProps): ReactEle
         metadata: message,
       })),
     ];
-  }, [unsent, list.items, threadId, ownId]);
+  }, [unsent, list.items, ownId]);
 
   function offerActions({ id, author, metadata }: MessageType.Any): void {
-    const { imageUrl } = metadata as Content;
+    const { imageUrl, queued } = metadata as Content & Pick<ChatMessage, 'imageUrl'>;
+    if (queued) return;
     const viewPhoto = (): void => go('Photos', { urls: imageUrl ?? '', signed: 'yes' });
     if (author.id === ownId) return imageUrl ? viewPhoto() : undefined;
     showActions('Message', [
@@ -105,7 +117,7 @@ export function MessageList({ threadId, list, box }: MessageListProps): ReactEle
       onMessagePress={offerActions}
       onSendPress={() => undefined}
       customDateHeaderText={(time) => formatDayAndTime(time)}
-      renderCustomMessage={({ metadata, author }) => (
+      renderBubble={({ message: { metadata, author } }) => (
         <Bubble content={metadata as Content} own={author.id === ownId} />
       )}
       emptyState={() => <Text tone="muted">No messages yet. Say hello.</Text>}

@@ -1,3 +1,3 @@
+export * from './sending';
 export * from './threads';
-export * from './unsent';
 export * from './use-messages';

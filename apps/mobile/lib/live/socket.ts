@@ -4,6 +4,8 @@ import { create } from 'zustand';
 import { currentAccessToken, refreshSession, SERVER_URL } from '../api';
 
 const LONGEST_WAIT_MS = 30_000;
+/** A suspended app's socket may have been dropped without a word. */
+const TRUSTED_AWAY_MS = 30_000;
 
 /** `reconnecting` once a connection has failed or dropped, until the next is ready. */
 export const useSocketStatus = create<'connecting' | 'ready' | 'reconnecting'>(() => 'connecting');
@@ -12,6 +14,7 @@ type Listener = (data: never) => void;
 
 const listeners = new Map<string, Set<Listener>>();
 let current: WebSocket | undefined;
+let replaceSocket: (() => void) | undefined;
 
 /** Returns the function that stops listening. */
 export function onLive<Event extends keyof ServerEvents>(
@@ -28,10 +31,15 @@ export function sendLive<Event extends keyof ClientEvents>(event: Event, data: C
   if (useSocketStatus.getState() === 'ready') current?.send(JSON.stringify({ event, data }));
 }
 
+export function reconnectNow(): void {
+  replaceSocket?.();
+}
+
 /** Keeps a socket open, reconnecting with backoff, until the returned function is called. */
 export function keepConnected(): () => void {
   let stopped = false;
   let failures = 0;
+  let leftAt = Infinity;
   let retry: ReturnType<typeof setTimeout> | undefined;
 
   function retryLater(tokenRefused: boolean): void {
@@ -79,10 +87,20 @@ export function keepConnected(): () => void {
     retryLater(false);
   }
 
-  const watches = [
-    onlineManager.subscribe(followNetwork),
-    focusManager.subscribe((focused) => focused && retry && connect()),
-  ];
+  function followFocus(focused: boolean): void {
+    const wasAway = Date.now() - leftAt > TRUSTED_AWAY_MS;
+    leftAt = focused ? Infinity : Date.now();
+    if (focused && retry) connect();
+    else if (focused && wasAway) reconnectNow();
+  }
+
+  replaceSocket = () => {
+    if (useSocketStatus.getState() !== 'ready') return;
+    hangUp();
+    useSocketStatus.setState('connecting');
+    connect();
+  };
+  const watches = [onlineManager.subscribe(followNetwork), focusManager.subscribe(followFocus)];
   connect();
   return () => {
     stopped = true;

@@ -1,2 +1,2 @@
-export type { OutboxItem } from './item';
+export { MESSAGE_ENDPOINT, type OutboxItem } from './item';
 export * from './outbox';

@@ -2,11 +2,15 @@ import type { Endpoint } from '../api/client';
 import type { LooseInput } from '../api/urls';
 import { isPickedFile, type PickedFile } from '../files/picked-file';
 
+/** A chat message waits like any other write, and then goes as an event on the socket. */
+export const MESSAGE_ENDPOINT = { method: 'SOCKET', path: 'message.send' } as const;
+export type QueuedEndpoint = Endpoint | typeof MESSAGE_ENDPOINT;
+
 /** One write that waits on the device. Items outlive app updates, so only add optional properties. */
 export interface OutboxItem<Input = LooseInput, Preview = unknown> {
   /** Sorts in the order of queueing, and is the idempotency key. */
   id: string;
-  endpoint: Endpoint;
+  endpoint: QueuedEndpoint;
   input: Input;
   label: string;
   subject?: string;

@@ -9,9 +9,10 @@ import { clearDraft, readDraft, returnDraft } from '../drafts';
 import { toast } from '../feedback';
 import type { PickedFile } from '../files/picked-file';
 import { newId } from '../ids';
+import { useSocketStatus } from '../live/socket';
 import { currentAccountId } from '../session/store';
 import { onOtherTabChange } from '../storage';
-import type { OutboxItem } from './item';
+import type { OutboxItem, QueuedEndpoint } from './item';
 import { WriteQueue } from './queue';
 
 /** A body in which a picked file may stand for its address, under any name that ends in `url` or `Url`. */
@@ -94,7 +95,11 @@ export async function openOutbox(accountId: string | undefined): Promise<void> {
   useOutboxItems.setState({ items: [], landing: [], progress: {} });
   if (!accountId) return;
   queue = new WriteQueue(accountId, {
-    canSend: () => onlineManager.isOnline() && currentAccountId() === accountId,
+    // Some networks block sockets, and a message that waits for one must not hold up an application.
+    canSend: ({ endpoint }) =>
+      onlineManager.isOnline() &&
+      currentAccountId() === accountId &&
+      (endpoint.method !== 'SOCKET' || useSocketStatus.getState() === 'ready'),
     changed: showItems,
     progressed: ({ id }, fraction) => useOutboxItems.setState({ progress: { [id]: fraction } }),
     sent: (item, answer) => void land(item, { status: 'sent', answer }),
@@ -120,6 +125,7 @@ export function sendWaiting(): void {
 export function watchOutbox(): void {
   onlineManager.subscribe(sendWaiting);
   focusManager.subscribe(sendWaiting);
+  useSocketStatus.subscribe(sendWaiting);
   useServerReached.subscribe(
     (reached) => reached && useOutboxItems.getState().items.length > 0 && sendWaiting(),
   );
@@ -130,11 +136,20 @@ export function watchOutbox(): void {
  * Queues a write on the device and starts sending. It resolves when the write has been sent or refused,
  * or as soon as it is clear that it must wait. Leaving the promise alone is fine.
  */
-export async function enqueue<R extends Route>(
-  route: R,
+export function enqueue<R extends Route>(
+  { method, path, access }: R,
   input: QueuedInput<R>,
-  { draftKey, preview, ...details }: QueueOptions,
+  options: QueueOptions,
 ): Promise<Outcome<RouteOutput<R>>> {
+  const outcome = enqueueFor({ method, path, access }, input as LooseInput, options);
+  return outcome as Promise<Outcome<RouteOutput<R>>>;
+}
+
+export async function enqueueFor(
+  endpoint: QueuedEndpoint,
+  input: LooseInput,
+  { draftKey, preview, ...details }: QueueOptions,
+): Promise<Outcome<unknown>> {
   if (!queue) throw new Error('Only a signed-in member can queue a write.');
   // The clock may stand still or go back, and the order must not.
   const lastStored = parseInt(useOutboxItems.getState().items.at(-1)?.id ?? '0', 10);
@@ -143,8 +158,8 @@ export async function enqueue<R extends Route>(
   const item: OutboxItem = {
     ...details,
     id: `${lastQueuedAt}-${newId()}`,
-    endpoint: { method: route.method, path: route.path, access: route.access },
-    input: input as LooseInput,
+    endpoint,
+    input,
     preview,
     draft: draftKey && draft !== undefined ? { key: draftKey, value: draft } : undefined,
     queuedAt: new Date().toISOString(),
@@ -153,10 +168,15 @@ export async function enqueue<R extends Route>(
     parked: false,
   };
   const outcome = new Promise<Outcome<unknown>>((resolve) => awaited.set(item.id, resolve));
-  await queue.add(item);
+  const stored = queue.add(item);
+  // Clearing it any later would swallow the first keys of whatever is typed next.
   if (item.draft) clearDraft(item.draft.key);
+  await stored.catch((error: unknown) => {
+    giveDraftBack(item);
+    throw error;
+  });
   sendWaiting();
-  return outcome as Promise<Outcome<RouteOutput<R>>>;
+  return outcome;
 }
 
 /** Takes an item out of the queue. What the member wrote goes back to its draft. */
@@ -182,11 +202,15 @@ export async function retryQueued(id: string): Promise<void> {
 export function useQueued<R extends Route, Preview = unknown>(
   ...routes: R[]
 ): OutboxItem<QueuedInput<R>, Preview>[] {
-  const ofRoutes = ({ endpoint }: OutboxItem): boolean =>
-    routes.some(({ method, path }) => method === endpoint.method && path === endpoint.path);
+  return useQueuedFor(routes) as OutboxItem<QueuedInput<R>, Preview>[];
+}
+
+export function useQueuedFor(endpoints: QueuedEndpoint[]): OutboxItem[] {
+  const isWanted = ({ endpoint }: OutboxItem): boolean =>
+    endpoints.some(({ method, path }) => method === endpoint.method && path === endpoint.path);
   return useOutboxItems(
     useShallow(({ items, landing }) =>
-      [...landing, ...items.filter(({ id }) => !landing.some((sent) => sent.id === id))].filter(ofRoutes),
+      [...landing, ...items.filter(({ id }) => !landing.some((sent) => sent.id === id))].filter(isWanted),
     ),
-  ) as OutboxItem<QueuedInput<R>, Preview>[];
+  );
 }

@@ -1,6 +1,8 @@
+import type { MessageInput } from '@rung/shared/chat';
 import { mediaRoutes, type Upload } from '@rung/shared/media';
 import { callEndpoint } from '../api/client';
 import { isTemporary, Refusal } from '../api/errors';
+import { deliverMessage } from '../live/deliver-message';
 import { deviceStore, exclusively, tellOtherTabs } from '../storage';
 import { filesIn, withUploadedUrls, type OutboxItem } from './item';
 
@@ -9,7 +11,7 @@ const FIRST_BACKOFF_MS = 1000;
 const LONGEST_BACKOFF_MS = 60_000;
 
 export interface QueueListener {
-  canSend(): boolean;
+  canSend(item: OutboxItem): boolean;
   changed(items: OutboxItem[]): void;
   progressed(item: OutboxItem, fraction: number): void;
   sent(item: OutboxItem, answer: unknown): void;
@@ -82,9 +84,10 @@ export class WriteQueue {
   private async sendInOrder(): Promise<void> {
     for (;;) {
       const items = await this.load();
-      const next = items.find((item) => !item.parked);
-      if (!next || this.stopped) return;
-      if (!this.listener.canSend() || Date.now() < this.notBefore) return this.listener.stalled();
+      const inLine = items.filter((item) => !item.parked);
+      if (inLine.length === 0 || this.stopped) return;
+      const next = inLine.find((item) => this.listener.canSend(item));
+      if (!next || Date.now() < this.notBefore) return this.listener.stalled();
       const blocked =
         next.subject && items.some((item) => item.id < next.id && item.subject === next.subject);
       if (blocked) await this.save({ ...next, parked: true });
@@ -130,6 +133,8 @@ export class WriteQueue {
     }
     if (signal.aborted) throw new Error('Cancelled');
     const body = withUploadedUrls(item.input.body, item.uploaded);
+    if (item.endpoint.method === 'SOCKET')
+      return deliverMessage({ ...(body as MessageInput), clientId: item.id });
     return callEndpoint(item.endpoint, { ...item.input, body }, { signal, idempotencyKey: item.id });
   }
 
