@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 import { KeyboardAvoidingView, Modal, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBottomInset } from '@/lib/on-screen-keyboard';
 import { usePalette } from '@/lib/theme';
 import { SheetBody, SheetFooter, SheetHeader, type SheetProps } from './sheet-parts';
 import { ToastHost } from './toast-host';
@@ -19,6 +20,7 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
 export function Sheet({ open = true, ...sheet }: SheetProps): ReactElement | null {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  const paddingBottom = useBottomInset();
   if (!open) return null;
   // The library's own modal is a portal, which would cut the content off from its screen's contexts.
   return (
@@ -37,18 +39,25 @@ export function Sheet({ open = true, ...sheet }: SheetProps): ReactElement | nul
             onClose={sheet.onClose}
             topInset={insets.top}
             backdropComponent={Backdrop}
-            backgroundStyle={{ backgroundColor: palette.card, borderRadius: 24 }}
+            backgroundStyle={{
+              backgroundColor: palette.card,
+              borderTopLeftRadius: 24,
+              borderTopRightRadius: 24,
+              borderRadius: 0,
+            }}
             handleIndicatorStyle={{ backgroundColor: palette.input }}
           >
             <BottomSheetScrollView keyboardShouldPersistTaps="handled">
               <SheetHeader {...sheet} />
               <SheetBody {...sheet} />
-              <SheetFooter {...sheet} />
-              <View style={{ height: insets.bottom }} />
             </BottomSheetScrollView>
           </BottomSheet>
           <ToastHost />
         </GestureHandlerRootView>
+        {/* Outside what scrolls, so that the buttons stay in sight above the keyboard. */}
+        <View className="bg-card" style={{ paddingBottom }}>
+          <SheetFooter {...sheet} />
+        </View>
       </KeyboardAvoidingView>
     </Modal>
   );

@@ -31,7 +31,7 @@ async function tradeRefreshToken(): Promise<string> {
     // Only the server's own no ends a session. A lost reply leaves the old token good for another try.
     if (error instanceof Refusal && [401, 403].includes(error.status) && currentAccountId() === accountId) {
       await endSession();
-      toast('Your session has ended. Sign in to carry on.');
+      toast('Your session has ended. Sign in to continue.');
     }
     throw error;
   })) as SignedIn;

@@ -1,13 +1,17 @@
 import { MEDIA_LIMITS } from '@rung/shared/media';
 import { getDocumentAsync } from 'expo-document-picker';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import { launchImageLibraryAsync, type ImagePickerAsset } from 'expo-image-picker';
+import {
+  launchImageLibraryAsync,
+  UIImagePickerPreferredAssetRepresentationMode,
+  type ImagePickerAsset,
+} from 'expo-image-picker';
 import { ReadableError, toastFailure } from '../api';
 import { newId } from '../ids';
 import { formatBytes } from '../words';
 import { keepFile } from './file-vault';
 import { explainDenied } from './permissions';
 import type { PickedFile } from './picked-file';
+import { shrinkPhoto } from './shrink-photo';
 import { videoSeconds } from './video-seconds';
 
 export const FILE_KINDS = {
@@ -36,26 +40,15 @@ async function keep(uri: string, details: Omit<PickedFile, 'pickedId' | 'bytes'>
   return { ...details, pickedId, bytes: await keepFile(pickedId, uri) };
 }
 
-async function keepPhoto({
-  uri,
-  width,
-  height,
-  fileName,
-  fileSize,
-  mimeType,
-}: ImagePickerAsset): Promise<PickedFile> {
+async function keepPhoto(asset: ImagePickerAsset): Promise<PickedFile> {
+  const { uri, width, fileName, fileSize, mimeType } = asset;
   const name = fileName ?? 'photo.jpg';
   if (width === 0) {
     // This device cannot decode it, as most browsers cannot HEIC. The server can.
     checkSize(name, fileSize, MEDIA_LIMITS.photoBytes);
     return keep(uri, { type: 'photo', name, mimeType: mimeType ?? 'image/heic', width: null, height: null });
   }
-  const context = ImageManipulator.manipulate(uri);
-  const limit = MEDIA_LIMITS.photoLongSide;
-  if (Math.max(width, height) > limit) context.resize(width >= height ? { width: limit } : { height: limit });
-  // A logo's transparent ground would turn black as a JPEG.
-  const format = mimeType === 'image/png' ? SaveFormat.PNG : SaveFormat.JPEG;
-  const saved = await (await context.renderAsync()).saveAsync({ format, compress: 0.85 });
+  const { format, ...saved } = await shrinkPhoto(asset);
   return keep(saved.uri, {
     type: 'photo',
     name: `${name.replace(/\.\w+$/, '')}.${format}`,
@@ -105,7 +98,13 @@ export function pickPhotos(limit = 1): Promise<PickedFile[]> {
 
 export async function pickVideo(): Promise<PickedFile | undefined> {
   const [video] = await picking('photos', async () => {
-    const asset = (await launchImageLibraryAsync({ mediaTypes: 'videos' })).assets?.[0];
+    const { assets } = await launchImageLibraryAsync({
+      mediaTypes: 'videos',
+      // An iPhone would hand over HEVC, which many browsers cannot play, and refuse a video that is only in iCloud.
+      preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
+      shouldDownloadFromNetwork: true,
+    });
+    const asset = assets?.[0];
     if (!asset) return [];
     const name = asset.fileName ?? 'video.mp4';
     checkSize(name, asset.fileSize, MEDIA_LIMITS.videoBytes);

@@ -10,5 +10,5 @@ export async function shareUrl(url: string, title: string): Promise<void> {
   // Closing the share sheet rejects, and is no failure.
   if ('share' in navigator) return navigator.share({ url, title }).catch(() => undefined);
   await setStringAsync(url);
-  toast('Link copied');
+  toast('Link copied.');
 }

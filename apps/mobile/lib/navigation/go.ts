@@ -42,6 +42,16 @@ export function destinationOf(path: string): Destination | undefined {
   return route && { name: route.name, params: route.params };
 }
 
+function isCurrent({ name, params }: Destination): boolean {
+  const current = navigationRef.getCurrentRoute();
+  return current?.name === name && JSON.stringify(current.params) === JSON.stringify(params);
+}
+
+export function isShowing(path: string): boolean {
+  const destination = destinationOf(path);
+  return destination !== undefined && isCurrent(destination);
+}
+
 export function goToDestination({ name, params }: Destination, { replace }: GoOptions = {}): void {
   // The session may have ended while the caller was waiting for the server.
   if (!navigationRef.isReady()) return;
@@ -49,10 +59,9 @@ export function goToDestination({ name, params }: Destination, { replace }: GoOp
     return navigationRef.dispatch(
       CommonActions.navigate(TABS_ROUTE, { screen: name, params }, { pop: true }),
     );
-  const current = navigationRef.getCurrentRoute();
   // A double tap must not open a screen twice.
-  if (current?.name === name && JSON.stringify(current.params) === JSON.stringify(params)) return;
-  const replaces = replace && !isTab(current?.name ?? '');
+  if (isCurrent({ name, params })) return;
+  const replaces = replace && !isTab(navigationRef.getCurrentRoute()?.name ?? '');
   navigationRef.dispatch(StackActions[replaces ? 'replace' : 'push'](name, params));
 }
 

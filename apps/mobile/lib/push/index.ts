@@ -1,10 +1,12 @@
-import { notificationRoutes } from '@rung/shared/notifications';
-import { useQuery } from '@tanstack/react-query';
+import { notificationRoutes, type Notice } from '@rung/shared/notifications';
+import { focusManager, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { Platform } from 'react-native';
 import { call } from '../api';
 import { explainDenied } from '../files/permissions';
-import { openPath } from '../navigation';
+import { isShowing, openPath } from '../navigation';
+import { CAN_SCHEDULE } from '../tracker/device-reminders';
+import { repeatsAlarm } from '../tracker/reminder';
 import { pushService } from './push-service';
 import { alertPermission, askForAlerts, onAlertOpened, showAlert } from './system-alerts';
 
@@ -28,6 +30,12 @@ async function registerDevice(): Promise<void> {
   if (token) await call(notificationRoutes.registerDevice, { body: { token, platform: Platform.OS } });
 }
 
+function raise(notice: Notice): void {
+  const alreadyTold =
+    (CAN_SCHEDULE && repeatsAlarm(notice.type)) || (focusManager.isFocused() && isShowing(notice.targetPath));
+  if (!alreadyTold) showAlert(notice).catch(() => undefined);
+}
+
 /** Registers this device and raises the system's notifications. A failure is let go: the in-app list has everything. */
 export function usePush(): void {
   const { granted } = useAlertPermission();
@@ -35,6 +43,6 @@ export function usePush(): void {
   useEffect(() => {
     if (!granted) return;
     registerDevice().catch(() => undefined);
-    return pushService.onReceive((notice) => void showAlert(notice).catch(() => undefined));
+    return pushService.onReceive(raise);
   }, [granted]);
 }

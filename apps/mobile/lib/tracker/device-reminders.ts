@@ -1,15 +1,8 @@
-import {
-  cancelScheduledNotificationAsync,
-  getAllScheduledNotificationsAsync,
-  SchedulableTriggerInputTypes,
-  scheduleNotificationAsync,
-} from 'expo-notifications';
-import { alertPermission, askForAlerts } from '../push/system-alerts';
-import type { Reminder } from './reminder';
+import { cancelScheduledNotificationAsync, getAllScheduledNotificationsAsync } from 'expo-notifications';
+import { alertPermission, askForAlerts, setAlarm, type Alarm } from '../push/system-alerts';
 
 export const CAN_SCHEDULE: boolean = true;
 
-const PREFIX = 'reminder:';
 // iOS keeps 64 scheduled notifications for an app.
 const MOST_SCHEDULED = 60;
 
@@ -20,21 +13,17 @@ async function isAllowed(): Promise<boolean> {
   return permission === 'granted' || (permission === 'unasked' && askForAlerts());
 }
 
-async function replaceAll(reminders: Reminder[]): Promise<void> {
+async function replaceAll(reminders: Alarm[]): Promise<void> {
+  // Android may ring late, so one whose time has come is left alone, and is never set again.
   for (const { identifier } of await getAllScheduledNotificationsAsync())
-    if (identifier.startsWith(PREFIX)) await cancelScheduledNotificationAsync(identifier);
-  if (reminders.length === 0 || !(await isAllowed())) return;
-  const soonest = [...reminders].sort((a, b) => a.time.getTime() - b.time.getTime()).slice(0, MOST_SCHEDULED);
-  for (const { id, time, title, body, targetPath } of soonest) {
-    await scheduleNotificationAsync({
-      identifier: PREFIX + id,
-      content: { title, body, data: { targetPath } },
-      trigger: { type: SchedulableTriggerInputTypes.DATE, date: time },
-    });
-  }
+    if (!reminders.some(({ id }) => id === identifier)) await cancelScheduledNotificationAsync(identifier);
+  const ahead = reminders.filter(({ time }) => time.getTime() > Date.now());
+  if (ahead.length === 0 || !(await isAllowed())) return;
+  ahead.sort((a, b) => a.time.getTime() - b.time.getTime());
+  for (const reminder of ahead.slice(0, MOST_SCHEDULED)) await setAlarm(reminder);
 }
 
-/** Makes these the only scheduled reminders. A failure is let go, since the server reminds too. */
-export function scheduleOnly(reminders: Reminder[]): Promise<void> {
+/** Makes these the only scheduled reminders. A failure is let go, since the in-app list has them too. */
+export function scheduleOnly(reminders: Alarm[]): Promise<void> {
   return (lastChange = lastChange.then(() => replaceAll(reminders)).catch(() => undefined));
 }

@@ -1,4 +1,6 @@
 import { useEffect } from 'react';
+import { useAlertPermission } from '../push';
+import { currentAccountId } from '../session/store';
 import { CAN_SCHEDULE, scheduleOnly } from './device-reminders';
 import { useNextUp } from './reads';
 import { remindersFor } from './reminder';
@@ -6,12 +8,13 @@ import { remindersFor } from './reminder';
 /** Keeps the phone's own alarms in step with Next up, so that they ring with the app closed or offline. */
 export function useDeviceReminders(): void {
   const own = useNextUp('applicant', CAN_SCHEDULE);
-  const { items: hiring } = useNextUp('admin', CAN_SCHEDULE);
-  const loaded = own.firstPage !== undefined;
+  const hiring = useNextUp('admin', CAN_SCHEDULE);
+  const { granted } = useAlertPermission();
+  const loaded = own.firstPage !== undefined && hiring.firstPage !== undefined;
   useEffect(() => {
-    if (loaded) void scheduleOnly(remindersFor([...own.items, ...hiring]));
-  }, [loaded, own.items, hiring]);
+    if (loaded) void scheduleOnly(remindersFor([...own.items, ...hiring.items]));
+  }, [loaded, granted, own.items, hiring.items]);
 
-  // Signing out must not leave one member's reminders on the phone.
-  useEffect(() => () => void scheduleOnly([]), []);
+  // Signing out takes a member's reminders off the phone. Android also unmounts an app that is merely closed.
+  useEffect(() => () => void (currentAccountId() ?? scheduleOnly([])), []);
 }
