@@ -23,6 +23,4 @@ module.exports = {
   globalTeardown: '<rootDir>/test/support/stop-server.js',
   testTimeout: 240_000,
   maxWorkers: 2,
-  // The app's long timers, such as the cache's, would keep Node running.
-  forceExit: true,
 };

@@ -1,6 +1,6 @@
+import { spawn } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import type { Page } from '@playwright/test';
-import { instanceRoutes } from '@rung/shared/instance';
 import { postRoutes } from '@rung/shared/posts';
 import { chooseFiles, expect, expectAccessible, shown, test } from '../support';
 import { signInContext } from '../support/sign-in.js';
@@ -110,39 +110,50 @@ test('a new release is taken up on the next change of screen', async ({ world, o
   await expect(page.getByRole('searchbox', { name: 'Search jobs' })).toBeVisible();
 });
 
-test("a failed call and a crash are reported with the member's id and nothing else of theirs", async ({
-  world,
-  page,
-  context,
-  baseURL,
-}) => {
-  const member = await world.member();
-  const reports: string[] = [];
-  await signInContext(context, member);
-  await page.route(`**${instanceRoutes.about.path}`, (route) =>
-    route.fulfill({ json: { sendsMail: false, sentryDsn: `${baseURL.replace('//', '//key@')}/7` } }),
-  );
-  await page.route(
-    '**/api/7/envelope/**',
-    (route) => (reports.push(route.request().postData()), route.fulfill({ json: {} })),
-  );
-  await page.route('**/api/v1/vacancies?*', (route) =>
-    route.fulfill({ status: 500, json: { code: 'x', message: member.email } }),
-  );
-  await page.goto('/jobs?q=secret');
-
-  await expect(async () => {
-    await page.getByRole('button', { name: 'Retry', exact: true }).first().click();
-    await expect.poll(() => reports.join(), { timeout: 3000 }).toContain('GET /vacancies failed: 500');
-  }).toPass();
-  await page.evaluate(() => void setTimeout(() => JSON.parse('{')));
-  await expect.poll(() => reports.join()).toContain('SyntaxError');
-
-  for (const report of reports) {
-    const event = JSON.parse(report.split('\n')[2]);
-    expect(event.user).toEqual({ id: member.id });
-    expect(report).not.toMatch(
-      new RegExp(`secret|${member.email}|${member.displayName}|breadcrumbs|User-Agent`),
-    );
-  }
+/** The DSN names another origin than the app's, so the content security policy has to let it through. */
+const withSentry = test.extend({
+  baseURL: async ({ baseURL }, use) => {
+    const port = String(Number(new URL(baseURL).port) + 1);
+    const env = { ...process.env, PORT: port, SENTRY_DSN: `http://key@localhost:${port}/7` };
+    const server = spawn(process.execPath, ['../bin/rung.js', 'serve', '--memory'], { env, stdio: 'ignore' });
+    const url = `http://127.0.0.1:${port}`;
+    try {
+      await expect(() => fetch(`${url}/api/v1/health`)).toPass({ timeout: 90_000 });
+      await use(url);
+    } finally {
+      server.kill();
+    }
+  },
 });
+
+withSentry(
+  "a failed call and a crash are reported with the member's id and nothing else of theirs",
+  async ({ world, page, context }) => {
+    const member = await world.member();
+    const reports: string[] = [];
+    await signInContext(context, member);
+    await page.route(
+      '**/api/7/envelope/**',
+      (route) => (reports.push(route.request().postData()), route.fulfill({ json: {} })),
+    );
+    await page.route('**/api/v1/vacancies?*', (route) =>
+      route.fulfill({ status: 500, json: { code: 'x', message: member.email } }),
+    );
+    await page.goto('/jobs?q=secret');
+
+    await expect(async () => {
+      await page.getByRole('button', { name: 'Retry', exact: true }).first().click();
+      await expect.poll(() => reports.join(), { timeout: 3000 }).toContain('GET /vacancies failed: 500');
+    }).toPass();
+    await page.evaluate(() => void setTimeout(() => JSON.parse('{')));
+    await expect.poll(() => reports.join()).toContain('SyntaxError');
+
+    for (const report of reports) {
+      const event = JSON.parse(report.split('\n')[2]);
+      expect(event.user).toEqual({ id: member.id });
+      expect(report).not.toMatch(
+        new RegExp(`secret|${member.email}|${member.displayName}|breadcrumbs|User-Agent`),
+      );
+    }
+  },
+);

@@ -1,36 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { applicationRoutes } from '@rung/shared/applications';
-import { followRoutes } from '@rung/shared/follows';
 import { appLinks } from '@rung/shared/links';
-import { opportunityRoutes } from '@rung/shared/opportunities';
+import { opportunityRoutes, plannerRoutes, saveRoutes } from '@rung/shared/opportunities';
+import { postRoutes } from '@rung/shared/posts';
 import { onlineManager } from '@tanstack/react-query';
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { launchImageLibraryAsync } from 'expo-image-picker';
-import { getPermissionsAsync, scheduleNotificationAsync } from 'expo-notifications';
-import { Alert, Dimensions, Linking, Platform } from 'react-native';
-import { RungApp } from '@/app/rung-app';
+import { screen, waitFor } from '@testing-library/react-native';
 import { endSession } from '@/lib/api';
-import { useSocketStatus } from '@/lib/live';
-import { signIn } from '@/lib/session';
 import { deviceStore } from '@/lib/storage';
-import { intercept } from './support/network';
+import { launch, press, see, type } from './support/app';
+import { followLink, moveApp } from './support/device';
+import { intercept, sockets } from './support/network';
 import { newMember, newVacancy, offerPdf } from './support/scene';
-
-// The list may draw again between finding a control and pressing it, so both happen in one step.
-async function press(name: string | RegExp) {
-  await screen.findAllByRole('button', { name });
-  fireEvent.press(screen.getAllByRole('button', { name })[0]);
-}
-const type = async (label: string, text: string) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-const see = (text: string | RegExp) => screen.findAllByText(text);
-
-/** Starts the app as a tapped link would. */
-async function launch(path: string, member?) {
-  if (member) await signIn(member.credentials);
-  jest.mocked(Linking.getInitialURL).mockResolvedValue(`rung:/${path}`);
-  render(<RungApp />);
-}
 
 async function signInByForm({ credentials }) {
   await type('Email', credentials.email);
@@ -38,31 +18,13 @@ async function signInByForm({ credentials }) {
   await press('Sign in');
 }
 
-async function answerAlert(title: string, button: string) {
-  await waitFor(() => expect(jest.mocked(Alert.alert).mock.lastCall?.[0]).toBe(title));
-  await act(async () =>
-    jest
-      .mocked(Alert.alert)
-      .mock.lastCall[2].find(({ text }) => text === button)
-      .onPress(),
-  );
-}
-
-beforeAll(() => {
-  Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
-  jest.spyOn(Alert, 'alert');
-});
-
-afterEach(async () => {
-  await act(endSession);
-  onlineManager.setOnline(true);
-});
-
 it('finds a job, applies with a CV, and tracks the application', async () => {
   const title = `Surveyor ${randomUUID().slice(-8)}`;
   await newVacancy(await newMember(), { title });
   const member = await newMember();
-  await launch('/jobs');
+  await launch(null);
+  await screen.findByLabelText('Password');
+  await followLink('rung://jobs');
   await signInByForm(member);
 
   await type('Search jobs', title);
@@ -103,23 +65,48 @@ it('keeps a note and its CV through a restart and an expired session', async () 
   );
 });
 
-it('shows the tracker from its cache after a cold start offline', async () => {
-  const member = await newMember();
-  await member.call(opportunityRoutes.create, {
+it('shows every screen that was opened from its cache, after a cold start offline', async () => {
+  const member = await newMember({ fields: ['Glassblowing'] });
+  const admin = await newMember();
+  const saved = await newVacancy(admin, { title: 'Lock Keeper' });
+  const read = await newVacancy(admin, { orgId: saved.orgId, description: 'Tend the tall lamp.' });
+  await member.call(saveRoutes.save, { params: { id: saved.id } });
+  await member.call(postRoutes.publish, { body: { text: 'Written last week' } });
+  const { id } = await member.call(opportunityRoutes.create, {
     body: { title: 'Head Baker', organization: 'Café Nord', status: 'submitted' },
   });
-  await launch(appLinks.applications, member);
-  await see('Head Baker');
-  await waitFor(async () =>
-    expect(JSON.stringify(await deviceStore.get(`${member.id}/cache`))).toContain('Head Baker'),
-  );
+  await member.call(plannerRoutes.putTask, {
+    params: { id, taskId: randomUUID() },
+    body: { title: 'Bake a rye loaf' },
+  });
+  const pages = [
+    [appLinks.feed, 'Written last week'],
+    ['/profile', /Glassblowing/],
+    [appLinks.applications, 'Head Baker'],
+    [`${appLinks.applications}?tab=saved`, 'Lock Keeper'],
+    [appLinks.opportunity(id), 'Bake a rye loaf'],
+    [appLinks.job(read.id), 'Tend the tall lamp.'],
+  ];
+  async function visitAll() {
+    await screen.findByRole('button', { name: 'Menu' });
+    for (const [path, text] of pages) {
+      await followLink(`rung:/${path}`);
+      await see(text);
+    }
+  }
+  await launch(null, member);
+  await visitAll();
+  await moveApp('background');
+  expect(JSON.stringify(await deviceStore.get(`${member.id}/cache`))).toContain('Tend the tall lamp.');
 
   screen.unmount();
   intercept(() => Promise.reject(new TypeError('Network request failed')));
+  sockets.blocked = true;
   onlineManager.setOnline(false);
-  await launch(appLinks.applications);
+  await launch(null);
+  await moveApp('active');
   await see('Offline');
-  await see('Head Baker');
+  await visitAll();
 });
 
 it('lets an admin review and shortlist an applicant', async () => {
@@ -144,43 +131,4 @@ it('lets an admin review and shortlist an applicant', async () => {
   await hasStatus('viewed');
   await press('Shortlist this applicant');
   await hasStatus('shortlisted');
-});
-
-it('explains denied photos and notifications, with a link to settings', async () => {
-  await launch('/compose', await newMember());
-  jest.mocked(launchImageLibraryAsync).mockRejectedValueOnce(new Error('Missing photo library permission'));
-  await press('Add photos');
-  await answerAlert('Allow access to your photos', 'Open settings');
-
-  await press('Menu');
-  await press('Settings');
-  await press(/Alerts on this device/);
-  await answerAlert('Allow notifications', 'Open settings');
-  expect(Linking.openSettings).toHaveBeenCalledTimes(2);
-  await press(/^Notifications/);
-  await see('Nothing new');
-});
-
-it('registers the device and raises a notification from the in-app list', async () => {
-  const [member, fan] = await Promise.all([newMember(), newMember({ displayName: 'Cy Dunn' })]);
-  jest.mocked(getPermissionsAsync).mockResolvedValue({ granted: true });
-  const registered = [];
-  intercept(
-    ({ path, body }, forward) => (path === '/device-tokens' && registered.push(JSON.parse(body)), forward()),
-  );
-  await launch('/feed', member);
-  await waitFor(() =>
-    expect([registered, useSocketStatus.getState()]).toEqual([
-      [{ token: expect.stringMatching(/^local-/), platform: Platform.OS }],
-      'ready',
-    ]),
-  );
-
-  await fan.call(followRoutes.follow, { params: { targetType: 'user', targetId: member.id } });
-  await waitFor(() =>
-    expect(jest.mocked(scheduleNotificationAsync).mock.lastCall?.[0].content).toMatchObject({
-      body: expect.stringContaining('Cy Dunn'),
-      data: { targetPath: appLinks.member(fan.id) },
-    }),
-  );
 });

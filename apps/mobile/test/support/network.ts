@@ -28,6 +28,16 @@ export function phoneFetch(url: string, init = {}) {
   return interceptor({ method, path, headers, body }, () => real.fetch(url, init));
 }
 
+export const sockets = { latest: undefined, blocked: false };
+
+export class PhoneSocket extends real.WebSocket {
+  constructor(url: string) {
+    super(url);
+    sockets.latest = this;
+    if (sockets.blocked) this.terminate();
+  }
+}
+
 /** Does the native side's work for an upload: it reads each part that React Native's own FormData describes. */
 export class PhoneUpload {
   upload = {};
