@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { View, type TextInput, type TextInputKeyPressEvent } from 'react-native';
-import { useWide } from '@/lib/theme';
+import { useTextScale, useWide } from '@/lib/theme';
 import { IconButton } from './button';
 import { InputBox } from './input-box';
 import { Text } from './text';
@@ -32,11 +32,12 @@ export function SendBox({
   ref,
 }: SendBoxProps): ReactElement {
   const wide = useWide();
+  const scale = useTextScale();
   const excess = value.length - limit;
   const ready = value.trim() !== '' && excess <= 0 && !sending;
   const lines = value
     .split('\n')
-    .reduce((sum, line) => sum + Math.ceil((line.length || 1) / (wide ? 70 : 30)), 0);
+    .reduce((sum, line) => sum + Math.ceil(((line.length || 1) * scale) / (wide ? 70 : 30)), 0);
 
   function sendOnEnter(event: TextInputKeyPressEvent): void {
     const { key, shiftKey, isComposing } = event.nativeEvent as Partial<KeyboardEvent>;
@@ -59,7 +60,7 @@ export function SendBox({
             value={value}
             onChangeText={onChange}
             onKeyPress={sendOnEnter}
-            style={{ minHeight: 0, height: 24 + LINE_HEIGHT * Math.min(lines, MOST_LINES) }}
+            style={{ minHeight: 0, height: 24 + LINE_HEIGHT * scale * Math.min(lines, MOST_LINES) }}
           />
         </View>
         <IconButton

@@ -37,6 +37,9 @@ const VARIANTS = {
   eyebrow: ['text-[12px] leading-[16px] uppercase tracking-[1px]', 'bold', 'accent'],
 } satisfies Record<string, [string, Weight, TextTone]>;
 
+/** Titles start large, so they grow less, as the system's own do. Otherwise one word would not fit a line. */
+const MOST_TITLE_GROWTH = 1.4;
+
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof VARIANTS;
   tone?: TextTone;
@@ -58,6 +61,7 @@ export function Text({
   return (
     <NativeText
       className={`${size} ${WEIGHTS[weight ?? usualWeight]} ${COLORS[tone ?? usualTone]} ${className}`}
+      maxFontSizeMultiplier={variant === 'title' || variant === 'display' ? MOST_TITLE_GROWTH : undefined}
       {...(level && { role: 'heading', 'aria-level': level })}
       {...props}
     />

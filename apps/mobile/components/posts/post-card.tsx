@@ -7,6 +7,7 @@ import { showActions } from '@/lib/feedback';
 import { shareLink } from '@/lib/files';
 import { go, goBack } from '@/lib/navigation';
 import { endPost, toggleLike } from '@/lib/posts';
+import { useLargeText } from '@/lib/theme';
 import { formatAgo } from '@/lib/time';
 import { Banner, Button, Card, IconButton, Text } from '../kit';
 import { Byline } from './byline';
@@ -59,7 +60,7 @@ export function PostCard({ post, onComment, inGroup }: PostCardProps): ReactElem
     ]);
   }
 
-  const action = { size: 'small', variant: 'ghost', className: 'flex-1 px-0' } as const;
+  const action = { size: 'small', variant: 'ghost', className: useLargeText() ? 'grow' : 'flex-1' } as const;
   return (
     <Card
       corner={
@@ -72,7 +73,7 @@ export function PostCard({ post, onComment, inGroup }: PostCardProps): ReactElem
       }
       footer={
         !post.removed && (
-          <View className="-mx-2 -my-1 flex-1 flex-row">
+          <View className="-mx-2 -my-1 flex-1 flex-row flex-wrap">
             <Button
               {...action}
               label={likeCount > 0 ? String(likeCount) : 'Like'}

@@ -9,7 +9,7 @@ import {
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { go } from '@/lib/navigation';
-import { Banner, Card, IconRow, LineChart, SectionHeading, Text } from '../kit';
+import { Banner, Card, IconRow, LineChart, SectionHeading, Text, useTileWidth } from '../kit';
 import { openingOf } from '../posts/opening';
 
 const MEANINGS: Record<PresenceMeasure, string> = {
@@ -39,7 +39,7 @@ function MeasureTile({
     <Card
       flush
       selected={selected}
-      className="grow basis-24"
+      className={`flex-1 ${useTileWidth()}`}
       label={`${label}: ${figure}, ${change}`}
       onPress={onPress}
     >

@@ -43,3 +43,13 @@ export function usePalette(): Palette {
 export function useWide(): boolean {
   return useWindowDimensions().width >= WIDE_FROM;
 }
+
+/** How much the phone enlarges text. Multiply by it any size that has to hold words. */
+export function useTextScale(): number {
+  return useWindowDimensions().fontScale;
+}
+
+/** Whether text is so large that what usually shares a row should wrap. */
+export function useLargeText(): boolean {
+  return useTextScale() > 1.2;
+}

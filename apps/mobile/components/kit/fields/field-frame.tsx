@@ -67,7 +67,7 @@ export function FieldFrame({
 }: FieldFrameProps): ReactElement {
   return (
     <View className={`gap-1.5 ${className}`}>
-      <View className="flex-row items-baseline gap-1.5">
+      <View className="flex-row flex-wrap items-baseline gap-x-1.5">
         <Text variant="label" className="shrink">
           {label}
         </Text>
