@@ -1,7 +1,9 @@
 import { passwordChange, passwordRoutes } from '@rung/shared/self-service';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { Button, Card, Screen } from '@/components/kit';
 import { FormError, SecretField } from '@/components/kit/fields';
+import { NewPasswordField } from '@/components/self-service/new-password-field';
 import { call } from '@/lib/api';
 import { toast } from '@/lib/feedback';
 import { useSchemaForm } from '@/lib/forms';
@@ -27,21 +29,16 @@ export default function ChangePasswordScreen(): ReactElement {
       }
     >
       <Card>
-        <SecretField
-          control={control}
-          name="currentPassword"
-          label="Current password"
-          autoComplete="current-password"
-        />
-        <SecretField
-          control={control}
-          name="password"
-          label="New password"
-          hint="At least 8 characters."
-          autoComplete="new-password"
-          onSubmitEditing={save}
-        />
-        <FormError control={control} />
+        <View className="gap-4">
+          <SecretField
+            control={control}
+            name="currentPassword"
+            label="Current password"
+            autoComplete="current-password"
+          />
+          <NewPasswordField control={control} name="password" onSubmit={save} />
+          <FormError control={control} />
+        </View>
       </Card>
     </Screen>
   );

@@ -49,7 +49,13 @@ export default function DeleteAccountScreen(): ReactElement {
         />
       </Card>
       <Card>
-        <SecretField control={control} name="password" label="Password" autoComplete="current-password" />
+        <SecretField
+          control={control}
+          name="password"
+          label="Password"
+          autoComplete="current-password"
+          onSubmitEditing={erase}
+        />
         <FormError control={control} />
       </Card>
     </Screen>

@@ -12,12 +12,13 @@ function Choices({ settings: { available, confirmed, muted } }: { settings: Mail
     invalidates: [],
     onSuccess: () => toast('We sent you a new link.'),
   });
+  if (!available)
+    return (
+      <Banner title="This server sends no email" message="Everything still appears under Notifications." />
+    );
   return (
     <>
-      {!available && (
-        <Banner title="This server sends no email" message="Everything still appears under Notifications." />
-      )}
-      {available && !confirmed && (
+      {!confirmed && (
         <Banner
           tone="warning"
           icon="mail-unread"
@@ -31,8 +32,7 @@ function Choices({ settings: { available, confirmed, muted } }: { settings: Mail
           <SwitchRow
             key={kind}
             label={MAIL_KIND_LABELS[kind]}
-            disabled={!available}
-            value={available && !muted.includes(kind)}
+            value={!muted.includes(kind)}
             onChange={(wanted) =>
               muteMail(wanted ? muted.filter((other) => other !== kind) : [...muted, kind])
             }

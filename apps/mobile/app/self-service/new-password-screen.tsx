@@ -2,7 +2,8 @@ import { passwordReset, passwordRoutes } from '@rung/shared/self-service';
 import type { ReactElement } from 'react';
 import { MailedLinkFrame } from '@/components/self-service/mailed-link-frame';
 import { Button } from '@/components/kit';
-import { FormError, SecretField } from '@/components/kit/fields';
+import { FormError } from '@/components/kit/fields';
+import { NewPasswordField } from '@/components/self-service/new-password-field';
 import { call } from '@/lib/api';
 import { toast } from '@/lib/feedback';
 import { useSchemaForm } from '@/lib/forms';
@@ -19,14 +20,7 @@ export default function NewPasswordScreen({ token }: { token: string }): ReactEl
   });
   return (
     <MailedLinkFrame title="Set a new password" subtitle="This signs you out everywhere.">
-      <SecretField
-        control={control}
-        name="password"
-        label="New password"
-        hint="At least 8 characters."
-        autoComplete="new-password"
-        onSubmitEditing={save}
-      />
+      <NewPasswordField control={control} name="password" onSubmit={save} />
       <FormError control={control} />
       <Button label="Set password" loading={formState.isSubmitting} onPress={save} />
     </MailedLinkFrame>

@@ -30,7 +30,7 @@ export const selfServiceScreens = {
   }),
   ConfirmAddress: screen({
     path: '/confirm-address',
-    title: 'Confirm your email address',
+    title: 'Confirm email',
     access: 'anyone',
     load: () => import('./confirm-address-screen'),
   }),

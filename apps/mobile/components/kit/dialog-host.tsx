@@ -1,6 +1,7 @@
 import { ActionSheetProvider, useActionSheet } from '@expo/react-native-action-sheet';
 import { useEffect, type ReactElement } from 'react';
 import { Alert, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { closeActions, useDialogs } from '@/lib/feedback';
 import { usePalette } from '@/lib/theme';
 
@@ -8,6 +9,7 @@ function SystemDialogs(): null {
   const { question, menu } = useDialogs();
   const { showActionSheetWithOptions } = useActionSheet();
   const palette = usePalette();
+  const { bottom } = useSafeAreaInsets();
 
   useEffect(() => {
     if (!question) return;
@@ -35,13 +37,13 @@ function SystemDialogs(): null {
         destructiveButtonIndex: actions.flatMap(({ destructive }, index) => (destructive ? [index] : [])),
         useModal: true,
         destructiveColor: palette.danger,
-        containerStyle: { backgroundColor: palette.card },
+        containerStyle: { backgroundColor: palette.card, paddingBottom: bottom },
         textStyle: { color: palette.heading },
         titleTextStyle: { color: palette.muted },
       },
       (index = actions.length) => void actions[index]?.onPress(),
     );
-  }, [menu, palette, showActionSheetWithOptions]);
+  }, [menu, palette, bottom, showActionSheetWithOptions]);
 
   return null;
 }

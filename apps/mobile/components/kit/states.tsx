@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { failureMessage, isFinal, Unreachable, type Read } from '@/lib/api';
+import { failureMessage, isFinal, Refusal, Unreachable, type Read } from '@/lib/api';
 import { Button } from './button';
 import { Card } from './card';
 import { IconTile, type IconName } from './icon';
@@ -45,6 +45,7 @@ export function ErrorCard({ error, onRetry }: { error: unknown; onRetry: () => u
         action={retry}
       />
     );
+  const gone = error instanceof Refusal && error.status === 404;
   const title = isFinal(error) ? 'Not available' : 'This did not load';
   return (
     <EmptyCard
@@ -52,7 +53,7 @@ export function ErrorCard({ error, onRetry }: { error: unknown; onRetry: () => u
       tone="danger"
       title={title}
       message={failureMessage(error)}
-      action={retry}
+      action={gone ? undefined : retry}
     />
   );
 }
