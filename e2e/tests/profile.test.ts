@@ -61,13 +61,13 @@ test('a CV read in onboarding is reviewed, corrected and split between fields', 
   const resume = {
     basics: { name: 'Noor Haddad', label: 'Staff nurse' },
     work: [{ name: 'Oakview', position: 'Nurze', startDate: '2019-04' }],
-    skills: [{ name: 'Triage' }, { name: 'Juggling' }],
+    skills: [{ name: 'Wound Care' }, { name: 'Juggling' }],
   };
   await page.goto('/sign-up');
   await type(page, 'Email', `${uniqueWord()}@example.test`);
   await type(page, 'Password', PASSWORD);
   await press(page, 'Create account');
-  await chooseFiles(page, 'Fill in from a CV', [
+  await chooseFiles(page, 'Import a CV', [
     { name: 'resume.json', mimeType: 'application/json', buffer: Buffer.from(JSON.stringify(resume)) },
   ]);
   await expect(page.getByRole('textbox', { name: 'Display name' })).toHaveValue('Noor Haddad');
@@ -82,11 +82,14 @@ test('a CV read in onboarding is reviewed, corrected and split between fields', 
   await expectAccessible(page);
   await press(page, 'Edit Nurze');
   await type(page, 'Job title', 'Nurse');
-  await press(page, 'Field: Teaching');
-  await page.getByRole('radio', { name: 'Nursing' }).click();
   await save(page);
+  const goesTo = (entry, name) =>
+    page.getByRole('group', { name: `Fields for ${entry}` }).getByRole('checkbox', { name });
+  await expect(goesTo('Nurse', 'Teaching')).not.toBeChecked();
+  await goesTo('Wound Care', 'Teaching').click();
   await press(page, 'Add 2 entries');
-  await expect(shown(page, /^Triage$/)).toBeVisible();
+  await expect(shown(page, 'Added 1 entry to Teaching and 2 entries to Nursing.')).toBeVisible();
+  await expect(shown(page, /^Wound Care$/)).toBeVisible();
   await page.getByRole('tab', { name: 'Nursing' }).click();
   await expect(shown(page, /^Nurse$/)).toBeVisible();
   await expect(shown(page, 'Apr 2019 – Present')).toBeVisible();

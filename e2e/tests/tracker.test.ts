@@ -131,7 +131,7 @@ test('one outside job from import to offer', async ({ world, openAs }) => {
   await expectAccessible(page);
 
   await page.goto(appLinks.applications);
-  await press(page, 'More tools');
+  await press(page, 'More for My Applications');
   expect(await download(page, 'Export CSV')).toContain('Head Baker,Café Nord,Shortlisted,2024-04-03');
 });
 

@@ -45,11 +45,11 @@ test('a profile takes a photo and a certificate, and is reordered, copied, renam
   await expect(shown(page, 'File attached')).toBeVisible();
   expect((await profile()).photoUrl).toMatch(/media/);
 
-  await press(page, 'Options for Ward B', 'Move up', 'Options for Ward A', 'Copy to Baking');
+  await press(page, 'More for Ward B', 'Move up', 'More for Ward A', 'Copy to Baking');
   await expect.poll(outline).toEqual(['Nursing,Ward B,Ward A,First aid', 'Baking,Ward A']);
-  await press(page, 'Options for Nursing', 'Rename');
+  await press(page, 'More for Nursing', 'Rename');
   await box(page, 'Field name').fill('Care');
-  await press(page, 'Save', 'Options for Care', 'Delete', 'Delete field');
+  await press(page, 'Save', 'More for Care', 'Delete', 'Delete field');
   await expect.poll(outline).toEqual(['Baking,Ward A']);
 });
 

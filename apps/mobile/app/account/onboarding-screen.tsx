@@ -7,6 +7,7 @@ import { Button, ProgressBar } from '@/components/kit';
 import { ChoiceField, FormError, TagsField, TextField } from '@/components/kit/fields';
 import { call } from '@/lib/api';
 import { useSchemaForm } from '@/lib/forms';
+import { useKeepArrival } from '@/lib/jobs/arrival';
 import { signOut, updateMember } from '@/lib/session';
 import { suggestFields } from '@/lib/vocabulary';
 
@@ -18,6 +19,7 @@ export default function OnboardingScreen(): ReactElement {
     defaultValues: { displayName: '', headline: '', fields: [], interests: [], audience: 'seeker' },
     draftKey: 'onboarding',
   });
+  useKeepArrival();
   const next = async (): Promise<void> => {
     if (await trigger(['displayName', 'headline'], { shouldFocus: true })) setStep(2);
   };
@@ -26,11 +28,7 @@ export default function OnboardingScreen(): ReactElement {
 
   if (step === 1)
     return (
-      <WelcomeFrame
-        key={step}
-        title="About you"
-        subtitle="This is how people will see you. You can change all of it later."
-      >
+      <WelcomeFrame key={step} tall title="About you" subtitle="You can change all of this later.">
         {progress}
         <StartFromCv
           onRead={({ displayName, headline }) => {
@@ -64,7 +62,7 @@ export default function OnboardingScreen(): ReactElement {
       </WelcomeFrame>
     );
   return (
-    <WelcomeFrame key={step} title="Your work" subtitle="We use this to suggest jobs and people.">
+    <WelcomeFrame key={step} tall title="Your work" subtitle="We use this to suggest jobs and people.">
       {progress}
       <TagsField
         control={control}

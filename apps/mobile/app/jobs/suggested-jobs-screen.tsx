@@ -1,16 +1,16 @@
 import { appLinks } from '@rung/shared/links';
 import type { ReactElement } from 'react';
 import { SuggestedJobCard } from '@/components/jobs/suggested-job-card';
-import { Button, PagedList, Screen, ScreenHeading } from '@/components/kit';
+import { IconButton, PagedList, Screen, ScreenHeading } from '@/components/kit';
 import { useSuggestedJobs } from '@/lib/jobs';
 import { go, openPath } from '@/lib/navigation';
 
 export default function SuggestedJobsScreen(): ReactElement {
   const tune = (
-    <Button
-      label="Preferences"
-      variant="secondary"
-      size="small"
+    <IconButton
+      label="Job preferences"
+      icon="options-outline"
+      tone="accent"
       onPress={() => openPath(appLinks.preferences)}
     />
   );

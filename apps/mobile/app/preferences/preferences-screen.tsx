@@ -72,11 +72,7 @@ function Choices({ saved }: { saved: JobPreferences }): ReactElement {
 export default function PreferencesScreen(): ReactElement {
   const read = usePreferences();
   return (
-    <Screen
-      eyebrow="Find work"
-      title="Preferences and privacy"
-      subtitle="What you want next, and who gets to know."
-    >
+    <Screen eyebrow="Find work" title="Job preferences" subtitle="What you want next, and who gets to know.">
       <Loaded read={read}>{(saved) => <Choices saved={saved} />}</Loaded>
     </Screen>
   );

@@ -38,7 +38,7 @@ export default function EditorScreen({ fieldId }: { fieldId?: string }): ReactEl
           icon="cloud-upload-outline"
           label="Import a CV"
           detail="PDF, Word, JSON Resume or LinkedIn's archive"
-          onPress={() => go('ProfileImport', { fieldId: chosenId })}
+          onPress={() => go('ProfileImport')}
         />
       </Card>
       <Loaded read={read}>

@@ -11,7 +11,7 @@ export function AccountRows(): ReactElement {
     <>
       <IconRow
         icon="options-outline"
-        label="Preferences and privacy"
+        label="Job preferences"
         detail="Open to work, and who can find you"
         onPress={() => go('JobPreferences')}
       />

@@ -13,7 +13,7 @@ const PROMISES: [IconName, string][] = [
   ['git-compare-outline', 'Matches that show both sides the same reasons.'],
 ];
 
-function Hero({ wide }: { wide: boolean }): ReactElement {
+function Hero({ wide, slogan = true }: { wide: boolean; slogan?: boolean }): ReactElement {
   const { brand, navy } = usePalette();
   const { top } = useSafeAreaInsets();
   return (
@@ -29,9 +29,11 @@ function Hero({ wide }: { wide: boolean }): ReactElement {
       />
       <View className="w-full max-w-md gap-5 self-center">
         <Wordmark onDark />
-        <Text variant={wide ? 'display' : 'title'} tone="white">
-          A job search where{'\n'}nothing disappears.
-        </Text>
+        {slogan && (
+          <Text variant={wide ? 'display' : 'title'} tone="white">
+            A job search where{'\n'}nothing disappears.
+          </Text>
+        )}
         {wide &&
           PROMISES.map(([icon, promise]) => (
             <View key={icon} className="flex-row items-center gap-3">
@@ -54,10 +56,12 @@ interface WelcomeFrameProps {
   children: ReactNode;
   /** Under the card. */
   below?: ReactNode;
+  /** For a long form, which needs a phone's height more than the slogan does. */
+  tall?: boolean;
 }
 
 /** The frame of the screens that come before the app: a card over the brand's gradient. */
-export function WelcomeFrame({ title, subtitle, children, below }: WelcomeFrameProps): ReactElement {
+export function WelcomeFrame({ title, subtitle, children, below, tall }: WelcomeFrameProps): ReactElement {
   const wide = useWide();
   return (
     <View className="flex-1 flex-row bg-page">
@@ -68,7 +72,7 @@ export function WelcomeFrame({ title, subtitle, children, below }: WelcomeFrameP
         contentContainerClassName={wide ? 'grow justify-center py-8' : 'pb-8'}
         keyboardShouldPersistTaps="handled"
       >
-        {!wide && <Hero wide={false} />}
+        {!wide && <Hero wide={false} slogan={!tall} />}
         <View className={`w-full max-w-[480px] gap-4 self-center px-4 ${wide ? '' : '-mt-8'}`}>
           <Card flush>
             <View className="gap-4 p-5">

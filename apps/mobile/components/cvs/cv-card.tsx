@@ -72,7 +72,7 @@ export function CvCard({ cv }: { cv: SavedCv }): ReactElement {
       <Card
         label={`Edit ${cv.name}`}
         onPress={() => setEditing(true)}
-        corner={<IconButton label={`Options for ${cv.name}`} icon="ellipsis-horizontal" onPress={offer} />}
+        corner={<IconButton label={`More for ${cv.name}`} icon="ellipsis-horizontal" onPress={offer} />}
       >
         <View className="flex-row items-center gap-3 pr-10">
           <IconTile name="document-text-outline" size={44} />

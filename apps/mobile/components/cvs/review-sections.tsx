@@ -1,9 +1,15 @@
 import { ENTRY_KIND_HEADINGS, type EntryKind } from '@rung/shared/profiles';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { offeredDetails, type DetailName, type ImportReview, type ReviewedEntry } from '@/lib/cvs';
+import {
+  offeredDetails,
+  type DetailName,
+  type FieldsOfEntry,
+  type ImportReview,
+  type ReviewedEntry,
+} from '@/lib/cvs';
 import { useMember } from '@/lib/session';
-import { Button, Card, IconButton, StatusPill, Text } from '../kit';
+import { Button, Card, ChipRow, ChoiceChip, IconButton, StatusPill, Text } from '../kit';
 import { EntrySummary } from '../profile/entry-summary';
 import { TickRow } from './tick-row';
 
@@ -52,7 +58,6 @@ export function DetailsSection({ review, onChange }: SectionProps): ReactElement
       {offered.map(({ name, value, chosen }) => (
         <TickRow
           key={name}
-          label={`${DETAIL_LABELS[name]}: ${value}`}
           ticked={chosen}
           onChange={(ticked) =>
             onChange({ ...review, chosenDetails: { ...review.chosenDetails, [name]: ticked } })
@@ -73,9 +78,48 @@ export function DetailsSection({ review, onChange }: SectionProps): ReactElement
   );
 }
 
-type EntriesProps = SectionProps & { kind: EntryKind; onEdit: (entry: ReviewedEntry) => void };
+function FieldChips({
+  entry,
+  chosen,
+  onChange,
+}: {
+  entry: ReviewedEntry;
+  chosen: string[];
+  onChange: (fieldIds: string[]) => void;
+}): ReactElement {
+  const { fields } = useMember();
+  return (
+    <View role="group" aria-label={`Fields for ${entry.title}`} className="-mt-2 pb-1 pl-12 pr-4">
+      <ChipRow>
+        {fields.map(({ id, name }) => (
+          <ChoiceChip
+            key={id}
+            role="checkbox"
+            label={name}
+            selected={chosen.includes(id)}
+            onPress={() =>
+              onChange(chosen.includes(id) ? chosen.filter((other) => other !== id) : [...chosen, id])
+            }
+          />
+        ))}
+      </ChipRow>
+    </View>
+  );
+}
 
-export function EntriesSection({ review, kind, onChange, onEdit }: EntriesProps): ReactElement | null {
+type EntriesProps = SectionProps & {
+  kind: EntryKind;
+  fieldsOf: FieldsOfEntry;
+  onEdit: (entry: ReviewedEntry) => void;
+};
+
+export function EntriesSection({
+  review,
+  kind,
+  fieldsOf,
+  onChange,
+  onEdit,
+}: EntriesProps): ReactElement | null {
   const { fields } = useMember();
   const entries = review.entries.filter((entry) => entry.kind === kind);
   if (entries.length === 0) return null;
@@ -83,10 +127,10 @@ export function EntriesSection({ review, kind, onChange, onEdit }: EntriesProps)
   const heading = ENTRY_KIND_HEADINGS[kind];
   const nameOf = (fieldId: string | null | undefined): string | undefined =>
     fields.find(({ id }) => id === fieldId)?.name;
-  const choose = (some: ReviewedEntry[], chosen: boolean): void =>
+  const change = (some: ReviewedEntry[], changes: Partial<ReviewedEntry>): void =>
     onChange({
       ...review,
-      entries: review.entries.map((entry) => (some.includes(entry) ? { ...entry, chosen } : entry)),
+      entries: review.entries.map((entry) => (some.includes(entry) ? { ...entry, ...changes } : entry)),
     });
   const allChosen = entries.every(({ chosen }) => chosen);
   const toggle = allChosen ? 'Untick all' : 'Tick all';
@@ -100,7 +144,7 @@ export function EntriesSection({ review, kind, onChange, onEdit }: EntriesProps)
             spokenLabel={`${toggle} ${heading}`}
             variant="ghost"
             size="small"
-            onPress={() => choose(entries, !allChosen)}
+            onPress={() => change(entries, { chosen: !allChosen })}
           />
         )
       }
@@ -108,9 +152,20 @@ export function EntriesSection({ review, kind, onChange, onEdit }: EntriesProps)
       {entries.map((entry) => (
         <TickRow
           key={entry.key}
-          label={entry.title}
           ticked={entry.chosen}
-          onChange={(ticked) => choose([entry], ticked)}
+          onChange={(ticked) => change([entry], { chosen: ticked })}
+          below={
+            entry.chosen &&
+            fields.length > 1 && (
+              <FieldChips
+                entry={entry}
+                chosen={fieldsOf(entry)}
+                onChange={(fieldIds) =>
+                  change([entry], fieldIds.length > 0 ? { fieldIds } : { chosen: false })
+                }
+              />
+            )
+          }
           trailing={
             <IconButton label={`Edit ${entry.title}`} icon="create-outline" onPress={() => onEdit(entry)} />
           }
@@ -124,7 +179,6 @@ export function EntriesSection({ review, kind, onChange, onEdit }: EntriesProps)
             {nameOf(entry.foundInFieldId) && (
               <StatusPill tone="muted" label={`Already in ${nameOf(entry.foundInFieldId)}`} />
             )}
-            {nameOf(entry.fieldId) && <StatusPill tone="accent" label={`Goes to ${nameOf(entry.fieldId)}`} />}
           </EntrySummary>
         </TickRow>
       ))}

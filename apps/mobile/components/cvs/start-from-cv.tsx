@@ -22,7 +22,7 @@ export function StartFromCv({ onRead }: { onRead: (details: ReadDetails) => void
   return (
     <>
       <Button
-        label="Fill in from a CV"
+        label="Import a CV"
         icon="cloud-upload-outline"
         variant="tinted"
         loading={reading}

@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Avatar, Button, Card, IconRow, SectionHeading } from '@/components/kit';
+import { Avatar, Button, Card, IconButton, IconRow, SectionHeading } from '@/components/kit';
 import { useJob } from '@/lib/jobs';
-import { destinationOf, go, useArrivalPath } from '@/lib/navigation';
+import { useArrival } from '@/lib/jobs/arrival';
+import { go } from '@/lib/navigation';
 import { useOrganization } from '@/lib/organizations';
 import { FollowButton } from '../follows/follow-button';
 import { JobCard } from './job-card';
 
-const dismiss = (): void => useArrivalPath.setState(null);
-
-function JobOffer({ vacancyId }: { vacancyId: string }): ReactElement | null {
+function JobOffer({ vacancyId, dismiss }: { vacancyId: string; dismiss: () => void }): ReactElement | null {
   const job = useJob(vacancyId).data;
   if (!job || job.myApplication) return null;
   return (
@@ -34,7 +33,7 @@ function JobOffer({ vacancyId }: { vacancyId: string }): ReactElement | null {
   );
 }
 
-function OrganizationOffer({ orgId }: { orgId: string }): ReactElement | null {
+function OrganizationOffer({ orgId, dismiss }: { orgId: string; dismiss: () => void }): ReactElement | null {
   const organization = useOrganization(orgId).data;
   if (!organization) return null;
   const { name, logoUrl, following } = organization;
@@ -45,7 +44,12 @@ function OrganizationOffer({ orgId }: { orgId: string }): ReactElement | null {
         detail="The page that brought you here"
         leading={<Avatar name={name} url={logoUrl} shape="square" />}
         onPress={() => go('Organization', { orgId })}
-        trailing={<FollowButton targetType="org" targetId={orgId} name={name} following={following} />}
+        trailing={
+          <>
+            <FollowButton targetType="org" targetId={orgId} name={name} following={following} />
+            <IconButton label={`Dismiss ${name}`} icon="close" tone="muted" onPress={dismiss} />
+          </>
+        }
       />
     </Card>
   );
@@ -53,11 +57,7 @@ function OrganizationOffer({ orgId }: { orgId: string }): ReactElement | null {
 
 /** The job or organization whose link led a newcomer through sign-up. The Feed offers it first. */
 export function ArrivalOffer(): ReactElement | null {
-  const path = useArrivalPath();
-  const { vacancyId, orgId } = ((path && destinationOf(path)?.params) || {}) as {
-    vacancyId?: string;
-    orgId?: string;
-  };
-  if (vacancyId) return <JobOffer vacancyId={vacancyId} />;
-  return orgId ? <OrganizationOffer orgId={orgId} /> : null;
+  const { vacancyId, orgId, dismiss } = useArrival();
+  if (vacancyId) return <JobOffer vacancyId={vacancyId} dismiss={dismiss} />;
+  return orgId ? <OrganizationOffer orgId={orgId} dismiss={dismiss} /> : null;
 }

@@ -54,7 +54,7 @@ export function NotOpenBanner({ job }: { job: JobDetail }): ReactElement | null 
       message={
         job.status === 'draft'
           ? 'Only its admins can see this vacancy.'
-          : 'This vacancy takes no new applications.'
+          : 'This job takes no new applications.'
       }
     />
   );

@@ -44,7 +44,7 @@ export function NoJobsCard({ choices, filtersToDrop, onChange }: NoJobsCardProps
     <EmptyCard
       icon="briefcase-outline"
       title="No open jobs yet"
-      message="Vacancies appear here as soon as they are published. Save a search to be told."
+      message="Jobs will appear here as soon as they are published. Save a search to be told."
     />
   );
 }

@@ -1,5 +1,5 @@
 import { ENTRY_LENGTHS, entryInput, type EntryInput } from '@rung/shared/profiles';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import type { z } from 'zod';
 import { FILE_KINDS } from '@/lib/files';
@@ -66,11 +66,9 @@ interface EntrySheetProps {
   draftKey?: string;
   onSave: (entry: EntryInput) => unknown;
   onClose: () => void;
-  /** Above the entry's own inputs. */
-  children?: ReactNode;
 }
 
-export function EntrySheet({ entry, children, ...sheet }: EntrySheetProps): ReactElement {
+export function EntrySheet({ entry, ...sheet }: EntrySheetProps): ReactElement {
   const { kind } = entry;
   const words = ENTRY_WORDS[kind];
   const form = useSchemaForm(entryInput, { defaultValues: { ...BLANK, ...entry }, draftKey: sheet.draftKey });
@@ -79,7 +77,6 @@ export function EntrySheet({ entry, children, ...sheet }: EntrySheetProps): Reac
   const endLabel = words.endDate ?? (entry.endDate ? 'Until' : undefined);
   return (
     <FormSheet {...sheet} form={form} title={`${entry.title ? 'Edit' : 'Add'} ${words.noun}`}>
-      {children}
       <TextField
         control={form.control}
         name="title"

@@ -34,18 +34,19 @@ function SkillChips({ entries, onMenu }: EntryListProps): ReactElement {
 function EntryRows({ entries, onEdit, onMenu }: EntryListProps): ReactElement[] {
   return entries.map((entry) => (
     <View key={entry.id} className="flex-row items-center border-t border-line pr-2">
-      <Pressable
-        role="button"
-        aria-label={`Edit ${entry.title}`}
-        onPress={() => onEdit(entry)}
-        className="min-h-11 flex-1 flex-row px-4 py-3 active:opacity-70"
-      >
+      <View className="min-h-11 flex-1 flex-row px-4 py-3">
+        <Pressable
+          role="button"
+          aria-label={`Edit ${entry.title}`}
+          onPress={() => onEdit(entry)}
+          className="absolute inset-0 z-10 hover:bg-accent/5 active:bg-accent/10"
+        />
         <EntrySummary entry={entry}>
           {entry.fileUrl ? <Chip icon="attach" label="File attached" /> : null}
         </EntrySummary>
-      </Pressable>
+      </View>
       <IconButton
-        label={`Options for ${entry.title}`}
+        label={`More for ${entry.title}`}
         icon="ellipsis-horizontal"
         onPress={() => onMenu(entry)}
       />

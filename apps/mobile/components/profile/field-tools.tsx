@@ -52,7 +52,7 @@ export function FieldTools({ fields, field, onChoose }: FieldToolsProps): ReactE
         <View className="flex-1">
           <FieldTabs fields={fields} value={field.id} onChange={onChoose} />
         </View>
-        <IconButton label={`Options for ${field.name}`} icon="ellipsis-horizontal" onPress={offer} />
+        <IconButton label={`More for ${field.name}`} icon="ellipsis-horizontal" onPress={offer} />
       </View>
       {typeof sheet === 'string' && (
         <FieldNameSheet field={sheet === 'rename' ? field : undefined} onSaved={onChoose} onClose={close} />

@@ -32,7 +32,7 @@ function OwnProfile({ profile, field, onChooseField }: ViewProps): ReactElement 
           icon="document-text-outline"
           title="Start from your CV"
           message="Rung reads your jobs, skills and qualifications from a CV or LinkedIn's archive, so you need not type them."
-          action={{ label: 'Fill in from a file', onPress: () => go('ProfileImport', { fieldId: field.id }) }}
+          action={{ label: 'Import a CV', onPress: () => go('ProfileImport') }}
         />
       )}
       <FieldView field={field} />

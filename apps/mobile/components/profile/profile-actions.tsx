@@ -13,12 +13,7 @@ export function OwnProfileActions({ fieldId }: { fieldId: string }): ReactElemen
   return (
     <>
       <Button {...look} label="Edit profile" onPress={() => go('ProfileEditor', { fieldId })} />
-      <Button
-        {...look}
-        label="Import a CV"
-        variant="secondary"
-        onPress={() => go('ProfileImport', { fieldId })}
-      />
+      <Button {...look} label="Import a CV" variant="secondary" onPress={() => go('ProfileImport')} />
       <Button {...look} label="My CVs" variant="secondary" onPress={() => go('Cvs')} />
     </>
   );

@@ -11,7 +11,7 @@ type Step = [milestone: Milestone, label: string, take: () => void];
 
 const STEPS: Record<Audience, Step[]> = {
   seeker: [
-    ['hasEntry', 'Fill your profile from a CV', () => go('ProfileImport')],
+    ['hasEntry', 'Import a CV', () => go('ProfileImport')],
     ['tracksJob', 'Save a job that you like', () => go('Jobs')],
     ['applied', 'Send your first application', () => go('Jobs')],
   ],

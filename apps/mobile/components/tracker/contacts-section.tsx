@@ -37,7 +37,7 @@ function ContactSheet({
       <TextField
         control={control}
         name="email"
-        label="E-mail"
+        label="Email"
         optional
         inputMode="email"
         autoCapitalize="none"
@@ -60,7 +60,7 @@ function ContactLine({ contact, onEdit }: { contact: Contact; onEdit: () => void
       </View>
       {email ? (
         <IconButton
-          label={`E-mail ${name}`}
+          label={`Email ${name}`}
           icon="mail-outline"
           tone="accent"
           onPress={() => openLink(`mailto:${encodeURIComponent(email).replace('%40', '@')}`)}

@@ -166,7 +166,7 @@ export function OutsideJobForm({ job }: { job?: OpportunityDetail }): ReactEleme
         <SectionHeading title="More, if you have it" />
         <View className="gap-4">
           <TextField control={control} name="url" label="Link" inputMode="url" autoCapitalize="none" />
-          <TextField control={control} name="location" label="Place" />
+          <TextField control={control} name="location" label="Location" />
           <View className="flex-row gap-3">
             <NumberField control={control} name="salaryMin" label="Pay from" className="flex-1" />
             <NumberField control={control} name="salaryMax" label="Pay to" className="flex-1" />

@@ -35,7 +35,7 @@ export function TrackerTools(): ReactElement {
         onPress={add}
       />
       <IconButton
-        label="More tools"
+        label="More for My Applications"
         icon="ellipsis-vertical"
         className="-mr-3"
         onPress={() => showActions('My Applications', TOOLS)}

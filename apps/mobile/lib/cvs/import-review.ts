@@ -20,8 +20,8 @@ export type ReviewedEntry = ProfilePreview['entries'][number] &
   Pick<ReviewedImport['entries'][number], 'orgId' | 'fileUrl'> & {
     key: number;
     chosen: boolean;
-    /** Set for an entry that goes elsewhere than the rest. */
-    fieldId?: string;
+    /** Set once the member has chosen where it goes. */
+    fieldIds?: string[];
   };
 
 /** What was read from a file, with the member's choices so far. It is kept on the device until it is saved. */
@@ -32,6 +32,7 @@ export interface ImportReview {
   details: ReadDetails;
   /** Only those that the member has ticked or unticked. */
   chosenDetails: Partial<Record<DetailName, boolean>>;
+  /** Where every entry goes. Unset, each goes to the fields that it seems to belong in. */
   fieldId?: string;
   entries: ReviewedEntry[];
 }
@@ -60,20 +61,9 @@ export function offeredDetails(
     .map(([name, value]) => ({ name, value, chosen: review.chosenDetails[name] ?? !member[name] }));
 }
 
-/** The field that an entry goes to. One that has been deleted since is passed over. */
-export function fieldIdOf({ fields }: OwnMember, review: ImportReview, entry?: ReviewedEntry): string {
-  const wanted = [entry?.fieldId, review.fieldId, fields[0]?.id];
-  return wanted.find((id) => fields.some((field) => field.id === id)) ?? '';
-}
-
-export function chosenOf(review: ImportReview, member: OwnMember): ReviewedImport {
+export function chosenDetails(review: ImportReview, member: OwnMember): ReviewedImport['details'] {
   const details = offeredDetails(review, member).filter(({ chosen }) => chosen);
-  return {
-    details: Object.fromEntries(details.map(({ name, value }) => [name, value])),
-    entries: review.entries
-      .filter(({ chosen }) => chosen)
-      .map((entry) => ({ ...entry, fieldId: fieldIdOf(member, review, entry) })),
-  };
+  return Object.fromEntries(details.map(({ name, value }) => [name, value]));
 }
 
 export interface CvReader {

@@ -1,2 +1,3 @@
+export * from './entry-fields';
 export * from './import-review';
 export * from './saved-cvs';

@@ -28,7 +28,7 @@ interface GoOptions {
 
 export const navigationRef = createNavigationContainerRef<ParamListBase>();
 
-/** The link that someone followed before they had signed in. It stays set after onboarding, for the Feed to offer. */
+/** The link that someone followed before they had signed in. */
 export const useArrivalPath = create<string | null>(() => null);
 
 let screenPaths: Record<string, string> = {};

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { recordId } from '../core';
+import { prose, recordId } from '../core';
 import { entry, entryInput, MAX_ENTRIES_PER_FIELD, memberChanges } from '../profiles';
 
 const MEGABYTE = 1024 * 1024;
@@ -12,6 +12,9 @@ export const CV_IMPORT_LIMITS = {
   seconds: 30,
   entries: MAX_ENTRIES_PER_FIELD,
 };
+
+/** How much of an entry's description is read to choose its fields. */
+export const SORTED_TEXT = 500;
 
 /** The refusals after which a file is still worth keeping as a CV. */
 export const UNREADABLE_CV_CODES = ['cv_scanned', 'cv_locked', 'cv_damaged', 'cv_too_long'] as const;
@@ -51,6 +54,14 @@ export const profilePreview = z.object({
   notes: z.array(z.string()),
 });
 export type ProfilePreview = z.output<typeof profilePreview>;
+
+const sortedEntry = z.object({
+  kind: entryInput.shape.kind,
+  title: entryInput.shape.title,
+  description: prose(0, SORTED_TEXT).optional(),
+});
+export type SortedEntry = z.output<typeof sortedEntry>;
+export const entriesToSort = z.object({ entries: z.array(sortedEntry).max(CV_IMPORT_LIMITS.entries) });
 
 export const reviewedImport = z.object({
   details: memberChanges.default({}),

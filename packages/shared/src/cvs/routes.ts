@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { pageOf, route } from '../core';
 import { cvChanges, cvInput, savedCv } from './cvs';
-import { CV_IMPORT_LIMITS, profilePreview, reviewedImport } from './imports';
+import { CV_IMPORT_LIMITS, entriesToSort, profilePreview, reviewedImport } from './imports';
 
 export const cvRoutes = {
   mine: route({
@@ -46,6 +46,14 @@ export const cvImportRoutes = {
     upload: { maxBytes: CV_IMPORT_LIMITS.archiveBytes },
     response: profilePreview,
     ownTransactions: true,
+  }),
+  sort: route({
+    method: 'POST',
+    path: '/me/imports/sorted',
+    summary: 'For each entry, those of your fields that it seems to belong in. Nothing is saved',
+    access: 'member',
+    body: entriesToSort,
+    response: z.object({ fieldIds: z.array(z.array(z.string())) }),
   }),
   save: route({
     method: 'POST',

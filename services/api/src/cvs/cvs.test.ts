@@ -47,3 +47,23 @@ test('a full list refuses another CV, but never an application', async () => {
   const names = (await member.all('/me/cvs')).map(({ name }) => name);
   expect([names.length, names[0], names.at(-1)]).toEqual([MAX_CVS, 'Latest', 'CV 1']);
 });
+
+test("a career changer's entries are sorted between their fields", async () => {
+  const member = await server.member();
+  const add = async (name) => (await member.ok('POST', '/me/fields', { name })).id;
+  const [own, nursing, data] = [member.fieldId, await add('Nursing'), await add('Data Analysis')];
+  const entries = [
+    { kind: 'experience', title: 'Registered Nurse, Medical ICU' },
+    { kind: 'experience', title: 'Quality Improvement Nurse', description: 'Built Tableau dashboards.' },
+    { kind: 'skill', title: 'SQL' },
+    { kind: 'skill', title: 'Medication Administration' },
+    { kind: 'skill', title: 'Spanish' },
+  ];
+  expect((await member.ok('POST', '/me/imports/sorted', { entries })).fieldIds).toEqual([
+    [nursing],
+    [nursing, data],
+    [data],
+    [nursing],
+    [own, nursing, data],
+  ]);
+});

@@ -21,7 +21,8 @@ export class MemberService {
 
   async create(email: string): Promise<MemberRow> {
     const member = await this.queries.insert(email);
-    if (!member) throw againstRule('email_taken', 'This address already has an account. Sign in.', 'email');
+    if (!member)
+      throw againstRule('email_taken', 'This email address already has an account. Sign in.', 'email');
     return member;
   }
 
