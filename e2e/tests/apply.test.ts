@@ -3,7 +3,17 @@ import { applicationRoutes } from '@rung/shared/applications';
 import { cvRoutes } from '@rung/shared/cvs';
 import { mediaRoutes } from '@rung/shared/media';
 import { vacancyRoutes } from '@rung/shared/vacancies';
-import { chooseFiles, expect, expectAccessible, shown, test, uniqueWord } from '../support';
+import {
+  box,
+  button,
+  chooseFiles,
+  expect,
+  expectAccessible,
+  PASSWORD,
+  shown,
+  test,
+  uniqueWord,
+} from '../support';
 
 const CV = {
   name: 'ada-cv.pdf',
@@ -66,11 +76,44 @@ test('acceptance 5: a second application is blocked as "Already applied"', async
   const { id } = await world.vacancy(await world.member());
   const page = await openAs(member, `/jobs/${id}/apply`);
   await page.getByRole('textbox', { name: 'Cover note' }).fill('From a second device.');
+  // The page is kept from hearing of the first application, so that it really tries a second.
+  await page.route(`**/api/v1/vacancies/${id}`, (route) => route.abort());
   await member.call(applicationRoutes.submit, { body: { vacancyId: id, fieldId: member.fields[0].id } });
+  await submit(page);
+  await expect(shown(page, /Already applied/).first()).toBeVisible();
+  expect((await member.call(applicationRoutes.mine)).items).toHaveLength(1);
 
+  await page.unrouteAll();
   await page.reload();
   await expect(shown(page, /^Already applied$/)).toBeVisible();
   await expect(page.getByRole('button', { name: 'Submit application' })).toHaveCount(0);
+});
+
+test('a newcomer who came for a job is offered it, even after a reload in onboarding', async ({
+  page,
+  world,
+}) => {
+  const job = await world.vacancy(await world.member());
+  await page.goto(`/public/jobs/${job.id}`);
+  await page
+    .getByRole('link', { name: /^Apply/ })
+    .first()
+    .click();
+  await box(page, 'Email').fill(`${uniqueWord()}@example.test`);
+  await box(page, 'Password').fill(PASSWORD);
+  await button(page, 'Create account').click();
+  await box(page, 'Display name').fill('Noor Haddad');
+  await button(page, 'Continue').click();
+
+  await page.reload();
+  await box(page, 'Display name').fill('Noor Haddad');
+  await button(page, 'Continue').click();
+  await box(page, 'Professional fields').fill('Engineering');
+  await button(page, 'Finish').click();
+  await button(page, `Apply for ${job.title}`).click();
+  await expect(shown(page, 'Engineering has no experience or skills yet.')).toBeVisible();
+  await submit(page);
+  await expect(button(page, new RegExp(`^${job.title}, .*Submitted`))).toBeInViewport();
 });
 
 test('an unsent application to a vacancy that closes is refused, and its note kept', async ({

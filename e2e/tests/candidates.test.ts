@@ -37,7 +37,7 @@ for (const [width, options] of [
     const desk = await openAs(admin, `/vacancies/${draft.id}/edit`, options);
     await button(desk, 'Publish').click();
     await desk.getByRole('button', { name: ada.displayName }).click();
-    await expect(shown(desk, 'Met: postgres')).toBeVisible();
+    await expect(shown(desk, 'Met by postgres')).toBeVisible();
     await expectAccessible(desk);
     const notAFit = desk.getByRole('checkbox', { name: 'Not a fit for this vacancy' });
     await notAFit.click();

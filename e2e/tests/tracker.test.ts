@@ -115,10 +115,12 @@ test('one outside job from import to offer', async ({ world, openAs }) => {
   await press(page, 'Move Head Baker');
   await press(page, 'Rejected');
   await press(page, 'Undo');
-  await press(page, /^Head Baker, Café Nord, Submitted/);
-  await press(page, 'Add an interview');
+  await expect(page.getByRole('button', { name: /^Head Baker, Café Nord, Submitted/ })).toBeVisible();
+  await press(page, 'Move Head Baker');
+  await press(page, 'Interview');
   await field(page, 'Starts').fill(inDays(1, '10:00'));
   await press(page, 'Save');
+  await press(page, /^Head Baker, Café Nord, Shortlisted, Interview/);
   await expect(shown(page, 'Scheduled')).toBeVisible();
   await press(page, 'Add an offer');
   await field(page, 'Pay').fill('18.75');

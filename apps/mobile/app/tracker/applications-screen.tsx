@@ -23,6 +23,7 @@ import { TrackerFilters, type Narrowing } from '@/components/tracker/tracker-fil
 import { TrackerTools } from '@/components/tracker/tracker-tools';
 import { useWaiting, WaitingCards } from '@/components/tracker/waiting-cards';
 import { invalidate, useRead } from '@/lib/api';
+import { useApplicationsSent } from '@/lib/jobs';
 import { go, setScreenParams } from '@/lib/navigation';
 import { useWide } from '@/lib/theme';
 import { TRACKER_PATHS } from '@/lib/tracker';
@@ -56,8 +57,8 @@ function sizeOf(tab: Tab, { groups }: OpportunityCounts): number {
   return { applied, saved: groups.saved, archived: applied + groups.saved }[tab];
 }
 
-export default function ApplicationsScreen(link: { tab?: string }): ReactElement {
-  const tab: Tab = link.tab === 'saved' || link.tab === 'archived' ? link.tab : 'applied';
+function Applications({ tab: linkedTab, justSent }: { tab?: string; justSent: boolean }): ReactElement {
+  const tab: Tab = linkedTab === 'saved' || linkedTab === 'archived' ? linkedTab : 'applied';
   const wide = useWide();
   const [typed, setTyped] = useState('');
   const [narrowing, setNarrowing] = useState<Narrowing>({});
@@ -83,13 +84,16 @@ export default function ApplicationsScreen(link: { tab?: string }): ReactElement
       return (
         <EmptyCard
           icon="search-outline"
-          title="No match"
+          title="No jobs match"
           message="Search covers titles, organizations, places, tags and your notes."
           action={{ label: 'Clear the search', onPress: clear }}
         />
       );
     if (size === 0) return waiting.length > 0 ? null : <EmptyCard {...EMPTY[tab]} />;
-    if (tab === 'applied' && !group) return <ApplicationsBoard sizes={counts.groups} filter={filter} />;
+    if (tab === 'applied' && !group)
+      return (
+        <ApplicationsBoard sizes={counts.groups} filter={filter} first={justSent ? 'submitted' : undefined} />
+      );
     const only = tab === 'saved' ? tab : group;
     return (
       <OpportunityGroup
@@ -110,7 +114,16 @@ export default function ApplicationsScreen(link: { tab?: string }): ReactElement
       width="wide"
       onRefresh={() => invalidate(TRACKER_PATHS)}
     >
+      <WaitingCards items={waiting} />
       <NextUpList side="applicant" shown={wide ? 4 : 2} twoColumns={wide} />
+      {totals && totals.offers > 1 && !wide && (
+        <Banner
+          icon="gift"
+          tone="success"
+          message={`You have ${totals.offers} offers.`}
+          action={{ label: 'Compare', onPress: () => go('CompareOffers') }}
+        />
+      )}
       <View className="gap-2">
         <View className={wide ? 'flex-row items-center gap-3' : 'gap-2'}>
           <View className={wide ? 'flex-1' : ''}>
@@ -140,7 +153,6 @@ export default function ApplicationsScreen(link: { tab?: string }): ReactElement
           />
         )}
       </View>
-      <WaitingCards items={waiting} />
       <Loaded read={matches}>{list}</Loaded>
       {tracksNothing && (
         <Banner
@@ -152,4 +164,10 @@ export default function ApplicationsScreen(link: { tab?: string }): ReactElement
       )}
     </Screen>
   );
+}
+
+/** A new application starts the screen afresh, so that no earlier search or scroll hides it. */
+export default function ApplicationsScreen({ tab }: { tab?: string }): ReactElement {
+  const sent = useApplicationsSent();
+  return <Applications key={sent} tab={tab} justSent={sent > 0} />;
 }

@@ -22,13 +22,14 @@ import { formatDayAndTime } from '@/lib/time';
 
 function OfferColumn({ offer, alone }: { offer: ComparedOffer; alone: boolean }): ReactElement {
   const { title, organization, yearly, belowBest, currency, startDate, deadline } = offer;
+  const wide = useWide();
   const figure = formatMoney(yearly, currency);
   const tone = belowBest === 0 ? 'success' : 'accent';
   const facts = {
     Offered: offeredPay(offer),
     Starts: startDate && formatCalendarDate(startDate),
     'Answer by': deadline && formatDayAndTime(deadline),
-    Place: offer.location,
+    Location: offer.location,
     Terms: offer.note,
   };
   return (
@@ -46,11 +47,22 @@ function OfferColumn({ offer, alone }: { offer: ComparedOffer; alone: boolean })
           {title}
         </Text>
       </View>
-      <Text variant="title">{figure}</Text>
-      <ProgressBar label="Against the highest" fraction={yearly / (yearly + belowBest)} tone={tone} />
-      <Text variant="label" tone={belowBest === 0 ? 'success' : 'muted'}>
-        {alone ? 'A year' : belowBest === 0 ? 'Highest' : `${formatMoney(belowBest, currency)} less`}
-      </Text>
+      <View>
+        <Text variant={wide ? 'title' : 'heading'} weight="extrabold">
+          {figure}
+        </Text>
+        <Text variant="small">
+          {offer.period === 'year' || offer.period === 'month' ? 'a year' : 'a year, if full-time'}
+        </Text>
+      </View>
+      {!alone && (
+        <>
+          <ProgressBar label="Against the highest" fraction={yearly / (yearly + belowBest)} tone={tone} />
+          <Text variant="label" tone={belowBest === 0 ? 'success' : 'muted'}>
+            {belowBest === 0 ? 'Highest' : `${formatMoney(belowBest, currency)} less`}
+          </Text>
+        </>
+      )}
       <StatusPill {...offerState(offer)} />
       <Divider />
       {Object.entries(facts).map(([label, value]) => (

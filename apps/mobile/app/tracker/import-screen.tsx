@@ -13,6 +13,7 @@ import { FileRow } from '@/components/kit/fields';
 import { ColumnMapping } from '@/components/tables/column-mapping';
 import { ImportRemarks, ImportSample, StageMapping } from '@/components/tracker/import-preview';
 import { call, useWrite } from '@/lib/api';
+import { askToConfirm } from '@/lib/feedback';
 import { FILE_KINDS, pickDocument, type PickedFile } from '@/lib/files';
 import { go } from '@/lib/navigation';
 import { deviceTimeZone, TRACKER_PATHS } from '@/lib/tracker';
@@ -62,6 +63,18 @@ function Review({
   const run = useWrite(trackerFileRoutes.import, { invalidates: TRACKER_PATHS, onSuccess: onDone });
   const { created = 0, layout } = preview.data ?? {};
   const settled = !layout || isSettled(layout);
+
+  async function confirm(): Promise<void> {
+    const unknown = preview.data?.stages.filter(({ stage }) => !stage) ?? [];
+    const rows = unknown.reduce((sum, stage) => sum + stage.rows, 0);
+    const question = {
+      title: `Leave out ${counted(rows, 'row')}?`,
+      message: `To bring them too, say under Stages what these mean: ${unknown.map(({ name }) => name).join(', ')}.`,
+      confirmLabel: 'Leave them out',
+    };
+    if (rows === 0 || (await askToConfirm(question))) run.send({ query, file });
+  }
+
   return (
     <Screen
       title={TITLE}
@@ -72,7 +85,7 @@ function Review({
           className="flex-1"
           disabled={created === 0 || !settled}
           loading={run.isPending || preview.isFetching}
-          onPress={() => run.send({ query, file })}
+          onPress={confirm}
         />
       }
     >
@@ -83,6 +96,7 @@ function Review({
             {seen.layout && <ColumnMapping layout={seen.layout} choices={choices} onChange={setChoices} />}
             <StageMapping
               stages={seen.stages}
+              chosen={stages}
               onChoose={(name, stage) => setStages({ ...stages, [name]: stage })}
             />
             {settled && <ImportSample preview={seen} />}

@@ -1,18 +1,25 @@
 import { AUDIENCES } from '@rung/shared/profiles';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { switchAudience, useMember } from '@/lib/session';
-import { SegmentedTabs } from '../kit';
+import { ChipRow, ChoiceChip } from '../kit';
 import { AUDIENCE_CHOICES } from './audiences';
 
-const OPTIONS = AUDIENCES.map((value) => ({ value, label: AUDIENCE_CHOICES[value].label }));
-
 export function AudienceSwitch(): ReactElement {
+  const { audience } = useMember();
   return (
-    <SegmentedTabs
-      label="I am here to"
-      options={OPTIONS}
-      value={useMember().audience}
-      onChange={(audience) => void switchAudience(audience)}
-    />
+    <View role="radiogroup" aria-label="I am here to">
+      <ChipRow>
+        {AUDIENCES.map((value) => (
+          <ChoiceChip
+            key={value}
+            role="radio"
+            label={AUDIENCE_CHOICES[value].label}
+            selected={value === audience}
+            onPress={() => void switchAudience(value)}
+          />
+        ))}
+      </ChipRow>
+    </View>
   );
 }

@@ -2,7 +2,6 @@ import { MAX_COVER_NOTE } from '@rung/shared/applications';
 import { counted } from '@rung/shared/core';
 import type { SavedCv } from '@rung/shared/cvs';
 import type { JobDetail } from '@rung/shared/jobs';
-import { appLinks } from '@rung/shared/links';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
@@ -10,11 +9,19 @@ import { Banner, Button, Card, IconRow, Screen } from '@/components/kit';
 import { ChoiceField, FormError, TextField } from '@/components/kit/fields';
 import { toast } from '@/lib/feedback';
 import { useSchemaForm } from '@/lib/forms';
-import { applyDraftKey, applyForm, sendApplication, useUnsentApplication, withItsCv } from '@/lib/jobs';
-import { openPath } from '@/lib/navigation';
+import {
+  applyDraftKey,
+  applyForm,
+  sendApplication,
+  useApplicationsSent,
+  useUnsentApplication,
+  withItsCv,
+} from '@/lib/jobs';
+import { go } from '@/lib/navigation';
 import { useMember } from '@/lib/session';
 import { ApplyObstacle } from './apply-obstacle';
 import { CvField } from './cv-field';
+import { EmptyFieldWarning } from './empty-field-warning';
 import { PreviewSheet } from './preview-sheet';
 import { ScreeningFields } from './screening-fields';
 
@@ -37,7 +44,8 @@ export function ApplyForm({ job, cvs }: { job: JobDetail; cvs: SavedCv[] }): Rea
         ? `Application sent to ${job.organization.name}.`
         : 'Your application will be sent as soon as you are connected.',
     );
-    openPath(appLinks.applications);
+    useApplicationsSent.setState((count) => count + 1);
+    go('Applications');
     return outcome;
   });
 
@@ -68,6 +76,7 @@ export function ApplyForm({ job, cvs }: { job: JobDetail; cvs: SavedCv[] }): Rea
             hint={`${fields.length > 1 && job.match ? `${job.match.fieldName} fits this job best. ` : ''}Only the chosen field's entries are sent.`}
             options={fields.map(({ id, name }) => ({ value: id, label: name }))}
           />
+          <EmptyFieldWarning fieldId={fieldId} hasCv={application.cv !== null} />
           <CvField
             cvs={cvs}
             fieldId={fieldId}

@@ -4,7 +4,7 @@ import { memberRoutes } from '@rung/shared/profiles';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { SnapshotView } from '@/components/applications/snapshot-view';
-import { Avatar, Banner, Divider, Loaded, Prose, SectionHeading, Sheet, Text } from '@/components/kit';
+import { Avatar, Divider, Loaded, Prose, SectionHeading, Sheet, Text } from '@/components/kit';
 import { FileRow } from '@/components/kit/fields';
 import { useRead } from '@/lib/api';
 import type { ReadyApplication } from '@/lib/jobs';
@@ -32,17 +32,7 @@ export function PreviewSheet({ job, values, onClose }: PreviewSheetProps): React
       <Loaded read={profile} skeletonRows={1}>
         {({ fields }) => {
           const entries = fields.find(({ id }) => id === values.fieldId)?.entries ?? [];
-          return (
-            <>
-              <SnapshotView snapshot={snapshotOf(member, fieldName, entries)} />
-              {entries.length === 0 && (
-                <Banner
-                  tone="warning"
-                  message={`${fieldName} has no experience or skills yet. Add some to your profile, or attach a CV.`}
-                />
-              )}
-            </>
-          );
+          return <SnapshotView snapshot={snapshotOf(member, fieldName, entries)} />;
         }}
       </Loaded>
       <Divider />

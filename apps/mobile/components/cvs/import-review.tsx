@@ -95,7 +95,7 @@ export function ImportReviewPage({ review, onChange, onEnd }: ImportReviewProps)
       {(member.fields.length > 1 || canBeCv(review.file)) && (
         <Card>
           {member.fields.length > 1 && (
-            <FieldFrame label="Add to" hint="An application sends one field, so an entry may go in several.">
+            <FieldFrame label="Add to" hint="An entry may go in more than one.">
               <Select
                 label="Add to"
                 options={[BEST_FIT, ...member.fields.map(({ id, name }) => ({ value: id, label: name }))]}

@@ -32,12 +32,13 @@ export function JobCard({ job, onPress, selected, footer }: JobCardProps): React
         .filter(Boolean)
         .join(', ')}
       onPress={onPress ?? (() => go('JobDetail', { vacancyId: id }))}
+      flush
       stripe={tone}
       selected={selected}
       corner={saved !== undefined && <SaveIconButton job={{ id, title, saved }} />}
       footer={footer}
     >
-      <View className="flex-row gap-3">
+      <View className="flex-row gap-3 px-4 pt-3">
         <Avatar name={organization.name} url={organization.logoUrl} shape="square" />
         <View className="flex-1">
           <Text variant="heading" numberOfLines={2} className="pr-8">
@@ -57,7 +58,7 @@ export function JobCard({ job, onPress, selected, footer }: JobCardProps): React
           </View>
         </View>
       </View>
-      <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+      <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1 px-4 pb-2.5 pt-1.5">
         {standing ? (
           <StatusPill label={standing} tone={tone} />
         ) : (

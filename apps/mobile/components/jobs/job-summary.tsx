@@ -43,7 +43,10 @@ export function JobSummary({ job }: { job: Vacancy }): ReactElement {
   return (
     <Card
       stripe={isOpen ? 'accent' : 'muted'}
-      corner={isOpen && <IconButton label="Share this job" icon="share-outline" onPress={share} />}
+      corner={
+        isOpen &&
+        publishedAt !== null && <IconButton label="Share this job" icon="share-outline" onPress={share} />
+      }
     >
       <Pressable
         role="link"

@@ -33,6 +33,14 @@ export function MatchPill({ match }: { match: Match }): ReactElement {
   return <StatusPill label={FIT_LABELS[match.level]} tone={FIT_TONES[match.level]} />;
 }
 
+/** "Met by Senior Civil Engineer", or only "Met" where the entry would repeat what is asked. */
+function describeState({ kind, label, state, evidence }: Criterion): string {
+  const word = CRITERION_STATE_LABELS[state];
+  if (!evidence || evidence.toLowerCase() === label.toLowerCase()) return word;
+  if (kind === 'years') return `${word}: ${evidence}`;
+  return `${word} ${state === 'met' ? 'by' : 'to'} ${evidence}`;
+}
+
 interface MatchCriteriaProps {
   criteria: Criterion[];
   /** Something to do about a criterion, shown beside it. */
@@ -43,7 +51,7 @@ export function MatchCriteria({ criteria, actionFor }: MatchCriteriaProps): Reac
   return (
     <View className="gap-2">
       {criteria.map((criterion, place) => {
-        const { kind, label, state, evidence } = criterion;
+        const { kind, label, state } = criterion;
         const heading = kind !== criteria[place - 1]?.kind && SKILL_HEADINGS[kind];
         return (
           <View key={place} className="gap-1">
@@ -56,9 +64,7 @@ export function MatchCriteria({ criteria, actionFor }: MatchCriteriaProps): Reac
               <Icon name={CRITERION_LOOKS[state].icon} tone={CRITERION_LOOKS[state].tone} />
               <View className="flex-1">
                 <Text variant="strong">{label}</Text>
-                <Text variant="caption">
-                  {[CRITERION_STATE_LABELS[state], evidence].filter(Boolean).join(': ')}
-                </Text>
+                <Text variant="caption">{describeState(criterion)}</Text>
               </View>
               {actionFor?.(criterion)}
             </View>

@@ -1,11 +1,10 @@
 import { type JobPreferences, MAX_PLACES, preferenceChanges } from '@rung/shared/preferences';
-import { commonestCurrency, EMPLOYMENT_TYPE_LABELS } from '@rung/shared/vacancies';
+import { EMPLOYMENT_TYPE_LABELS } from '@rung/shared/vacancies';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { toast } from '@/lib/feedback';
 import { useSchemaForm } from '@/lib/forms';
-import { useJobSearch } from '@/lib/jobs';
-import { useChangePreferences } from '@/lib/preferences';
+import { useChangePreferences, useUsualCurrency } from '@/lib/preferences';
 import { LeastPayFields } from '../jobs/least-pay-fields';
 import { Button, Card, Text } from '../kit';
 import { FormError, MultiChoiceField, optionsFrom, SwitchField, TagsField } from '../kit/fields';
@@ -16,7 +15,7 @@ export function WishesForm({
   saved: JobPreferences;
 }): ReactElement {
   const change = useChangePreferences();
-  const usualCurrency = commonestCurrency(useJobSearch({}).items);
+  const usualCurrency = useUsualCurrency() ?? null;
   const { control, submit, formState } = useSchemaForm(preferenceChanges, {
     defaultValues: { places, remote, types, minPay, currency },
     draftKey: 'job-preferences',

@@ -1,5 +1,6 @@
 import type { MemberProfile } from '@rung/shared/profiles';
 import { useState, type ReactElement } from 'react';
+import { RecentPosts } from '@/components/posts/recent-posts';
 import { FeaturedItems } from '@/components/presence/featured-items';
 import { go } from '@/lib/navigation';
 import { fieldOf, useMemberProfile, useStrength, type ProfileField } from '@/lib/profile';
@@ -36,6 +37,7 @@ function OwnProfile({ profile, field, onChooseField }: ViewProps): ReactElement 
         />
       )}
       <FieldView field={field} />
+      <RecentPosts authorId={profile.id} />
     </>
   );
 }
@@ -60,6 +62,7 @@ function OthersProfile({
         />
       )}
       {field && <FieldView field={field} />}
+      <RecentPosts authorId={profile.id} />
     </>
   );
 }

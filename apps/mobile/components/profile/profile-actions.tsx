@@ -2,6 +2,7 @@ import type { MemberProfile } from '@rung/shared/profiles';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { go } from '@/lib/navigation';
+import { useMember } from '@/lib/session';
 import { MessageButton } from '../chat';
 import { FollowButton } from '../follows/follow-button';
 import { Button } from '../kit';
@@ -9,11 +10,17 @@ import { RecommendationButtons } from '../recommendations/recommendation-buttons
 import { MemberMenuButton } from '../safety/member-menu-button';
 
 export function OwnProfileActions({ fieldId }: { fieldId: string }): ReactElement {
+  const { audience } = useMember();
   const look = { size: 'small', className: 'grow' } as const;
   return (
     <>
       <Button {...look} label="Edit profile" onPress={() => go('ProfileEditor', { fieldId })} />
-      <Button {...look} label="Import a CV" variant="secondary" onPress={() => go('ProfileImport')} />
+      {audience === 'professional' ? (
+        <Button {...look} label="Share" variant="secondary" onPress={() => go('Presence')} />
+      ) : (
+        <Button {...look} label="Import a CV" variant="secondary" onPress={() => go('ProfileImport')} />
+      )}
+
       <Button {...look} label="My CVs" variant="secondary" onPress={() => go('Cvs')} />
     </>
   );

@@ -21,7 +21,7 @@ export function Figures({ figures }: { figures: Figure[] }): ReactElement {
             key={label}
             role="button"
             onPress={onPress}
-            className="min-w-20 flex-1 items-center px-1 py-3 hover:bg-accent/5 active:bg-accent/10"
+            className="min-w-16 flex-1 items-center px-1 py-3 hover:bg-accent/5 active:bg-accent/10"
           >
             <Text variant="title" tone={value ? tone : 'heading'}>
               {value ?? '–'}

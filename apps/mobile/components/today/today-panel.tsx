@@ -6,6 +6,7 @@ import { useMemberProfile } from '@/lib/profile';
 import { useMember } from '@/lib/session';
 import { useToday } from '@/lib/today';
 import { Avatar, ScreenHeading } from '../kit';
+import { TeamInvitations } from '../organizations/team-invitations';
 import { EmployerDay, ProfessionalDay, SeekerDay } from './audience-days';
 import { FirstSteps } from './first-steps';
 
@@ -35,6 +36,7 @@ export function TodayPanel(): ReactElement {
   return (
     <>
       <ScreenHeading eyebrow="Today" title={`Hello, ${displayName}`} action={<CompletionRing />} />
+      {audience === 'employer' && <TeamInvitations />}
       {today && <FirstSteps audience={audience} reached={today.reached} />}
       {today && <Day today={today} />}
     </>

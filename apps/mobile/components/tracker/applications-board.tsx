@@ -15,10 +15,12 @@ import { OpportunityGroup } from './opportunity-group';
 interface ApplicationsBoardProps {
   sizes: OpportunityCounts['groups'];
   filter: OpportunityFilter;
+  /** The group that a phone shows above the others. */
+  first?: OpportunityStatus;
 }
 
 /** Applications by status: stacked on a phone, and when wide a column for each live status and one for outcomes. */
-export function ApplicationsBoard({ sizes, filter }: ApplicationsBoardProps): ReactElement {
+export function ApplicationsBoard({ sizes, filter, first }: ApplicationsBoardProps): ReactElement {
   const wide = useWide();
   const filled = APPLIED_GROUPS.filter((group) => sizes[group] > 0);
   const draw = (group: OpportunityStatus): ReactElement => (
@@ -31,7 +33,8 @@ export function ApplicationsBoard({ sizes, filter }: ApplicationsBoardProps): Re
       layout={wide ? 'column' : 'stack'}
     />
   );
-  if (!wide) return <>{filled.map(draw)}</>;
+  if (!wide)
+    return <>{[...filled].sort((one, other) => Number(other === first) - Number(one === first)).map(draw)}</>;
 
   const outcomes = filled.filter((group) => !isLive(group));
   const columns: OpportunityStatus[][] = [

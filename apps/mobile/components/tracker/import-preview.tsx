@@ -7,26 +7,44 @@ import {
   type TrackerImport,
 } from '@rung/shared/opportunities';
 import type { RowProblem } from '@rung/shared/tables';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Banner, STATUS_TONES, StatusPill, Text } from '@/components/kit';
 import { optionsFrom, Select } from '@/components/kit/fields';
 import { RowProblems } from '@/components/tables/row-problems';
 import { RecordSection } from './record-section';
 
+const FEW_STAGES = 6;
+
 interface StageMappingProps {
   stages: TrackerImport['stages'];
+  /** What the member has said so far. */
+  chosen: Record<string, ImportStage>;
   onChoose: (name: string, stage: ImportStage) => void;
 }
 
-export function StageMapping({ stages, onChoose }: StageMappingProps): ReactElement | null {
+export function StageMapping({ stages, chosen, onChoose }: StageMappingProps): ReactElement | null {
+  const [showsAll, setShowsAll] = useState(stages.length <= FEW_STAGES);
   if (stages.length === 0) return null;
+  const asked = stages.filter(({ name, stage }) => !stage || name in chosen);
+  const known = stages.filter((stage) => !asked.includes(stage));
   return (
-    <RecordSection title="Stages">
+    <RecordSection
+      title="Stages"
+      action={
+        !showsAll &&
+        known.length > 0 && {
+          label: 'Show all',
+          spokenLabel: 'Show all stages',
+          icon: 'chevron-down',
+          onPress: () => setShowsAll(true),
+        }
+      }
+    >
       {stages.some(({ stage }) => !stage) && (
         <Banner tone="warning" message="Say what the marked stages mean, or their rows are skipped." />
       )}
-      {stages.map(({ name, rows, stage }) => (
+      {(showsAll ? [...asked, ...known] : asked).map(({ name, rows, stage }) => (
         <View key={name} className="flex-row items-center gap-3">
           <View className="w-1/3">
             <Text variant="label">{name}</Text>
@@ -38,11 +56,14 @@ export function StageMapping({ stages, onChoose }: StageMappingProps): ReactElem
               options={optionsFrom(IMPORT_STAGE_LABELS)}
               value={stage}
               invalid={!stage}
-              onChange={(chosen) => onChoose(name, chosen)}
+              onChange={(meaning) => onChoose(name, meaning)}
             />
           </View>
         </View>
       ))}
+      {!showsAll && known.length > 0 && (
+        <Text variant="caption">Understood: {known.map(({ name }) => name).join(', ')}</Text>
+      )}
     </RecordSection>
   );
 }

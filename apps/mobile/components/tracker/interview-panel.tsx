@@ -30,11 +30,12 @@ export function InterviewPanel({ interview, actions, children }: InterviewPanelP
   const { id, status, startsAt, minutes, place, note } = interview;
   const ahead = isAhead(interview);
   const callLink = place?.match(/https?:\/\/\S+/)?.[0];
+  const zoneCity = deviceTimeZone().replace(/.*\//, '').replaceAll('_', ' ');
   return (
     <ArrangementPanel
       headline={startsAt ? formatDayAndTime(startsAt) : 'Interview'}
       state={status === 'scheduled' && !ahead ? { label: 'Held', tone: 'muted' } : STATES[status]}
-      facts={[`${minutes} minutes · in your time zone (${deviceTimeZone().replaceAll('_', ' ')})`, place]}
+      facts={[`${minutes} minutes · ${zoneCity} time`, place]}
       note={note}
     >
       {children}

@@ -46,7 +46,8 @@ export function NextUpList({
               <IconRow
                 {...lookOf(item)}
                 label={describeStep(item)}
-                detail={side === 'admin' ? `${item.party} · ${item.title}` : `${item.title} · ${item.party}`}
+                detail={`${item.party} · ${item.title}`}
+                detailLines={2}
                 onPress={() => openPath(item.targetPath)}
               />
               {item.kind === 'invitation' && item.vacancyId ? (

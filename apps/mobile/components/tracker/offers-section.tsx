@@ -9,18 +9,14 @@ import { Button, Text } from '@/components/kit';
 import { useWrite } from '@/lib/api';
 import { askToConfirm } from '@/lib/feedback';
 import { go } from '@/lib/navigation';
-import { SHARED_PATHS, TRACKER_PATHS } from '@/lib/tracker';
+import { SHARED_PATHS } from '@/lib/tracker';
 import { ButtonRow } from './arrangement-panel';
 import { hasLapsed, offeredPay, OfferPanel } from './offer-panel';
-import { OfferSheet } from './offer-sheet';
+import { OwnOfferSheet } from './own-offer-sheet';
 import { adding, RecordSection } from './record-section';
 
 export function OffersSection({ job }: { job: OpportunityDetail }): ReactElement {
   const [sheet, setSheet] = useState<{ offer?: Offer }>();
-  const edited = sheet?.offer;
-  const params = { id: edited?.id ?? job.id };
-  const save = useWrite(edited ? offerRoutes.edit : offerRoutes.add, { invalidates: TRACKER_PATHS });
-  const remove = useWrite(offerRoutes.remove, { invalidates: TRACKER_PATHS });
   const reply = useWrite(offerRoutes.answer, { invalidates: SHARED_PATHS });
 
   async function answer(offer: Offer, choice: OfferAnswer['answer']): Promise<void> {
@@ -89,17 +85,7 @@ export function OffersSection({ job }: { job: OpportunityDetail }): ReactElement
           </OfferPanel>
         );
       })}
-      {sheet && (
-        <OfferSheet
-          title={edited ? 'Edit offer' : 'Add an offer'}
-          offer={edited}
-          advertised={job}
-          draftKey={`offer/${params.id}`}
-          onSave={(body) => save.submit({ params, body })}
-          onDelete={edited && (() => remove.send({ params }))}
-          onClose={() => setSheet(undefined)}
-        />
-      )}
+      {sheet && <OwnOfferSheet job={job} offer={sheet.offer} onClose={() => setSheet(undefined)} />}
     </RecordSection>
   );
 }

@@ -6,29 +6,16 @@ import { Button, Card, Text } from '@/components/kit';
 import { useWrite } from '@/lib/api';
 import { askToConfirm } from '@/lib/feedback';
 import { go } from '@/lib/navigation';
-import {
-  chooseMove,
-  followUpDraft,
-  isWithdrawable,
-  SHARED_PATHS,
-  TRACKER_PATHS,
-  withdraw,
-} from '@/lib/tracker';
+import { followUpDraft, isWithdrawable, SHARED_PATHS, TRACKER_PATHS, withdraw } from '@/lib/tracker';
 import { ButtonRow } from './arrangement-panel';
+import { MoveButton } from './move-button';
 
 /** The page's main actions: what the member may do from where the job stands. */
 export function OpportunityActions({ job }: { job: OpportunityDetail }): ReactElement {
   const { vacancyId, applicationId, employerContactId, status } = job;
   const stepBack = useWrite(shortlistRoutes.stepBack, { invalidates: SHARED_PATHS });
   if (!vacancyId)
-    return (
-      <Button
-        label="Change status"
-        icon="swap-horizontal"
-        className="flex-1"
-        onPress={() => chooseMove(job)}
-      />
-    );
+    return <MoveButton job={job} label="Change status" icon="swap-horizontal" className="flex-1" />;
 
   async function confirmSteppingBack(id: string): Promise<void> {
     const message = `${job.organization} is told, and any interview or offer is called off.`;

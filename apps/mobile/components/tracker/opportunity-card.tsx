@@ -1,4 +1,4 @@
-import type { Opportunity } from '@rung/shared/opportunities';
+import { OPPORTUNITY_STATUS_LABELS, type Opportunity } from '@rung/shared/opportunities';
 import { formatPay } from '@rung/shared/vacancies';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -7,22 +7,25 @@ import { Avatar, Button, Card, Chip, ChipRow, Icon, STATUS_TONES, StatusPill, Te
 import { go } from '@/lib/navigation';
 import { formatDay } from '@/lib/time';
 import {
-  chooseMove,
   describeStep,
+  importedStageOf,
   isWithdrawable,
   standingOf,
   toggleArchived,
   useMarked,
   withdraw,
 } from '@/lib/tracker';
+import { MoveButton } from './move-button';
 import { StarButton } from './star-button';
 import { lookOf } from './step-looks';
 
-/** The one thing most worth doing from the list. */
+const QUIET = { variant: 'ghost', size: 'small', className: '-my-1.5 -mr-3' } as const;
+
+/** The one thing most worth doing from the list, for a job that the member cannot simply move. */
 function quickAction(job: Opportunity): { label: string; onPress: () => unknown } | undefined {
   const { vacancyId, status } = job;
   if (job.archived) return { label: 'Restore', onPress: () => toggleArchived(job) };
-  if (!vacancyId) return { label: 'Move', onPress: () => chooseMove(job) };
+  if (!vacancyId) return undefined;
   if (isWithdrawable(job)) return { label: 'Withdraw', onPress: () => withdraw(job) };
   if (status === 'saved' && job.vacancyStatus === 'open')
     return { label: 'Apply', onPress: () => go('Apply', { vacancyId }) };
@@ -48,7 +51,13 @@ export function OpportunityCard({
   const tone = STATUS_TONES[job.group];
   const standing = standingOf(job);
   const step = next && { ...lookOf(next), text: describeStep(next) };
-  const pay = !step && !narrow && formatPay(job);
+  const facts = [formatPay(job), job.location, job.source].filter(Boolean).join(' · ');
+  const isClosed = job.status === 'saved' && job.vacancyStatus === 'closed';
+  const marks = [...new Set([isClosed ? 'Closed' : undefined, importedStageOf(job), ...tags])].filter(
+    (mark) => mark !== undefined,
+  );
+  // A column's heading already names the status.
+  const showsStatus = !narrow || standing !== OPPORTUNITY_STATUS_LABELS[job.group];
   const action = quickAction(job);
   return (
     <Card
@@ -59,57 +68,58 @@ export function OpportunityCard({
       corner={<StarButton job={job} />}
       footer={
         <>
-          <View className="min-h-8 flex-1 justify-center">
-            <Text variant="small">
+          <View className="min-h-8 flex-1 flex-row flex-wrap content-center items-center gap-x-2">
+            {showsStatus && (
+              <View>
+                <StatusPill label={standing} tone={tone} />
+              </View>
+            )}
+            <Text variant="small" numberOfLines={1} className="shrink">
               {latestDate(job)}
-              {job.vacancyId || narrow ? '' : ` · ${job.source ?? 'Elsewhere'}`}
             </Text>
           </View>
           {job.vacancyId && job.invitedAt ? (
             <DeclineButton vacancyId={job.vacancyId} className="-mx-2 -my-1.5" />
           ) : null}
-          {action && (
-            <Button
-              {...action}
-              spokenLabel={`${action.label} ${title}`}
-              variant="ghost"
-              size="small"
-              className="-my-1.5 -mr-3"
-            />
+          {action && <Button {...QUIET} {...action} spokenLabel={`${action.label} ${title}`} />}
+          {!action && !job.vacancyId && (
+            <MoveButton {...QUIET} job={job} label="Move" spokenLabel={`Move ${title}`} />
           )}
         </>
       }
     >
-      <View className="gap-2 px-4 py-3">
+      <View className="gap-1.5 px-4 py-2.5">
         <View className="flex-row gap-3 pr-8">
           {!narrow && <Avatar name={organization} url={job.logoUrl} shape="square" size={40} />}
           <View className="flex-1">
             <Text variant={narrow ? 'strong' : 'heading'} weight="bold" numberOfLines={2}>
               {title}
             </Text>
-            <Text variant="caption" numberOfLines={1}>
-              {[organization, !narrow && job.location].filter(Boolean).join(' · ')}
+            <Text variant="caption" tone="body" weight="medium" numberOfLines={1}>
+              {organization}
             </Text>
+            {facts && !narrow ? (
+              <Text variant="caption" numberOfLines={1}>
+                {facts}
+              </Text>
+            ) : null}
           </View>
         </View>
-        <ChipRow>
-          <StatusPill label={standing} tone={tone} />
-          {job.status === 'saved' && job.vacancyStatus === 'closed' && (
-            <StatusPill label="Closed" tone="muted" />
-          )}
-          {pay ? <Text variant="label">{pay}</Text> : null}
-          {tags.map((tag) => (
-            <Chip key={tag} label={tag} />
-          ))}
-          {step && (
-            <View className="max-w-full flex-row items-center gap-1.5 py-0.5">
-              <Icon name={step.icon} size={15} tone={step.tone} />
-              <Text variant="label" tone={step.tone} numberOfLines={2} className="shrink">
-                {step.text}
-              </Text>
-            </View>
-          )}
-        </ChipRow>
+        {(step || marks.length > 0) && (
+          <ChipRow>
+            {step && (
+              <View className="max-w-full flex-row items-center gap-1.5">
+                <Icon name={step.icon} size={15} tone={step.tone} />
+                <Text variant="label" tone={step.tone} numberOfLines={2} className="shrink">
+                  {step.text}
+                </Text>
+              </View>
+            )}
+            {marks.map((label) => (
+              <Chip key={label} label={label} />
+            ))}
+          </ChipRow>
+        )}
       </View>
     </Card>
   );

@@ -18,7 +18,7 @@ import { askToConfirm, showActions } from '@/lib/feedback';
 import { openLink } from '@/lib/files';
 import { useSaving } from '@/lib/jobs';
 import { go } from '@/lib/navigation';
-import { describeStep, standingOf, toggleArchived } from '@/lib/tracker';
+import { describeStep, importedStageOf, standingOf, toggleArchived } from '@/lib/tracker';
 import { StarButton } from './star-button';
 import { lookOf } from './step-looks';
 
@@ -30,6 +30,7 @@ export function OpportunityHeader({ job }: { job: OpportunityDetail }): ReactEle
   });
   const saving = useSaving({ id: vacancyId ?? '', title, saved: job.saved });
   const pay = formatPay(job);
+  const importedStage = importedStageOf(job);
   const tone = STATUS_TONES[job.group];
 
   async function confirmDelete(): Promise<void> {
@@ -96,24 +97,26 @@ export function OpportunityHeader({ job }: { job: OpportunityDetail }): ReactEle
           </View>
           <View className="-mr-2 flex-row">
             <StarButton job={job} />
-            <IconButton label="More actions" icon="ellipsis-vertical" onPress={showMenu} />
+            <IconButton label={`More for ${title}`} icon="ellipsis-vertical" onPress={showMenu} />
           </View>
         </>
       }
     >
-      <View className="flex-row gap-3">
-        <Avatar name={organization} url={job.logoUrl} shape="square" size={52} />
-        <View className="flex-1 gap-0.5">
-          <Text variant="title" level={1}>
-            {title}
-          </Text>
-          <Text tone="muted">{[organization, job.location].filter(Boolean).join(' · ')}</Text>
+      <View className="flex-row items-center gap-3">
+        <Avatar name={organization} url={job.logoUrl} shape="square" size={40} />
+        <View className="flex-1">
+          <Text variant="strong">{organization}</Text>
+          {job.location ? <Text variant="caption">{job.location}</Text> : null}
         </View>
       </View>
+      <Text variant="title" level={1}>
+        {title}
+      </Text>
       <ChipRow>
         <StatusPill label={standingOf(job)} tone={tone} />
         {job.archived && <StatusPill label="Archived" tone="muted" icon="archive-outline" />}
-        {job.vacancyStatus === 'closed' && <Chip label="Vacancy closed" tone="muted" />}
+        {job.vacancyStatus === 'closed' && <Chip label="Job closed" tone="muted" />}
+        {importedStage ? <Chip label={importedStage} /> : null}
         {next && <Chip label={describeStep(next)} {...lookOf(next)} />}
         {pay ? <Chip label={pay} icon="cash-outline" /> : null}
         {source ? <Chip label={source} icon="compass-outline" /> : null}

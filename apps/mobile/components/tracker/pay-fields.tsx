@@ -23,7 +23,6 @@ export function PayUnitFields<Values extends FieldValues, Output>({
         control={control}
         name={currency}
         label="Currency"
-        placeholder="USD"
         autoCapitalize="characters"
         maxLength={3}
         className="flex-1"

@@ -8,6 +8,7 @@ import { cvForField, type SavedCv } from '@rung/shared/cvs';
 import type { JobDetail } from '@rung/shared/jobs';
 import type { Question } from '@rung/shared/vacancies';
 import { z } from 'zod';
+import { create } from 'zustand';
 import { isPickedFile, type PickedFile } from '../files';
 import { enqueue, type Outcome } from '../outbox';
 
@@ -37,6 +38,9 @@ export type ReadyApplication = Omit<ApplyValues, 'cv'> & { cv: ChosenCv | null }
 export function withItsCv(values: ApplyValues, cvs: SavedCv[]): ReadyApplication {
   return { ...values, cv: values.cv === 'usual' ? (cvForField(cvs, values.fieldId) ?? null) : values.cv };
 }
+
+/** How many applications have been sent since the app started. */
+export const useApplicationsSent = create(() => 0);
 
 export function sendApplication(
   job: JobDetail,

@@ -1,7 +1,8 @@
 import type { Page } from '@rung/shared/core';
 import { jobRoutes, suggestedJobRoutes, type ListedJob } from '@rung/shared/jobs';
 import { saveRoutes } from '@rung/shared/opportunities';
-import { updateCached } from '../api';
+import { call, queryClient, updateCached } from '../api';
+import { readKey } from '../api/cache';
 import { enqueue, useQueued } from '../outbox';
 
 export type SavableJob = Pick<ListedJob, 'id' | 'title' | 'saved'>;
@@ -18,6 +19,15 @@ function updateCachedJob(id: string, changes: Pick<ListedJob, 'saved'>): void {
   updateCached(jobRoutes.search, changedPage);
   updateCached(suggestedJobRoutes.list, changedPage);
   updateCached(suggestedJobRoutes.similar, changedPage);
+}
+
+/** A job that is saved from a list is read at once, so that it can be opened and applied to offline. */
+function keepForOffline(id: string): void {
+  const input = { params: { id } };
+  void queryClient.prefetchQuery({
+    queryKey: readKey(jobRoutes.detail, input, 'one'),
+    queryFn: () => call(jobRoutes.detail, input),
+  });
 }
 
 /** Whether a job is saved, counting what is still in the outbox. */
@@ -40,7 +50,9 @@ export function useSaving(job: SavableJob): { saved: boolean; toggle: () => Prom
       },
     );
     updateCachedJob(job.id, { saved: !saved });
-    if ((await sending).status === 'refused') updateCachedJob(job.id, { saved });
+    const { status } = await sending;
+    if (status === 'refused') updateCachedJob(job.id, { saved });
+    if (status === 'sent' && !saved) keepForOffline(job.id);
   }
 
   return { saved, toggle };

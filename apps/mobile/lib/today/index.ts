@@ -15,12 +15,13 @@ export function useToday(): Read<Today> {
   return useRead(todayRoutes.summary);
 }
 
-/** How many of the best suggested jobs were published this week. */
-export function useNewMatches(): number | undefined {
+/** How many of the best suggested jobs were published this week: "20+" if all were, and there are more. */
+export function useNewMatches(): number | string | undefined {
   const { data } = useRead(suggestedJobRoutes.list, { query: { limit: TOP_MATCHES } });
-  return data?.items.filter(
+  const count = data?.items.filter(
     ({ publishedAt }) => publishedAt && differenceInDays(new Date(), publishedAt) < RECENT_DAYS,
   ).length;
+  return count === TOP_MATCHES && data?.nextCursor ? `${count}+` : count;
 }
 
 /** "2 / 5": this week's applications against the member's goal. */

@@ -32,25 +32,32 @@ async function succeeds(write: Promise<unknown>, paths = TRACKER_PATHS): Promise
 }
 
 export async function undoLast(id: string): Promise<void> {
-  if (await succeeds(call(opportunityRoutes.undo, { params: { id } }))) toast('Undone');
+  if (await succeeds(call(opportunityRoutes.undo, { params: { id } }))) toast('Undone.');
 }
 
 async function moveTo(id: string, status: OpportunityStatus): Promise<void> {
   if (await succeeds(call(opportunityRoutes.move, { params: { id }, body: { status } })))
-    toast(`Moved to ${OPPORTUNITY_STATUS_LABELS[status]}`, {
+    toast(`Moved to ${OPPORTUNITY_STATUS_LABELS[status]}.`, {
       action: { label: 'Undo', onPress: () => void undoLast(id) },
     });
 }
 
-export function chooseMove({ id, title, status: current }: Opportunity): void {
-  showActions(
-    `Move ${title} to`,
-    OPPORTUNITY_STATUSES.filter((status) => status !== current).map((status) => ({
+export type Arrangement = 'interview' | 'offer';
+
+/** Interviews and offers are records, not statuses, but this menu is where people look for them. */
+export function chooseMove(
+  { id, title, status: current }: Opportunity,
+  onArrange: (kind: Arrangement) => void,
+): void {
+  showActions(`Move ${title} to`, [
+    { label: 'Interview', icon: 'calendar-outline', onPress: () => onArrange('interview') },
+    { label: 'Offer', icon: 'gift-outline', onPress: () => onArrange('offer') },
+    ...OPPORTUNITY_STATUSES.filter((status) => status !== current).map((status) => ({
       label: OPPORTUNITY_STATUS_LABELS[status],
       icon: STATUS_ICONS[status],
       onPress: () => moveTo(id, status),
     })),
-  );
+  ]);
 }
 
 export function isWithdrawable({ applicationId, status }: Opportunity): boolean {

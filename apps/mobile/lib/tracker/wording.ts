@@ -1,5 +1,10 @@
 import { STEPPED_BACK_LABEL } from '@rung/shared/applications';
-import { OPPORTUNITY_STATUS_LABELS, type NextStep, type Opportunity } from '@rung/shared/opportunities';
+import {
+  IMPORT_STAGE_LABELS,
+  OPPORTUNITY_STATUS_LABELS,
+  type NextStep,
+  type Opportunity,
+} from '@rung/shared/opportunities';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatDaysAway, formatUpcoming } from '../time';
 
@@ -7,6 +12,17 @@ import { formatDaysAway, formatUpcoming } from '../time';
 export function standingOf({ steppedBack, status, invitedAt, saved }: Opportunity): string {
   if (steppedBack) return STEPPED_BACK_LABEL;
   return status === 'saved' && invitedAt && !saved ? 'Invited' : OPPORTUNITY_STATUS_LABELS[status];
+}
+
+/** How far an imported job had got, which its status alone does not say. */
+export function importedStageOf({
+  group,
+  importedInterview,
+  importedOffer,
+}: Opportunity): string | undefined {
+  if (group !== 'shortlisted') return undefined;
+  if (importedOffer) return IMPORT_STAGE_LABELS.offered;
+  return importedInterview ? IMPORT_STAGE_LABELS.interviewed : undefined;
 }
 
 export function isOverdue({ kind, at }: NextStep, now = new Date()): boolean {

@@ -118,6 +118,9 @@ export const opportunity = z.object({
   starred: z.boolean(),
   archived: z.boolean(),
   saved: z.boolean(),
+  /** What an imported file said that it had reached, without the times or terms. */
+  importedInterview: z.boolean(),
+  importedOffer: z.boolean(),
   invitedAt: instant.nullable(),
   appliedAt: instant.nullable(),
   movedAt: instant,

@@ -51,7 +51,7 @@ test('a full list refuses another CV, but never an application', async () => {
 test("a career changer's entries are sorted between their fields", async () => {
   const member = await server.member();
   const add = async (name) => (await member.ok('POST', '/me/fields', { name })).id;
-  const [own, nursing, data] = [member.fieldId, await add('Nursing'), await add('Data Analysis')];
+  const [nursing, data] = [member.fieldId, await add('Data Analysis')];
   const entries = [
     { kind: 'experience', title: 'Registered Nurse, Medical ICU' },
     { kind: 'experience', title: 'Quality Improvement Nurse', description: 'Built Tableau dashboards.' },
@@ -64,6 +64,6 @@ test("a career changer's entries are sorted between their fields", async () => {
     [nursing, data],
     [data],
     [nursing],
-    [own, nursing, data],
+    [nursing, data],
   ]);
 });

@@ -1,18 +1,21 @@
 import type { SortedEntry } from '@rung/shared/cvs';
-import { featuresOfName, featuresOfSkill } from '../matching/skill-features';
+import type { Skill } from '../vocabulary/release';
 import { nearness, type Vocabulary } from '../vocabulary/vocabulary';
 
 const LEAST_TITLE_NEARNESS = 0.2;
 
-function kinOf(vocabulary: Vocabulary, { kind, title, description }: SortedEntry): string[] {
-  if (kind === 'skill') return featuresOfName(vocabulary, title).kin;
-  const mentions = vocabulary.mentions.inProse(`${title}\n${description ?? ''}`);
-  return mentions.flatMap(({ skill }) => featuresOfSkill(skill).kin);
+/** General skills, such as languages, say nothing of a field. */
+const isTelling = (skill: Skill | undefined): skill is Skill =>
+  skill !== undefined && skill.sector !== 'general';
+
+function skillsShown(vocabulary: Vocabulary, { title, description = '' }: SortedEntry): Skill[] {
+  const mentions = vocabulary.mentions.inProse(`${title}. ${description}`);
+  return [vocabulary.skills.meantBy(title), ...mentions.map(({ skill }) => skill)].filter(isTelling);
 }
 
 /**
- * For each entry, the ids of the fields that its title is near or whose usual skills it shows.
- * One that speaks for no field in particular, such as a language, goes to all.
+ * For each entry, the ids of the fields that its title is near or whose usual skills it shows; failing that, of
+ * those in its sector; failing that, of all. A qualification counts in any application, so it goes to all.
  */
 export function sortEntries(
   vocabulary: Vocabulary,
@@ -21,15 +24,17 @@ export function sortEntries(
 ): string[][] {
   const homes = fields.map(({ id, name }) => {
     const title = vocabulary.title(name);
-    const kin = [name, ...title.typicalSkills].flatMap((skill) => featuresOfName(vocabulary, skill).kin);
-    return { id, title, kin: new Set(kin) };
+    const skills = [name, ...title.typicalSkills].map((skill) => vocabulary.skills.named(skill));
+    return { id, title, skills: skills.filter(isTelling) };
   });
   return entries.map((entry) => {
-    const [title, kin] = [vocabulary.title(entry.title), kinOf(vocabulary, entry)];
-    const fitting = homes.filter(
-      (home) =>
-        nearness(home.title, title) >= LEAST_TITLE_NEARNESS || kin.some((group) => home.kin.has(group)),
+    const [title, shown] = [vocabulary.title(entry.title), skillsShown(vocabulary, entry)];
+    const share = (skills: Skill[], trait: 'group' | 'sector'): boolean =>
+      skills.some((usual) => shown.some((skill) => skill[trait] === usual[trait]));
+    const near = homes.filter(
+      (home) => nearness(home.title, title) >= LEAST_TITLE_NEARNESS || share(home.skills, 'group'),
     );
-    return (fitting.length > 0 ? fitting : homes).map(({ id }) => id);
+    const fitting = near.length > 0 ? near : homes.filter((home) => share(home.skills, 'sector'));
+    return (fitting.length === 0 || entry.kind === 'qualification' ? homes : fitting).map(({ id }) => id);
   });
 }

@@ -2,6 +2,7 @@ import { publicLinks } from '@rung/shared/links';
 import type { EmploymentType } from '@rung/shared/vacancies';
 import type { OrganizationRow } from '../organizations/organizations.tables';
 import type { VacancyRow } from '../vacancies/vacancies.tables';
+import { countryNamedIn, countryOfCurrency } from './countries';
 import { proseMarkup } from './markup';
 
 const EMPLOYMENT_TYPES: Record<EmploymentType, string> = {
@@ -25,14 +26,23 @@ function baseSalary({ salaryMin, salaryMax, currency, salaryPeriod }: VacancyRow
   };
 }
 
-function whereabouts({ location, remote }: VacancyRow, organization: OrganizationRow): object {
+function whereabouts({ location, remote, currency }: VacancyRow, organization: OrganizationRow): object {
   const place = /^(remote)?$/i.test(location) ? organization.location : location;
+  // Remote work is often paid in another country's money.
+  const country =
+    countryNamedIn(place ?? '') ?? (currency && !remote ? countryOfCurrency(currency) : undefined);
+  const area = country
+    ? { '@type': 'Country', name: country }
+    : { '@type': 'AdministrativeArea', name: place };
   return {
     ...(place && {
-      jobLocation: { '@type': 'Place', address: { '@type': 'PostalAddress', addressLocality: place } },
+      jobLocation: {
+        '@type': 'Place',
+        address: { '@type': 'PostalAddress', addressLocality: place, addressCountry: country },
+      },
     }),
     ...(remote && { jobLocationType: 'TELECOMMUTE' }),
-    ...(remote && place && { applicantLocationRequirements: { '@type': 'AdministrativeArea', name: place } }),
+    ...(remote && place && { applicantLocationRequirements: area }),
   };
 }
 

@@ -81,3 +81,22 @@ test('only open vacancies are shown or listed', async () => {
   }
   expect((await visit('/robots.txt')).text).toContain('Sitemap: https://jobs.example.com/sitemap.xml');
 });
+
+test("a JobPosting's country comes from its location, or else from its currency", async () => {
+  const admin = await server.employer();
+  const cases = [
+    ['Leeds, UK', 'USD', 'GB'],
+    ['Berlin, Germany', 'EUR', 'DE'],
+    ['Austin, TX 78701', null, 'US'],
+    ['42-09 28th Street, N.Y.', null, 'US'],
+    ['Atlanta, Georgia', 'USD', 'US'],
+    ['Zürich', 'CHF', 'CH'],
+    ['Perth, WA', 'AUD', 'AU'],
+    ['Lyon', 'EUR', undefined],
+  ];
+  for (const [location, currency, country] of cases) {
+    const { id } = await admin.publish({ location, currency, remote: false, salaryMin: 50_000 });
+    const { address } = postingIn((await visit(`/public/jobs/${id}`)).text).jobLocation;
+    expect([address.addressLocality, address.addressCountry]).toEqual([location, country]);
+  }
+});

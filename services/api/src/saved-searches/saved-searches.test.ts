@@ -1,13 +1,9 @@
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { MAX_SAVED_SEARCHES } from '@rung/shared/jobs';
 import { addHours } from 'date-fns';
-import { describe, expect, it, onTestFinished } from 'vitest';
-import { Member } from '../../test/client';
-import { TestServer, useServer } from '../../test/test-server';
-import { createServer } from '../create-server';
-import { Settings } from '../platform/settings';
+import { describe, expect, it } from 'vitest';
+import type { Member } from '../../test/client';
+import { lastingServer } from '../../test/lasting-server';
+import { useServer } from '../../test/test-server';
 
 const server = useServer();
 
@@ -74,29 +70,15 @@ describe('saved searches', () => {
   });
 
   it('notify once across restarts', async () => {
-    const DATA_DIR = mkdtempSync(join(tmpdir(), 'rung-alerts-'));
-    const lasting = new TestServer();
-    const start = async () => {
-      await lasting.app?.close();
-      lasting.app = await createServer(new Settings({ DATA_DIR, RATE_LIMITS: 'off' }));
-      await lasting.app.listen(0, '127.0.0.1');
-      lasting.url = await lasting.app.getUrl();
-    };
-    onTestFinished(async () => {
-      await lasting.app.close();
-      rmSync(DATA_DIR, { recursive: true });
-    });
-
-    await start();
+    const lasting = await lastingServer();
     const member = await lasting.member();
     await save(member, { q: 'nurse' });
     await (await lasting.employer()).publish();
-    await start();
+    await lasting.restart();
     await wait(0.5, lasting);
-    await start();
+    await lasting.restart();
     await wait(25, lasting);
 
-    const session = await lasting.visitor.ok('POST', '/auth/signin', member.credentials);
-    expect(await alerts(new Member(lasting.url, member.credentials, session))).toHaveLength(1);
+    expect(await alerts(await lasting.signInAgain(member))).toHaveLength(1);
   });
 });
