@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { Avatar, Card, Chip, STATUS_TONES, StatusPill, Text } from '@/components/kit';
 import { VerifiedMark } from '@/components/organizations/verified-mark';
 import { go } from '@/lib/navigation';
+import { useLargeText } from '@/lib/theme';
 import { formatAgo } from '@/lib/time';
 import { SaveIconButton } from './save-button';
 
@@ -23,6 +24,7 @@ export function JobCard({ job, onPress, selected, footer }: JobCardProps): React
   const { id, title, organization, publishedAt, saved } = job;
   const status = job.myApplication && statusForApplicant(job.myApplication);
   const place = formatPlace(job);
+  const isLarge = useLargeText();
   const pay = formatPay(job);
   const standing = status ? status.label : job.status === 'closed' && 'Closed';
   const tone = status ? STATUS_TONES[status.shownAs] : standing ? 'muted' : 'accent';
@@ -50,8 +52,8 @@ export function JobCard({ job, onPress, selected, footer }: JobCardProps): React
             </Text>
             <VerifiedMark verified={organization.verified} />
           </View>
-          <View className="flex-row items-baseline gap-2">
-            <Text variant="caption" numberOfLines={1} className="flex-1">
+          <View className={isLarge ? '' : 'flex-row items-baseline gap-2'}>
+            <Text variant="caption" numberOfLines={1} className="shrink grow">
               {place}
             </Text>
             {publishedAt ? <Text variant="small">{formatAgo(publishedAt)}</Text> : null}

@@ -3,6 +3,7 @@ import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 import { Text } from '@/components/kit';
 import { NumberField, TextField } from '@/components/kit/fields';
+import { useLargeText } from '@/lib/theme';
 
 interface LeastPayFieldsProps<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
@@ -21,10 +22,16 @@ export function LeastPayFields<Values extends FieldValues, Output>({
   hint,
   ...shared
 }: LeastPayFieldsProps<Values, Output>): ReactElement {
+  const isLarge = useLargeText();
   return (
     <View className="gap-1.5">
-      <View className="flex-row gap-3">
-        <NumberField {...shared} name={amount} label="Minimum pay a year" className="flex-1" />
+      <View className={isLarge ? 'gap-3' : 'flex-row gap-3'}>
+        <NumberField
+          {...shared}
+          name={amount}
+          label="Minimum pay a year"
+          className={isLarge ? '' : 'flex-1'}
+        />
         <TextField
           {...shared}
           name={currency}
@@ -32,7 +39,7 @@ export function LeastPayFields<Values extends FieldValues, Output>({
           placeholder={usualCurrency ?? undefined}
           autoCapitalize="characters"
           maxLength={3}
-          className="w-24"
+          className={isLarge ? '' : 'w-24'}
         />
       </View>
       <Text variant="caption">{hint}</Text>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
+import { useLargeText } from '@/lib/theme';
 import { Card, Text, type TextTone } from '../kit';
 
 export interface Figure {
@@ -13,6 +14,7 @@ export interface Figure {
 
 /** A row of counts, each one tap from what it counts. */
 export function Figures({ figures }: { figures: Figure[] }): ReactElement {
+  const width = useLargeText() ? 'min-w-40' : 'min-w-16';
   return (
     <Card flush>
       <View className="flex-row flex-wrap">
@@ -21,7 +23,7 @@ export function Figures({ figures }: { figures: Figure[] }): ReactElement {
             key={label}
             role="button"
             onPress={onPress}
-            className="min-w-16 flex-1 items-center px-1 py-3 hover:bg-accent/5 active:bg-accent/10"
+            className={`${width} flex-1 items-center px-1 py-3 hover:bg-accent/5 active:bg-accent/10`}
           >
             <Text variant="title" tone={value ? tone : 'heading'}>
               {value ?? '–'}

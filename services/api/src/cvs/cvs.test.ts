@@ -54,7 +54,11 @@ test("a career changer's entries are sorted between their fields", async () => {
   const [nursing, data] = [member.fieldId, await add('Data Analysis')];
   const entries = [
     { kind: 'experience', title: 'Registered Nurse, Medical ICU' },
-    { kind: 'experience', title: 'Quality Improvement Nurse', description: 'Built Tableau dashboards.' },
+    {
+      kind: 'experience',
+      title: 'Quality Improvement Nurse',
+      description: 'Wrote SQL queries for our reports.',
+    },
     { kind: 'skill', title: 'SQL' },
     { kind: 'skill', title: 'Medication Administration' },
     { kind: 'skill', title: 'Spanish' },

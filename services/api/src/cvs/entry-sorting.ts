@@ -14,7 +14,7 @@ function skillsShown(vocabulary: Vocabulary, { title, description = '' }: Sorted
 }
 
 /**
- * For each entry, the ids of the fields that its title is near or whose usual skills it shows; failing that, of
+ * For each entry, the ids of the fields that are near its title or the skills that it shows; failing that, of
  * those in its sector; failing that, of all. A qualification counts in any application, so it goes to all.
  */
 export function sortEntries(
@@ -28,11 +28,14 @@ export function sortEntries(
     return { id, title, skills: skills.filter(isTelling) };
   });
   return entries.map((entry) => {
-    const [title, shown] = [vocabulary.title(entry.title), skillsShown(vocabulary, entry)];
+    const shown = skillsShown(vocabulary, entry);
+    const topics = [entry.title, ...shown.map(({ name }) => name)].map((text) => vocabulary.title(text));
     const share = (skills: Skill[], trait: 'group' | 'sector'): boolean =>
       skills.some((usual) => shown.some((skill) => skill[trait] === usual[trait]));
     const near = homes.filter(
-      (home) => nearness(home.title, title) >= LEAST_TITLE_NEARNESS || share(home.skills, 'group'),
+      (home) =>
+        topics.some((topic) => nearness(home.title, topic) >= LEAST_TITLE_NEARNESS) ||
+        share(home.skills, 'group'),
     );
     const fitting = near.length > 0 ? near : homes.filter((home) => share(home.skills, 'sector'));
     return (fitting.length === 0 || entry.kind === 'qualification' ? homes : fitting).map(({ id }) => id);
