@@ -2,9 +2,7 @@ import { invitationRoutes } from '@rung/shared/invitations';
 import { preferenceRoutes } from '@rung/shared/preferences';
 import { entryRoutes } from '@rung/shared/profiles';
 import { vacancyRoutes } from '@rung/shared/vacancies';
-import { expect, expectAccessible, shown, test, uniqueWord, WIDE } from '../support';
-
-const button = (page, name) => page.getByRole('button', { name, exact: true });
+import { box, button, expect, expectAccessible, shown, test, uniqueWord, WIDE } from '../support';
 
 async function memberWith(world, field, ...skills) {
   const member = await world.member({ fields: [field] });
@@ -58,7 +56,7 @@ for (const [width, options] of [
   });
 }
 
-test('an employer searches, filters, lists and compares candidates', async ({ world, openAs }) => {
+test('an employer searches, filters, lists, compares and invites candidates', async ({ world, openAs }) => {
   const field = uniqueWord();
   const [ada, ben] = [
     await memberWith(world, field, 'Glazing'),
@@ -88,12 +86,36 @@ test('an employer searches, filters, lists and compares candidates', async ({ wo
   await button(page, 'Close').click();
 
   for (const { displayName } of [ada, ben])
-    await page.getByRole('checkbox', { name: `Compare ${displayName}` }).click();
-  await button(page, 'Compare 2').click();
+    await page.getByRole('checkbox', { name: `Select ${displayName}` }).click();
+  await button(page, 'Compare').click();
   await button(page, 'Vacancy: Choose a vacancy').click();
   await page.getByRole('radio', { name: field }).click();
   await expect(page.getByRole('row', { name: /^Kilns/ }).getByRole('cell')).toHaveText([/Missing/, /Met/]);
   await expectAccessible(page);
+
+  await page.goBack();
+  await button(page, 'Invite 2 to apply').click();
+  await button(page, 'Send 2 invitations').click();
+  await expect(shown(page, 'You invited 2 candidates to apply.')).toBeVisible();
+
+  await page.getByRole('tab', { name: 'Saved' }).click();
+  await button(page, /^More for .*Glazing/).click();
+  await shown(page, 'Turn alerts off').click();
+  await expect(shown(page, 'Alerts are off')).toBeVisible();
+  await button(page, /^More for .*Glazing/).click();
+  await shown(page, 'Delete search').click();
+  await button(page, 'Delete').click();
+  await expect(shown(page, 'Save a search, and you are told')).toBeVisible();
+
+  await button(page, /^Potters/).click();
+  await button(page, 'More for Potters').click();
+  await shown(page, 'Rename').click();
+  await box(page, 'Name').fill('Ceramicists');
+  await button(page, 'Save').click();
+  await button(page, 'More for Ceramicists').click();
+  await shown(page, 'Delete list').click();
+  await button(page, 'Delete').click();
+  await expect(shown(page, 'Keep promising people in a list')).toBeVisible();
 });
 
 test('a member declines an invitation in a tap, and chooses who may know that they are looking', async ({

@@ -1,8 +1,16 @@
 import { vacancyRoutes } from '@rung/shared/vacancies';
-import { chooseFiles, expect, expectAccessible, PASSWORD, shown, test, uniqueWord, WIDE } from '../support';
-
-const button = (page, name) => page.getByRole('button', { name, exact: true });
-const box = (page, name) => page.getByRole('textbox', { name, exact: true });
+import {
+  box,
+  button,
+  chooseFiles,
+  expect,
+  expectAccessible,
+  PASSWORD,
+  shown,
+  test,
+  uniqueWord,
+  WIDE,
+} from '../support';
 
 test('acceptance 3: an admin creates a vacancy and publishes it, and a member finds it', async ({
   world,
@@ -69,10 +77,11 @@ test('an invited admin accepts, and can then leave', async ({ world, openAs }) =
 
   const page = await openAs(colleague, `/organizations/${id}`);
   await button(page, 'Accept').click();
+  await expect(page).toHaveURL('/vacancies');
   await button(page, 'Team').click();
   await button(page, `Leave: ${colleague.displayName}`).click();
   await button(page, 'Leave').click();
-  await expect(shown(page, 'Follow this organization')).toBeVisible();
+  await expect(shown(page, 'Start with your organization')).toBeVisible();
 });
 
 test('Apply on a public page leads through sign-up to a Feed that offers the job', async ({

@@ -1,5 +1,6 @@
 import { snapshotOf } from '@rung/shared/applications';
 import type { Candidate } from '@rung/shared/candidates';
+import type { MemberProfile } from '@rung/shared/profiles';
 import { EMPLOYMENT_TYPE_LABELS } from '@rung/shared/vacancies';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -12,7 +13,7 @@ import { MatchCriteria } from '@/components/matching/match-parts';
 import { Avatar, Card, Loaded, Screen, Text } from '@/components/kit';
 import { isFinal } from '@/lib/api';
 import { useCandidate, useCandidateProfile, type CandidateLink, type Yardstick } from '@/lib/candidates';
-import { useNameMask, useShownPerson } from '@/lib/hiring/hidden-names';
+import { useShownPerson, useShownProfile } from '@/lib/hiring/hidden-names';
 
 function describeWants({ wants }: Candidate): string {
   if (!wants) return '';
@@ -46,35 +47,33 @@ function Summary({ candidate, ...yardstick }: Yardstick & { candidate: Candidate
   );
 }
 
-function Field({
-  candidate: { userId, fieldId, fieldName, member },
-}: {
-  candidate: Candidate;
-}): ReactElement {
-  const read = useCandidateProfile(userId);
-  const mask = useNameMask(member);
+function Field({ candidate, profile }: { candidate: Candidate; profile: MemberProfile }): ReactElement {
+  const { fieldId, fieldName, member } = candidate;
+  const entries = profile.fields.find(({ id }) => id === fieldId)?.entries ?? [];
+  const details = {
+    headline: '',
+    location: null,
+    links: [],
+    phone: null,
+    contactEmail: null,
+    summary: profile.summary,
+  };
+  const snapshot = useShownProfile(member, snapshotOf(details, fieldName, entries));
   return (
-    <Loaded read={read} skeletonRows={1}>
-      {({ fields, summary }) => {
-        const entries = fields.find(({ id }) => id === fieldId)?.entries ?? [];
-        const details = {
-          headline: '',
-          location: null,
-          links: [],
-          phone: null,
-          contactEmail: null,
-          summary: summary && mask(summary),
-        };
-        return (
-          <Card>
-            <Text variant="heading" level={2}>
-              {fieldName}
-            </Text>
-            <SnapshotView snapshot={snapshotOf(details, fieldName, entries)} />
-            {entries.length === 0 && <Text tone="muted">They have added nothing to this field yet.</Text>}
-          </Card>
-        );
-      }}
+    <Card>
+      <Text variant="heading" level={2}>
+        {fieldName}
+      </Text>
+      <SnapshotView snapshot={snapshot} />
+      {entries.length === 0 && <Text tone="muted">They have added nothing to this field yet.</Text>}
+    </Card>
+  );
+}
+
+function Experience({ candidate }: { candidate: Candidate }): ReactElement {
+  return (
+    <Loaded read={useCandidateProfile(candidate.userId)} skeletonRows={1}>
+      {(profile) => <Field candidate={candidate} profile={profile} />}
     </Loaded>
   );
 }
@@ -103,8 +102,8 @@ export default function CandidateScreen(link: CandidateLink): ReactElement {
               </Card>
             )}
             <CandidateHistory candidate={candidate} />
-            <Field candidate={candidate} />
-            <CandidateNotes orgId={orgId} userId={candidate.userId} />
+            <Experience candidate={candidate} />
+            <CandidateNotes orgId={orgId} member={candidate.member} />
           </>
         )}
       </Loaded>

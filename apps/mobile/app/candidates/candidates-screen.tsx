@@ -1,13 +1,15 @@
-import { type Candidate, MAX_COMPARED } from '@rung/shared/candidates';
+import type { Candidate } from '@rung/shared/candidates';
+import { INVITATIONS_PER_DAY } from '@rung/shared/invitations';
 import { jobRoutes } from '@rung/shared/jobs';
 import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Desk } from '@/components/candidates/candidate-rows';
+import { ChosenActions } from '@/components/candidates/chosen-actions';
 import { ListPane } from '@/components/candidates/list-pane';
 import { MatchesPane } from '@/components/candidates/matches-pane';
 import { SavedPane } from '@/components/candidates/saved-pane';
 import { SearchPane } from '@/components/candidates/search-pane';
-import { Button, ListDetail, Screen, SegmentedTabs, Text } from '@/components/kit';
+import { ListDetail, Screen, SegmentedTabs, Text } from '@/components/kit';
 import { AsOrganization } from '@/components/organizations/as-organization';
 import { OrganizationSwitcher } from '@/components/organizations/organization-switcher';
 import { useRead } from '@/lib/api';
@@ -47,7 +49,7 @@ function CandidateDesk({
   const wide = useWide();
   const saved = useSavedCandidateSearch(searchId).data;
   const [opened, setOpened] = useState<CandidateLink>();
-  const [compared, setCompared] = useState<CandidateLink[]>([]);
+  const [chosen, setChosen] = useState<{ candidate: Candidate; against: Yardstick }[]>([]);
   const view = searchId
     ? 'search'
     : listId
@@ -60,28 +62,31 @@ function CandidateDesk({
     setOpened(undefined);
   }
 
-  function toggleCompared({ userId, fieldId }: Candidate, yardstick: Yardstick): void {
-    const others = compared.filter((link) => link.userId !== userId);
-    if (others.length < compared.length) setCompared(others);
-    else if (compared.length < MAX_COMPARED) setCompared([...compared, { ...yardstick, userId, fieldId }]);
-    else toast(`You can compare ${MAX_COMPARED} candidates at a time.`);
-  }
-
-  function compare(): void {
-    const people = compared.map(({ userId, fieldId }) => `${userId}.${fieldId}`).join();
-    go('CompareCandidates', { orgId, people, vacancyId: compared.find((link) => link.vacancyId)?.vacancyId });
+  function toggleChosen(candidate: Candidate, against: Yardstick): void {
+    const others = chosen.filter((other) => other.candidate.userId !== candidate.userId);
+    if (others.length < chosen.length) setChosen(others);
+    else if (chosen.length < INVITATIONS_PER_DAY) setChosen([...chosen, { candidate, against }]);
+    else toast(`You can select ${INVITATIONS_PER_DAY} candidates at a time.`);
   }
 
   const desk: Desk = {
     orgId,
     openedId: wide ? opened?.userId : undefined,
-    comparedIds: compared.map(({ userId }) => userId),
+    chosenIds: chosen.map(({ candidate }) => candidate.userId),
     open: (link) => (wide ? setOpened(link) : go('Candidate', link)),
-    toggleCompared,
+    toggleChosen,
   };
 
+  const actions = chosen.length > 0 && (
+    <ChosenActions
+      candidates={chosen.map(({ candidate }) => candidate)}
+      orgId={orgId}
+      vacancyId={chosen.findLast(({ against }) => against.vacancyId)?.against.vacancyId}
+      onClear={() => setChosen([])}
+    />
+  );
   const list = (
-    <>
+    <Screen scroll={false} footer={actions}>
       <View className="gap-2 px-4 pt-3">
         <View className="flex-row items-center justify-between gap-3">
           <Text variant="title" level={1}>
@@ -102,19 +107,7 @@ function CandidateDesk({
       {view === 'search' && <SearchPane key={saved?.id} desk={desk} initial={saved?.criteria} />}
       {view === 'saved' && listId && <ListPane desk={desk} listId={listId} onLeave={() => show({ view })} />}
       {view === 'saved' && !listId && <SavedPane orgId={orgId} onOpen={show} />}
-      {compared.length > 0 && (
-        <View className="flex-row gap-2 border-t border-line bg-card px-4 py-2">
-          <Button label="Clear" variant="secondary" size="small" onPress={() => setCompared([])} />
-          <Button
-            label={compared.length > 1 ? `Compare ${compared.length}` : 'Pick another to compare'}
-            size="small"
-            className="flex-1"
-            disabled={compared.length < 2}
-            onPress={compare}
-          />
-        </View>
-      )}
-    </>
+    </Screen>
   );
 
   return (
@@ -125,7 +118,8 @@ function CandidateDesk({
         placeholder={{
           icon: 'person-outline',
           title: 'Choose a candidate',
-          message: "Why they match, their experience and your team's notes appear here.",
+          message:
+            "Why they match, their experience and your team's notes will appear here. Tick several to invite or compare them.",
         }}
       />
     </Screen>

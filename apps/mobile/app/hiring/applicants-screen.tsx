@@ -1,10 +1,12 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ApplicantListPane } from '@/components/hiring/applicant-list-pane';
 import { DecisionsReportSheet } from '@/components/hiring/decisions-report';
 import { ReviewPane } from '@/components/hiring/review-pane';
-import { ListDetail } from '@/components/kit';
+import { ListDetail, Loaded, Screen } from '@/components/kit';
+import { isFinal } from '@/lib/api';
 import { useApplicants, type ApplicantView } from '@/lib/hiring';
-import { useSendDecisionOnLeaving } from '@/lib/hiring/decisions';
+import { stageOf, useSendDecisionOnLeaving } from '@/lib/hiring/decisions';
+import { useJob } from '@/lib/jobs';
 import { go, setScreenParams } from '@/lib/navigation';
 import { useWide } from '@/lib/theme';
 
@@ -13,39 +15,47 @@ type ApplicantsProps = ApplicantView & { vacancyId: string; applicationId?: stri
 export default function ApplicantsScreen({
   vacancyId,
   applicationId,
-  ...linked
+  ...view
 }: ApplicantsProps): ReactElement {
-  const [view, setView] = useState<ApplicantView>(linked);
+  const job = useJob(vacancyId);
   const list = useApplicants(vacancyId, view);
   const wide = useWide();
   useSendDecisionOnLeaving();
 
+  // The view lives in the address, so that a reload or a link keeps it.
+  const changeView = (next: ApplicantView): void =>
+    setScreenParams({ ...Object.fromEntries(Object.keys(view).map((name) => [name, undefined])), ...next });
   const open = (id: string): void =>
     wide ? setScreenParams({ applicationId: id }) : go('Review', { ...view, vacancyId, applicationId: id });
-  const first = list.items[0];
+  const first = list.items.find(({ status }) => stageOf(status) === 'undecided') ?? list.items[0];
 
   return (
-    <>
-      <ListDetail
-        list={
-          <ApplicantListPane
-            vacancyId={vacancyId}
-            list={list}
-            view={view}
-            onView={setView}
-            openId={wide ? applicationId : undefined}
-            onOpen={open}
+    <Screen scroll={!job.data || isFinal(job.error)}>
+      <Loaded read={job}>
+        {(vacancy) => (
+          <ListDetail
+            list={
+              <ApplicantListPane
+                vacancy={vacancy}
+                list={list}
+                view={view}
+                onView={changeView}
+                openId={wide ? applicationId : undefined}
+                onOpen={open}
+              />
+            }
+            detail={applicationId && <ReviewPane id={applicationId} list={list} view={view} />}
+            placeholder={{
+              icon: 'reader-outline',
+              title: 'Review one after another',
+              message:
+                'Each decision opens the next applicant. Opening an application tells its applicant that it was viewed.',
+              action: first && { label: 'Start reviewing', onPress: () => open(first.id) },
+            }}
           />
-        }
-        detail={applicationId && <ReviewPane id={applicationId} list={list} view={view} />}
-        placeholder={{
-          icon: 'reader-outline',
-          title: 'Review one after another',
-          message: 'Opening an application tells its applicant that it was viewed.',
-          action: first && { label: 'Start reviewing', onPress: () => open(first.id) },
-        }}
-      />
+        )}
+      </Loaded>
       <DecisionsReportSheet />
-    </>
+    </Screen>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Button, Screen } from '@/components/kit';
 import { FirstHireSteps } from '@/components/organizations/first-hire-steps';
 import { OrganizationFields, useOrganizationForm } from '@/components/organizations/organization-fields';
+import { TeamInvitations } from '@/components/organizations/team-invitations';
 import { goInstead } from '@/lib/navigation';
 import { switchOrganization, useOrganizationWrite } from '@/lib/organizations';
 import { useMember } from '@/lib/session';
@@ -28,6 +29,7 @@ export default function NewOrganizationScreen(): ReactElement {
         />
       }
     >
+      <TeamInvitations />
       <FirstHireSteps current="Organization" />
       <OrganizationFields control={control} />
     </Screen>

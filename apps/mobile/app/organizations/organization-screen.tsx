@@ -5,7 +5,6 @@ import { Loaded, PagedList, Screen, SectionHeading } from '@/components/kit';
 import { OrganizationHeader } from '@/components/organizations/organization-header';
 import { TeamInvitations } from '@/components/organizations/team-invitations';
 import { VerificationNudge } from '@/components/organizations/verification-nudge';
-import { ReportButton } from '@/components/safety/report-button';
 import { useJobSearch } from '@/lib/jobs';
 import { go } from '@/lib/navigation';
 import { switchOrganization, useOrganization } from '@/lib/organizations';
@@ -28,7 +27,6 @@ function OrganizationWithJobs({ organization }: { organization: OrganizationPage
           <TeamInvitations orgId={orgId} />
           <OrganizationHeader organization={organization} isAdmin={isAdmin} />
           {isAdmin && !verified && <VerificationNudge orgId={orgId} />}
-          {!isAdmin && <ReportButton targetType="organization" targetId={orgId} />}
           <SectionHeading title="Open vacancies" />
         </>
       }
@@ -36,7 +34,7 @@ function OrganizationWithJobs({ organization }: { organization: OrganizationPage
         icon: 'briefcase-outline',
         title: 'No open vacancies',
         message: isAdmin
-          ? 'What you publish shows here.'
+          ? 'What you publish will appear here.'
           : 'Follow this organization to see its news in your Feed.',
         action: isAdmin ? { label: 'Write a vacancy', onPress: writeVacancy } : undefined,
       }}

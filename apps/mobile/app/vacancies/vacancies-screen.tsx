@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { HiringOverviewPanel } from '@/components/hiring/hiring-overview';
 import {
   Button,
+  CONTENT_WIDTHS,
   IconButton,
   PagedList,
   Screen,
@@ -19,6 +20,7 @@ import { LiveSearchBox } from '@/components/search/live-search-box';
 import { OwnVacancyCard } from '@/components/vacancies/own-vacancy-card';
 import { showActions } from '@/lib/feedback';
 import { go, setScreenParams } from '@/lib/navigation';
+import { useWide } from '@/lib/theme';
 import { useOwnVacancies } from '@/lib/vacancies';
 
 const TITLE = 'My Vacancies';
@@ -46,7 +48,7 @@ const EMPTY: Record<VacancyStatus | 'search', EmptyCardProps> = {
   },
   search: {
     icon: 'search-outline',
-    title: 'None of these match',
+    title: 'No vacancies match',
     message: 'Try fewer words, or another tab.',
   },
 };
@@ -55,7 +57,7 @@ function showOrganizationMenu({ id: orgId, name }: Organization): void {
   showActions(name, [
     { label: 'Organization page', icon: 'business-outline', onPress: () => go('Organization', { orgId }) },
     { label: 'Edit organization', icon: 'create-outline', onPress: () => go('EditOrganization', { orgId }) },
-    { label: 'Team', icon: 'people-outline', onPress: () => go('Team', { orgId }) },
+    { label: 'Import vacancies', icon: 'cloud-upload-outline', onPress: () => go('ImportVacancies') },
   ]);
 }
 
@@ -69,6 +71,8 @@ function VacancyList({
   const [q, setQ] = useState('');
   const list = useOwnVacancies({ orgId: organization.id, status, q });
   const counts = list.firstPage?.counts;
+  const wide = useWide();
+  const overview = <HiringOverviewPanel orgId={organization.id} />;
   const header = (
     <>
       <ScreenHeading
@@ -81,21 +85,21 @@ function VacancyList({
       <View className="flex-row items-center">
         <OrganizationSwitcher />
         <IconButton
-          label="Organization page and team"
-          icon="settings-outline"
+          label={`More for ${organization.name}`}
+          icon="ellipsis-horizontal"
           onPress={() => showOrganizationMenu(organization)}
         />
         <Button
-          label="Import"
-          icon="cloud-upload-outline"
+          label="Team"
+          icon="people-outline"
           variant="ghost"
           size="small"
           className="ml-auto"
-          onPress={() => go('ImportVacancies')}
+          onPress={() => go('Team', { orgId: organization.id })}
         />
       </View>
       <TeamInvitations />
-      <HiringOverviewPanel orgId={organization.id} />
+      {!wide && overview}
       <SegmentedTabs
         label="Status"
         options={TABS.map((value) => ({
@@ -110,15 +114,22 @@ function VacancyList({
     </>
   );
   return (
-    <Screen scroll={false}>
-      <PagedList
-        list={list}
-        keyOf={({ id }) => id}
-        renderItem={(vacancy) => <OwnVacancyCard vacancy={vacancy} />}
-        header={header}
-        empty={EMPTY[q ? 'search' : status]}
-      />
-    </Screen>
+    <View className="w-full flex-1 flex-row self-center" style={{ maxWidth: CONTENT_WIDTHS.wide }}>
+      <Screen scroll={false}>
+        <PagedList
+          list={list}
+          keyOf={({ id }) => id}
+          renderItem={(vacancy) => <OwnVacancyCard vacancy={vacancy} />}
+          header={header}
+          empty={EMPTY[q ? 'search' : status]}
+        />
+      </Screen>
+      {wide && (
+        <View className="w-[38%]">
+          <Screen>{overview}</Screen>
+        </View>
+      )}
+    </View>
   );
 }
 

@@ -4,8 +4,9 @@ import { useState, type ReactElement } from 'react';
 import { toastFailure } from '@/lib/api';
 import { useFitVerdict, type Yardstick } from '@/lib/candidates';
 import { toast } from '@/lib/feedback';
+import { useNamesHidden } from '@/lib/hiring/hidden-names';
 import { openPath } from '@/lib/navigation';
-import { MessageButton } from '../chat';
+import { writeTo } from '../hiring/write-to';
 import { Button, ChipRow, ChoiceChip } from '../kit';
 import { standingWith } from './candidate-marks';
 import { InviteSheet } from './invite-sheet';
@@ -21,7 +22,12 @@ export function ContactActions({ candidate, orgId, vacancyId }: ActionProps): Re
   );
   return (
     <>
-      <MessageButton userId={candidate.userId} size="regular" />
+      <Button
+        label="Message"
+        icon="chatbubble-outline"
+        variant="secondary"
+        onPress={() => writeTo(candidate.userId)}
+      />
       {application ? (
         <Button
           label="View application"
@@ -39,7 +45,7 @@ export function ContactActions({ candidate, orgId, vacancyId }: ActionProps): Re
       )}
       {inviting && (
         <InviteSheet
-          candidate={candidate}
+          candidates={[candidate]}
           orgId={orgId}
           vacancyId={vacancyId}
           onClose={() => setInviting(false)}
@@ -70,6 +76,7 @@ function NotAFitChip({ candidate, vacancyId }: { candidate: Candidate; vacancyId
 
 export function SortingActions({ candidate, orgId, vacancyId }: ActionProps): ReactElement {
   const [listing, setListing] = useState(false);
+  const hidden = useNamesHidden();
   const lists = candidate.listIds.length;
   return (
     <ChipRow>
@@ -79,11 +86,13 @@ export function SortingActions({ candidate, orgId, vacancyId }: ActionProps): Re
         onPress={() => setListing(true)}
       />
       {vacancyId && <NotAFitChip candidate={candidate} vacancyId={vacancyId} />}
-      <ChoiceChip
-        label="Profile"
-        spokenLabel="Profile in full"
-        onPress={() => openPath(appLinks.member(candidate.userId))}
-      />
+      {!hidden && (
+        <ChoiceChip
+          label="Profile"
+          spokenLabel="Profile in full"
+          onPress={() => openPath(appLinks.member(candidate.userId))}
+        />
+      )}
       {listing && <AddToListSheet orgId={orgId} candidate={candidate} onClose={() => setListing(false)} />}
     </ChipRow>
   );

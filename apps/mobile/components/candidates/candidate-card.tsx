@@ -1,10 +1,12 @@
 import type { Candidate } from '@rung/shared/candidates';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { useShownPerson } from '@/lib/hiring/hidden-names';
-import { Avatar, Card, Chip, ChipRow, Icon, Text } from '../kit';
-import { CandidateMarks, describeCandidate } from './candidate-marks';
+import { ReasonChips, reasonsFrom } from '../hiring/reason-chips';
+import { SelectBox } from '../hiring/select-box';
+import { Avatar, Card, Text } from '../kit';
 import { CRITERION_LOOKS } from '../matching/match-parts';
+import { CandidateMarks, describeCandidate } from './candidate-marks';
 
 const REASONS_SHOWN = 4;
 
@@ -12,49 +14,37 @@ interface CandidateCardProps {
   candidate: Candidate;
   vacancyId?: string;
   selected: boolean;
-  compared: boolean;
+  chosen: boolean;
   onPress: () => void;
-  onCompare: () => void;
+  onChoose: () => void;
 }
 
 export function CandidateCard({
   candidate,
   vacancyId,
   selected,
-  compared,
+  chosen,
   onPress,
-  onCompare,
+  onChoose,
 }: CandidateCardProps): ReactElement {
   const { displayName, photoUrl, headline } = useShownPerson(candidate.member);
   const { criteria } = candidate.match;
   const reasons = vacancyId
-    ? criteria.map(({ label, state }) => ({ label, ...CRITERION_LOOKS[state] }))
+    ? reasonsFrom(criteria)
     : [...new Set([...criteria.flatMap(({ evidence }) => evidence ?? []), ...candidate.skills])].map(
         (label) => ({
           label,
           ...(criteria.some(({ evidence }) => evidence === label) && CRITERION_LOOKS.met),
         }),
       );
-  const checkbox = (
-    <Pressable
-      role="checkbox"
-      aria-label={`Compare ${displayName}`}
-      aria-checked={compared}
-      onPress={onCompare}
-      className="min-h-11 min-w-11 items-center justify-center rounded-md px-1 hover:bg-accent/10 active:bg-accent/20"
-    >
-      <Icon name={compared ? 'checkbox' : 'square-outline'} size={20} tone={compared ? 'accent' : 'input'} />
-      <Text variant="small">Compare</Text>
-    </Pressable>
-  );
   return (
     <Card
       label={`${displayName}, ${describeCandidate(candidate)}`}
       onPress={onPress}
       selected={selected}
-      corner={checkbox}
+      corner={<SelectBox who={displayName} chosen={chosen} onToggle={onChoose} />}
     >
-      <View className="flex-row items-center gap-3 pr-14">
+      <View className="flex-row items-center gap-3 pr-8">
         <Avatar name={displayName} url={photoUrl} />
         <View className="flex-1">
           <Text variant="heading" numberOfLines={1}>
@@ -71,14 +61,7 @@ export function CandidateCard({
         </View>
       </View>
       <CandidateMarks candidate={candidate} vacancyId={vacancyId} />
-      {reasons.length > 0 && (
-        <ChipRow>
-          {reasons.slice(0, REASONS_SHOWN).map((reason, place) => (
-            <Chip key={place} {...reason} />
-          ))}
-          {reasons.length > REASONS_SHOWN && <Text variant="small">+{reasons.length - REASONS_SHOWN}</Text>}
-        </ChipRow>
-      )}
+      <ReasonChips reasons={reasons} most={REASONS_SHOWN} />
     </Card>
   );
 }

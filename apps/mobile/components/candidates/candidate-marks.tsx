@@ -42,6 +42,9 @@ export function CandidateMarks({
     vacancyId && <MatchPill key="match" match={candidate.match} />,
     candidate.isNew && <StatusPill key="new" label="New" tone="accent" />,
     candidate.openToWork && <StatusPill key="open" label="Open to work" tone="success" icon="sunny" />,
+    ...candidate.unmetWishes.map((wish) => (
+      <StatusPill key={wish} label={wish} tone="warning" icon="alert-circle-outline" />
+    )),
     standing && <InvitationPill key="standing" status={standing} />,
     standing !== 'accepted' && candidate.applications.length > 0 && (
       <StatusPill key="past" label="Past applicant" tone="info" />

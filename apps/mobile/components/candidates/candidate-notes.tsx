@@ -1,15 +1,19 @@
 import { candidateNoteInput, MAX_CANDIDATE_NOTE_LENGTH } from '@rung/shared/candidates';
+import type { MemberSummary } from '@rung/shared/profiles';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useCandidateNotes, useNoteWrite } from '@/lib/candidates';
 import { askToConfirm } from '@/lib/feedback';
 import { useSchemaForm } from '@/lib/forms';
+import { useNameMask } from '@/lib/hiring/hidden-names';
 import { useMember } from '@/lib/session';
 import { formatAgo } from '@/lib/time';
 import { Button, Card, ErrorCard, IconButton, Text } from '../kit';
 import { FormError, TextField } from '../kit/fields';
 
-export function CandidateNotes({ orgId, userId }: { orgId: string; userId: string }): ReactElement {
+export function CandidateNotes({ orgId, member }: { orgId: string; member: MemberSummary }): ReactElement {
+  const userId = member.id;
+  const mask = useNameMask(member);
   const me = useMember();
   const notes = useCandidateNotes(orgId, userId);
   const add = useNoteWrite('add', orgId);
@@ -37,7 +41,7 @@ export function CandidateNotes({ orgId, userId }: { orgId: string; userId: strin
       {notes.items.map(({ id, authorId, authorName, text, createdAt }) => (
         <View key={id} className="flex-row items-start rounded-md bg-field py-2 pl-3">
           <View className="flex-1 pr-3">
-            <Text selectable>{text}</Text>
+            <Text selectable>{mask(text)}</Text>
             <Text variant="small">
               {authorName} · {formatAgo(createdAt)}
             </Text>

@@ -6,13 +6,13 @@ import type { CandidateLink, Yardstick } from '@/lib/candidates';
 import { PagedList, type EmptyCardProps } from '../kit';
 import { CandidateCard } from './candidate-card';
 
-/** What the panes of the Candidates screen share: who is open beside the list, and who is picked to compare. */
+/** What the panes of the Candidates screen share: who is open beside the list, and who is ticked. */
 export interface Desk {
   orgId: string;
   openedId: string | undefined;
-  comparedIds: string[];
+  chosenIds: string[];
   open: (link: CandidateLink) => void;
-  toggleCompared: (candidate: Candidate, yardstick: Yardstick) => void;
+  toggleChosen: (candidate: Candidate, yardstick: Yardstick) => void;
 }
 
 interface CandidateRowsProps extends Omit<Yardstick, 'orgId'> {
@@ -34,9 +34,9 @@ export function CandidateRows({ desk, list, header, empty, ...against }: Candida
           candidate={candidate}
           vacancyId={against.vacancyId}
           selected={candidate.userId === desk.openedId}
-          compared={desk.comparedIds.includes(candidate.userId)}
+          chosen={desk.chosenIds.includes(candidate.userId)}
           onPress={() => desk.open({ ...yardstick, userId: candidate.userId, fieldId: candidate.fieldId })}
-          onCompare={() => desk.toggleCompared(candidate, yardstick)}
+          onChoose={() => desk.toggleChosen(candidate, yardstick)}
         />
       )}
       offlineTitle="Connect to search"

@@ -48,7 +48,7 @@ export function ListPane({
         list={candidates}
         empty={{
           icon: 'bookmark-outline',
-          title: 'Nobody is on this list',
+          title: 'No candidates on this list yet',
           message: 'Open a candidate from Matches or Search, and choose Add to list.',
         }}
       />

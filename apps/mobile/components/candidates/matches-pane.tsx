@@ -15,9 +15,9 @@ type Shelf = 'open' | 'invited' | 'aside';
 const EMPTY: Record<Exclude<Shelf, 'invited'> | 'all', EmptyCardProps> = {
   all: {
     icon: 'people-outline',
-    title: 'Nobody matches yet',
+    title: 'No matches yet',
     message:
-      'Members appear here as they join. A plainer title or a few must-have skills can widen the search.',
+      'Members will appear here as they join. A plainer title or a few must-have skills can widen the search.',
   },
   open: {
     icon: 'sunny-outline',
@@ -93,16 +93,21 @@ export function MatchesPane({ desk, vacancyId, onChoose }: MatchesPaneProps): Re
   return (
     <>
       <View className="gap-1 px-4 pt-2">
-        <Select
-          label="Vacancy"
-          options={vacancies.map((vacancy) => ({
-            value: vacancy.id,
-            label: vacancy.title,
-            detail: formatPlace(vacancy),
-          }))}
-          value={chosen.id}
-          onChange={onChoose}
-        />
+        <View className="flex-row items-center gap-2">
+          <View className="flex-1">
+            <Select
+              label="Vacancy"
+              options={vacancies.map((vacancy) => ({
+                value: vacancy.id,
+                label: vacancy.title,
+                detail: formatPlace(vacancy),
+              }))}
+              value={chosen.id}
+              onChange={onChoose}
+            />
+          </View>
+          <HideNamesSwitch />
+        </View>
         <ChipRow scroll>
           <OpenToWorkChip
             orgId={desk.orgId}
@@ -111,7 +116,6 @@ export function MatchesPane({ desk, vacancyId, onChoose }: MatchesPaneProps): Re
           />
           {shelfChip('invited', 'Invited')}
           {shelfChip('aside', 'Not a fit')}
-          <HideNamesSwitch />
         </ChipRow>
       </View>
       {shelf === 'invited' ? (

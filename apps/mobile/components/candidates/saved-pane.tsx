@@ -2,7 +2,7 @@ import { type CandidateSearch, describeCandidateCriteria } from '@rung/shared/ca
 import { counted } from '@rung/shared/core';
 import { useState, type ReactElement } from 'react';
 import { useCandidateLists, useCandidateSearches, useCandidateSearchWrite } from '@/lib/candidates';
-import { showActions } from '@/lib/feedback';
+import { askToConfirm, showActions } from '@/lib/feedback';
 import { Button, Card, IconButton, IconRow, Loaded, Screen, SectionHeading, Text } from '../kit';
 import { ListNameSheet } from './list-sheets';
 
@@ -11,6 +11,15 @@ function SearchRow({ search, onOpen }: { search: CandidateSearch; onOpen: () => 
   const update = useCandidateSearchWrite('update', orgId);
   const remove = useCandidateSearchWrite('remove', orgId);
   const name = describeCandidateCriteria(criteria);
+  async function confirmDeleting(): Promise<void> {
+    const question = {
+      title: 'Delete this search?',
+      message: name,
+      confirmLabel: 'Delete',
+      destructive: true,
+    };
+    if (await askToConfirm(question)) remove.send({ params: { id } });
+  }
   const offerActions = (): void =>
     showActions(name, [
       {
@@ -22,7 +31,7 @@ function SearchRow({ search, onOpen }: { search: CandidateSearch; onOpen: () => 
         label: 'Delete search',
         icon: 'trash-outline',
         destructive: true,
-        onPress: () => remove.send({ params: { id } }),
+        onPress: confirmDeleting,
       },
     ]);
   return (

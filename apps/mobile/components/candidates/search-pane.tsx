@@ -7,6 +7,7 @@ import {
   useCandidateSearches,
   useCandidateSearchWrite,
 } from '@/lib/candidates';
+import { useWide } from '@/lib/theme';
 import { HideNamesSwitch } from '../hiring/hide-names-switch';
 import { Button, ChipRow, ChoiceChip, SectionHeading, Text } from '../kit';
 import { LiveSearchBox } from '../search/live-search-box';
@@ -49,6 +50,7 @@ export function SearchPane({
   const { orgId } = desk;
   const [criteria, setCriteria] = useState(initial);
   const [filtering, setFiltering] = useState(false);
+  const wide = useWide();
   const found = useCandidateSearch(orgId, criteria);
   const counts = useCandidateCounts(orgId, criteria);
   const change = (changes: CandidateCriteria): void => setCriteria({ ...criteria, ...changes });
@@ -76,7 +78,7 @@ export function SearchPane({
           value={criteria.q ?? ''}
           onChange={(q) => change({ q: q || undefined })}
         />
-        <ChipRow scroll>
+        <ChipRow scroll={!wide}>
           <ChoiceChip label="Filters" icon="options-outline" onPress={() => setFiltering(true)} />
           {filters.map(({ label, without }) => (
             <ChoiceChip
@@ -105,7 +107,7 @@ export function SearchPane({
         header={header}
         empty={{
           icon: 'search-outline',
-          title: 'Nobody found',
+          title: 'No candidates match',
           message: 'Try fewer words, or save this search to be told when someone matches it.',
           action:
             filters.length > 0

@@ -38,7 +38,7 @@ export function SentInvitations({ desk, vacancyId }: { desk: Desk; vacancyId: st
       empty={{
         icon: 'paper-plane-outline',
         title: 'No invitations yet',
-        message: 'Open a match and invite them to apply. Their answer shows here.',
+        message: 'Tick your best matches and invite them to apply. Their answers will appear here.',
       }}
     />
   );

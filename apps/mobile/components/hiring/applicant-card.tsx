@@ -1,16 +1,18 @@
-import type { ApplicationStatus } from '@rung/shared/applications';
+import type { ApplicationStatus, Decision } from '@rung/shared/applications';
 import { counted } from '@rung/shared/core';
 import { IN_PLAY, type ListedApplicant } from '@rung/shared/hiring';
-import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Avatar, Card, Chip, ChipRow, IconButton, STATUS_TONES, Text } from '@/components/kit';
 import { MatchPill } from '@/components/matching/match-parts';
-import { openConversation } from '@/components/chat';
-import { Avatar, Card, Chip, ChipRow, Icon, IconButton, STATUS_TONES, Text } from '@/components/kit';
-import { decide } from '@/lib/hiring/decisions';
 import { useNameMask, useShownPerson } from '@/lib/hiring/hidden-names';
+import { useWide } from '@/lib/theme';
 import { formatAgo } from '@/lib/time';
 import { DecisionButtons } from './decision-buttons';
+import { SelectBox } from './select-box';
 import { Standing } from './standing';
+import { StepChip } from './step-chip';
+import { writeTo } from './write-to';
 
 interface ApplicantCardProps {
   application: ListedApplicant;
@@ -18,8 +20,52 @@ interface ApplicantCardProps {
   isOpen: boolean;
   chosen: boolean;
   onOpen: () => void;
-  onChoose: () => void;
+  /** Left out for one who cannot be ticked in this list. */
+  onChoose?: () => void;
+  onDecide: (decision: Decision, who: string) => void;
 }
+
+/** Remembered, because every key press in a review draws the list again. */
+const Facts = memo(function Facts({
+  application,
+  status,
+}: Pick<ApplicantCardProps, 'application' | 'status'>): ReactElement {
+  const { fieldName, coverNote, rating, noteCount, step, createdAt } = application;
+  const { displayName: who, photoUrl, headline } = useShownPerson(application.applicant);
+  const mask = useNameMask(application.applicant);
+  return (
+    <>
+      <View className="flex-row items-center gap-3 pr-8">
+        <Avatar name={who} url={photoUrl} size={40} />
+        <View className="flex-1">
+          <Text variant="heading" numberOfLines={1}>
+            {who}
+          </Text>
+          {headline ? (
+            <Text variant="caption" tone="body" numberOfLines={1}>
+              {headline}
+            </Text>
+          ) : null}
+          <Text variant="small" numberOfLines={1}>
+            {fieldName} · {formatAgo(createdAt)}
+          </Text>
+        </View>
+      </View>
+      {coverNote ? (
+        <Text variant="caption" numberOfLines={1}>
+          {mask(coverNote).replace(/\s+/g, ' ')}
+        </Text>
+      ) : null}
+      <ChipRow>
+        <MatchPill match={application.match} />
+        <Standing application={application} status={status} />
+        {status === 'shortlisted' && step && <StepChip step={step} />}
+        {rating !== null && <Chip icon="star" tone="warning" label={rating.toFixed(1)} />}
+        {noteCount > 0 && <Chip icon="create-outline" label={counted(noteCount, 'note')} />}
+      </ChipRow>
+    </>
+  );
+});
 
 export function ApplicantCard({
   application,
@@ -28,36 +74,21 @@ export function ApplicantCard({
   chosen,
   onOpen,
   onChoose,
+  onDecide,
 }: ApplicantCardProps): ReactElement {
-  const { id, vacancyId, userId, fieldName, coverNote, rating, noteCount, createdAt } = application;
-  const { displayName: who, photoUrl } = useShownPerson(application.applicant);
-  const mask = useNameMask(application.applicant);
-  const inPlay = IN_PLAY.includes(status);
+  const who = useShownPerson(application.applicant).displayName;
+  // Beside a review, which has the same buttons, the room goes to more applicants.
+  const hasButtons = !useWide() && IN_PLAY.includes(status);
 
-  const tick = (
-    <Pressable
-      role="checkbox"
-      aria-label={`Select ${who}`}
-      aria-checked={chosen}
-      onPress={onChoose}
-      className="h-11 w-11 items-center justify-center rounded-full hover:bg-accent/10 active:bg-accent/20"
-    >
-      <Icon name={chosen ? 'checkbox' : 'square-outline'} size={22} tone={chosen ? 'accent' : 'input'} />
-    </Pressable>
-  );
   const moves = (
     <>
       <IconButton
         label={`Message ${who}`}
         icon="chatbubble-outline"
         className="-ml-2"
-        onPress={() => openConversation(userId)}
+        onPress={() => writeTo(application.userId)}
       />
-      <DecisionButtons
-        status={status}
-        who={who}
-        onDecide={(decision) => decide({ vacancyId, applicationIds: [id], status: decision, who })}
-      />
+      <DecisionButtons status={status} who={who} onDecide={(decision) => onDecide(decision, who)} />
     </>
   );
   return (
@@ -66,31 +97,10 @@ export function ApplicantCard({
       onPress={onOpen}
       stripe={STATUS_TONES[status]}
       selected={isOpen}
-      corner={inPlay && tick}
-      footer={inPlay && moves}
+      corner={onChoose && <SelectBox who={who} chosen={chosen} onToggle={onChoose} />}
+      footer={hasButtons && moves}
     >
-      <View className="flex-row items-center gap-3 pr-8">
-        <Avatar name={who} url={photoUrl} size={40} />
-        <View className="flex-1">
-          <Text variant="heading" numberOfLines={1}>
-            {who}
-          </Text>
-          <Text variant="caption" numberOfLines={1}>
-            {fieldName} · {formatAgo(createdAt)}
-          </Text>
-        </View>
-      </View>
-      {coverNote ? (
-        <Text variant="caption" tone="body" numberOfLines={1}>
-          {mask(coverNote).replace(/\s+/g, ' ')}
-        </Text>
-      ) : null}
-      <ChipRow>
-        <Standing application={application} status={status} />
-        <MatchPill match={application.match} />
-        {rating !== null && <Chip icon="star" tone="warning" label={rating.toFixed(1)} />}
-        {noteCount > 0 && <Chip icon="create-outline" label={counted(noteCount, 'note')} />}
-      </ChipRow>
+      <Facts application={application} status={status} />
     </Card>
   );
 }

@@ -1,21 +1,29 @@
-import { MAX_TEXT_ANSWER } from '@rung/shared/applications';
-import { ANSWER_FILTERS } from '@rung/shared/hiring';
+import { APPLICATION_STATUS_LABELS, MAX_TEXT_ANSWER } from '@rung/shared/applications';
+import { ANSWER_FILTERS, type StatusCounts } from '@rung/shared/hiring';
 import type { Question } from '@rung/shared/vacancies';
 import { useState, type ReactElement } from 'react';
 import { Button, ChipRow, ChoiceChip, InputBox, SectionHeading, Sheet } from '@/components/kit';
 import { FieldFrame, optionsFrom, type Option } from '@/components/kit/fields';
 import type { ApplicantView } from '@/lib/hiring';
 
-const FILTER_NAMES = ['reply', 'minRating', 'hasCv', ...ANSWER_FILTERS] as const;
-type FilterName = (typeof FILTER_NAMES)[number];
+const FILTER_NAMES = ['fit', 'reply', 'minRating', 'hasCv', ...ANSWER_FILTERS] as const;
+type FilterName = (typeof FILTER_NAMES)[number] | 'status';
 
+/** The statuses that have no tab of their own. */
+const OTHER_STATUSES = ['submitted', 'viewed', 'hired', 'rejected', 'withdrawn'] as const;
+
+const FITS = optionsFrom({ strong: 'Strong', good: 'Good', weak: 'Partial or less' });
 const REPLIES = optionsFrom({ owed: 'Still owed', overdue: 'Overdue' });
 const RATINGS = optionsFrom({ '3': '3 or more', '4': '4 or more', '5': '5 only' });
 const CVS = optionsFrom({ true: 'Attached', false: 'None' });
 const YES_OR_NO = optionsFrom({ yes: 'Yes', no: 'No' });
 
+function isFilter(status: ApplicantView['status']): boolean {
+  return OTHER_STATUSES.some((other) => other === status);
+}
+
 export function filtersInUse(view: ApplicantView): number {
-  return FILTER_NAMES.filter((name) => view[name]).length;
+  return FILTER_NAMES.filter((name) => view[name]).length + Number(isFilter(view.status));
 }
 
 interface FilterProps {
@@ -74,6 +82,7 @@ function AnswerFilter({
 
 interface ApplicantFilterSheetProps {
   view: ApplicantView;
+  counts: StatusCounts | undefined;
   questions: Question[];
   onView: (view: ApplicantView) => void;
   onClose: () => void;
@@ -81,6 +90,7 @@ interface ApplicantFilterSheetProps {
 
 export function ApplicantFilterSheet({
   view,
+  counts,
   questions,
   onView,
   onClose,
@@ -95,18 +105,26 @@ export function ApplicantFilterSheet({
     onView(next);
     onClose();
   };
+  const statuses = OTHER_STATUSES.map((value) => ({
+    value,
+    label: APPLICATION_STATUS_LABELS[value] + (counts ? ` (${counts[value]})` : ''),
+  }));
   const footer = (
     <>
       <Button
         label="Clear"
         variant="ghost"
-        onPress={() => show({ q: view.q, status: view.status, sort: view.sort })}
+        onPress={() =>
+          show({ q: view.q, status: isFilter(view.status) ? undefined : view.status, sort: view.sort })
+        }
       />
       <Button label="Show applicants" className="flex-1" onPress={() => show(draft)} />
     </>
   );
   return (
     <Sheet title="Filter applicants" onClose={onClose} footer={footer}>
+      <OneOf {...bind('fit', 'Fit')} options={FITS} />
+      <OneOf {...bind('status', 'Status')} options={statuses} />
       <OneOf {...bind('reply', 'Your reply')} options={REPLIES} />
       <OneOf {...bind('minRating', 'Team rating')} options={RATINGS} />
       <OneOf {...bind('hasCv', 'CV')} options={CVS} />

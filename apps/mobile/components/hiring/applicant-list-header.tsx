@@ -1,4 +1,5 @@
-import { APPLICATION_STATUS_LABELS, APPLICATION_STATUSES } from '@rung/shared/applications';
+import { APPLICATION_STATUSES } from '@rung/shared/applications';
+import { counted } from '@rung/shared/core';
 import {
   APPLICANT_ORDER_LABELS,
   APPLICANT_ORDERS,
@@ -7,14 +8,17 @@ import {
   UNDECIDED,
 } from '@rung/shared/hiring';
 import { appLinks } from '@rung/shared/links';
-import { useState, type ReactElement } from 'react';
-import { ChipRow, ChoiceChip, IconButton, ScreenHeading, SegmentedTabs } from '@/components/kit';
+import type { Vacancy } from '@rung/shared/vacancies';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { ChipRow, ChoiceChip, IconButton, ScreenHeading, SegmentedTabs, Text } from '@/components/kit';
 import { LiveSearchBox } from '@/components/search/live-search-box';
 import { showActions } from '@/lib/feedback';
 import { exportApplicants, type ApplicantView } from '@/lib/hiring';
-import { useJob } from '@/lib/jobs';
-import { openPath } from '@/lib/navigation';
+import { useNamesHidden } from '@/lib/hiring/hidden-names';
+import { go, openPath } from '@/lib/navigation';
 import { ApplicantFilterSheet, filtersInUse } from './applicant-filter-sheet';
+import { AutoRepliesSheet } from './auto-replies';
 import { CloseVacancySheet } from './close-vacancy-sheet';
 import { FunnelSheet } from './funnel-sheet';
 import { HideNamesSwitch } from './hide-names-switch';
@@ -22,45 +26,46 @@ import { HideNamesSwitch } from './hide-names-switch';
 const TABS = [
   { value: 'all', label: 'All', statuses: APPLICATION_STATUSES },
   { value: 'undecided', label: 'To decide', statuses: UNDECIDED },
-  ...(['shortlisted', 'submitted', 'viewed', 'hired', 'rejected', 'withdrawn'] as const).map((status) => ({
-    value: status,
-    label: APPLICATION_STATUS_LABELS[status],
-    statuses: [status],
-  })),
+  { value: 'shortlisted', label: 'Shortlisted', statuses: ['shortlisted'] },
 ] as const;
 
 interface ApplicantListHeaderProps {
-  vacancyId: string;
+  vacancy: Vacancy;
   counts: StatusCounts | undefined;
   view: ApplicantView;
   onView: (view: ApplicantView) => void;
-  onSelectAll: () => unknown;
+  /** Under the filters, beside the number of applicants shown. */
+  action: ReactNode;
 }
 
 export function ApplicantListHeader({
-  vacancyId,
+  vacancy,
   counts,
   view,
   onView,
-  onSelectAll,
+  action,
 }: ApplicantListHeaderProps): ReactElement {
-  const vacancy = useJob(vacancyId).data;
-  const [sheet, setSheet] = useState<'filters' | 'funnel' | 'close'>();
+  const vacancyId = vacancy.id;
+  const namesHidden = useNamesHidden();
+  const [sheet, setSheet] = useState<'filters' | 'replies' | 'funnel' | 'close'>();
   const onClose = (): void => setSheet(undefined);
   const filters = filtersInUse(view);
+  const shownStatuses =
+    view.status === 'undecided' ? UNDECIDED : view.status ? [view.status] : APPLICATION_STATUSES;
   const order = APPLICANT_ORDER_LABELS[view.sort ?? 'newest'];
 
   const showMenu = (): void =>
-    showActions('This vacancy', [
-      { label: 'Select all undecided', icon: 'checkbox-outline', onPress: onSelectAll },
+    showActions(vacancy.title, [
+      { label: 'Auto-replies', icon: 'chatbubbles-outline', onPress: () => setSheet('replies') },
       { label: 'Funnel', icon: 'funnel-outline', onPress: () => setSheet('funnel') },
       {
-        label: 'Export this list as CSV',
+        label: namesHidden ? 'Export this list without names' : 'Export this list as CSV',
         icon: 'download-outline',
-        onPress: () => exportApplicants(vacancyId, view),
+        onPress: () => exportApplicants(vacancyId, view, namesHidden),
       },
       { label: 'See the ad', icon: 'newspaper-outline', onPress: () => openPath(appLinks.job(vacancyId)) },
-      vacancy?.status === 'open' && {
+      { label: 'Edit the ad', icon: 'create-outline', onPress: () => go('EditVacancy', { vacancyId }) },
+      vacancy.status === 'open' && {
         label: 'Close vacancy',
         icon: 'lock-closed-outline',
         onPress: () => setSheet('close'),
@@ -78,20 +83,22 @@ export function ApplicantListHeader({
   return (
     <>
       <ScreenHeading
-        eyebrow={vacancy?.status === 'closed' ? 'Applicants · Closed' : 'Applicants'}
-        title={vacancy?.title ?? 'Applicants'}
-        action={<IconButton label="More for this vacancy" icon="ellipsis-horizontal" onPress={showMenu} />}
+        eyebrow={vacancy.status === 'closed' ? 'Closed vacancy' : undefined}
+        title={vacancy.title}
+        action={
+          <IconButton label={`More for ${vacancy.title}`} icon="ellipsis-horizontal" onPress={showMenu} />
+        }
       />
       <LiveSearchBox
         label="Search applicants"
-        placeholder="Name, skill or past employer"
+        placeholder={namesHidden ? 'Skill or past employer' : 'Name, skill or past employer'}
         value={view.q ?? ''}
         onChange={(q) => onView({ ...view, q })}
       />
       <SegmentedTabs
         label="Status"
         options={TABS.map((tab) => ({ ...tab, count: counts && countOf(counts, tab.statuses) }))}
-        value={view.status ?? 'all'}
+        value={TABS.find(({ value }) => value === view.status)?.value ?? 'all'}
         onChange={(tab) => onView({ ...view, status: tab === 'all' ? undefined : tab })}
       />
       <ChipRow scroll>
@@ -109,20 +116,28 @@ export function ApplicantListHeader({
         />
         <HideNamesSwitch />
       </ChipRow>
+      <View className="-my-2 -mr-3 min-h-11 flex-row items-center justify-between">
+        <Text variant="caption" role="status">
+          {counts && counted(countOf(counts, shownStatuses), 'applicant')}
+        </Text>
+        {action}
+      </View>
       {sheet === 'filters' && (
         <ApplicantFilterSheet
           view={view}
-          questions={vacancy?.questions ?? []}
+          counts={counts}
+          questions={vacancy.questions}
           onView={onView}
           onClose={onClose}
         />
       )}
+      {sheet === 'replies' && <AutoRepliesSheet vacancy={vacancy} onClose={onClose} />}
       {sheet === 'funnel' && <FunnelSheet vacancyId={vacancyId} onClose={onClose} />}
-      {sheet === 'close' && vacancy && (
+      {sheet === 'close' && (
         <CloseVacancySheet
           vacancy={vacancy}
           onClose={onClose}
-          onShowWaiting={() => onView({ status: 'undecided' })}
+          onShowWaiting={(status) => onView({ status })}
         />
       )}
     </>

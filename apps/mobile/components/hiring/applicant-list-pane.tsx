@@ -1,23 +1,31 @@
 import type { Decision } from '@rung/shared/applications';
 import { counted } from '@rung/shared/core';
-import { IN_PLAY } from '@rung/shared/hiring';
+import type { ListedApplicant } from '@rung/shared/hiring';
 import { appLinks } from '@rung/shared/links';
+import type { Vacancy } from '@rung/shared/vacancies';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
-import { Button, IconButton, PagedList, Screen, Text, type EmptyCardProps } from '@/components/kit';
+import { Button, PagedList, Screen, type EmptyCardProps } from '@/components/kit';
 import { toastFailure } from '@/lib/api';
 import { toast } from '@/lib/feedback';
-import { readMatchingIds, type ApplicantList, type ApplicantView } from '@/lib/hiring';
-import { decide, useExpectedStatus, type Verdict } from '@/lib/hiring/decisions';
+import type { ApplicantList, ApplicantView } from '@/lib/hiring';
+import {
+  decide,
+  stageOf,
+  useExpectedStatus,
+  useIdsAtStage,
+  useVerdictOn,
+  type Verdict,
+} from '@/lib/hiring/decisions';
 import { openPath } from '@/lib/navigation';
 import { ApplicantCard } from './applicant-card';
 import { filtersInUse } from './applicant-filter-sheet';
 import { ApplicantListHeader } from './applicant-list-header';
 import { DecisionButtons } from './decision-buttons';
 import { DecisionSheet } from './decision-sheet';
+import { SelectionCount } from './selection-count';
 
 interface ApplicantListPaneProps {
-  vacancyId: string;
+  vacancy: Vacancy;
   list: ApplicantList;
   view: ApplicantView;
   onView: (view: ApplicantView) => void;
@@ -25,12 +33,20 @@ interface ApplicantListPaneProps {
   onOpen: (id: string) => void;
 }
 
-function emptyCardFor(view: ApplicantView, showAll: () => void): EmptyCardProps {
+/** A selection never outlives its list, so that nobody is decided on unseen. */
+function useSelection(view: ApplicantView): [string[], (ids: string[]) => void] {
+  const key = JSON.stringify(view);
+  const [selection, setSelection] = useState({ key, ids: [] as string[] });
+  if (selection.key !== key) setSelection({ key, ids: [] });
+  return [selection.ids, (ids) => setSelection({ key, ids })];
+}
+
+function emptyCardFor(vacancyId: string, view: ApplicantView, showAll: () => void): EmptyCardProps {
   const action = { label: 'Show everyone', onPress: showAll };
   if (view.q || filtersInUse(view) > 0)
     return {
       icon: 'search-outline',
-      title: 'Nobody matches',
+      title: 'No applicants match',
       message: 'Try fewer words or filters.',
       action,
     };
@@ -46,20 +62,20 @@ function emptyCardFor(view: ApplicantView, showAll: () => void): EmptyCardProps 
   if (view.status)
     return {
       icon: 'people-outline',
-      title: `Nobody is ${view.status}`,
-      message: 'The other tabs hold the rest.',
+      title: 'No shortlist yet',
+      message: 'Applicants whom you shortlist will appear here, ready for an interview or an offer.',
       action,
     };
   return {
     icon: 'people-outline',
     title: 'No applicants yet',
     message: 'You will be told when someone applies. Until then, invite people who match.',
-    action: { label: 'Find candidates', onPress: () => openPath(appLinks.candidates) },
+    action: { label: 'Find candidates', onPress: () => openPath(appLinks.matches(vacancyId)) },
   };
 }
 
 export function ApplicantListPane({
-  vacancyId,
+  vacancy,
   list,
   view,
   onView,
@@ -67,47 +83,73 @@ export function ApplicantListPane({
   onOpen,
 }: ApplicantListPaneProps): ReactElement {
   const expectedStatus = useExpectedStatus();
-  const [chosen, setChosen] = useState<string[]>([]);
-  const [deciding, setDeciding] = useState<Decision>();
-  const who = counted(chosen.length, 'applicant');
-  const stage = view.status === 'shortlisted' ? 'shortlisted' : 'viewed';
+  const idsAtStage = useIdsAtStage(vacancy.id);
+  const verdictOn = useVerdictOn(vacancy);
+  const [chosen, setChosen] = useSelection(view);
+  const [deciding, setDeciding] = useState<Verdict>();
+  // The shortlist is only ticked in its own tab, so that a sweeping rejection cannot catch it.
+  const stage = view.status === 'shortlisted' ? 'shortlisted' : 'undecided';
 
-  // A selection never outlives its list, so that nobody is decided on unseen.
-  function changeView(next: ApplicantView): void {
-    setChosen([]);
-    onView(next);
-  }
-
-  /** From All, it leaves out the shortlist, which a sweeping rejection must not catch. */
   async function selectAll(): Promise<void> {
-    const status = IN_PLAY.find((inPlay) => inPlay === view.status) ?? 'undecided';
-    const ids = await readMatchingIds(vacancyId, { ...view, status });
-    const unsettled = ids.filter((id) => expectedStatus({ id, status: stage }) === stage);
-    setChosen(unsettled);
-    if (unsettled.length === 0) toast('Nobody in this list is waiting for a decision.');
+    const ids = await idsAtStage(stage, view);
+    setChosen(ids);
+    if (ids.length === 0) toast('Nobody in this list is waiting for a decision.');
   }
-  const onSelectAll = (): Promise<void> => selectAll().catch(toastFailure);
+
+  function decideOnChosen(status: Decision): void {
+    const who = counted(chosen.length, 'applicant');
+    setDeciding({
+      vacancyId: vacancy.id,
+      applicationIds: chosen,
+      status,
+      undecidedOnly: stage === 'undecided',
+      who,
+    });
+  }
 
   function confirm(verdict: Verdict): void {
     setChosen([]);
-    decide(verdict, () => setChosen(verdict.applicationIds));
+    decide(verdict, () => setChosen(chosen));
   }
 
+  function renderCard(application: ListedApplicant): ReactElement {
+    const { id } = application;
+    const status = expectedStatus(application);
+    const isChosen = chosen.includes(id);
+    const toggle = (): void => setChosen(isChosen ? chosen.filter((other) => other !== id) : [...chosen, id]);
+    return (
+      <ApplicantCard
+        application={application}
+        status={status}
+        isOpen={id === openId}
+        chosen={isChosen}
+        onOpen={() => onOpen(id)}
+        onChoose={stageOf(status) === stage ? toggle : undefined}
+        onDecide={(decision, who) =>
+          (decision === 'hired' ? setDeciding : decide)(verdictOn({ id, status, who }, decision))
+        }
+      />
+    );
+  }
+
+  const canSelect = list.items.some(({ status }) => stageOf(status) === stage);
+  const selectAllButton = canSelect && (
+    <Button
+      label={view.status ? 'Select all' : 'Select all undecided'}
+      variant="ghost"
+      size="small"
+      onPress={() => selectAll().catch(toastFailure)}
+    />
+  );
   const selectionBar = chosen.length > 0 && (
     <>
-      <View className="-my-1 w-full flex-row items-center">
-        <Text variant="strong" className="flex-1">
-          {chosen.length.toLocaleString('en-US')} selected
-        </Text>
-        <Button
-          label={stage === 'shortlisted' ? 'Select all' : 'Select all undecided'}
-          variant="ghost"
-          size="small"
-          onPress={onSelectAll}
-        />
-        <IconButton label="Clear the selection" icon="close" onPress={() => setChosen([])} />
-      </View>
-      <DecisionButtons status={stage} who="the selected" prominent onDecide={setDeciding} />
+      <SelectionCount count={chosen.length} onClear={() => setChosen([])} />
+      <DecisionButtons
+        status={stage === 'undecided' ? 'viewed' : stage}
+        who="the selected"
+        prominent
+        onDecide={decideOnChosen}
+      />
     </>
   );
 
@@ -116,35 +158,23 @@ export function ApplicantListPane({
       <PagedList
         list={list}
         keyOf={({ id }) => id}
+        currentKey={openId}
         header={
           <ApplicantListHeader
-            vacancyId={vacancyId}
+            vacancy={vacancy}
             counts={list.firstPage?.counts}
             view={view}
-            onView={changeView}
-            onSelectAll={onSelectAll}
+            onView={onView}
+            action={selectAllButton}
           />
         }
-        renderItem={(application) => {
-          const { id } = application;
-          return (
-            <ApplicantCard
-              application={application}
-              status={expectedStatus(application)}
-              isOpen={id === openId}
-              chosen={chosen.includes(id)}
-              onOpen={() => onOpen(id)}
-              onChoose={() =>
-                setChosen(chosen.includes(id) ? chosen.filter((other) => other !== id) : [...chosen, id])
-              }
-            />
-          );
-        }}
-        empty={emptyCardFor(view, () => changeView({ sort: view.sort }))}
+        renderItem={renderCard}
+        empty={emptyCardFor(vacancy.id, view, () => onView({ sort: view.sort }))}
       />
       {deciding && (
         <DecisionSheet
-          verdict={{ vacancyId, applicationIds: chosen, status: deciding, who }}
+          orgId={vacancy.orgId}
+          verdict={deciding}
           onConfirm={confirm}
           onClose={() => setDeciding(undefined)}
         />

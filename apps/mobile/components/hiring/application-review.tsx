@@ -1,15 +1,11 @@
-import {
-  type ApplicationDetail,
-  type ApplicationStatus,
-  formatAnswer,
-  type ProfileSnapshot,
-} from '@rung/shared/applications';
+import { type ApplicationDetail, type ApplicationStatus, formatAnswer } from '@rung/shared/applications';
 import { appLinks } from '@rung/shared/links';
-import type { ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { SnapshotView } from '@/components/applications/snapshot-view';
 import {
   Avatar,
+  Banner,
   Card,
   ChipRow,
   IconButton,
@@ -19,41 +15,60 @@ import {
   Text,
 } from '@/components/kit';
 import { FileRow } from '@/components/kit/fields';
+import { MatchPill } from '@/components/matching/match-parts';
 import { ShortlistPanel } from '@/components/tracker/shortlist-panel';
 import { saveFile } from '@/lib/files';
-import { useNameMask, useNamesHidden, useShownPerson } from '@/lib/hiring/hidden-names';
+import { useApplicationFit } from '@/lib/hiring';
+import {
+  openDespiteName,
+  useNameMask,
+  useNamesHidden,
+  useShownPerson,
+  useShownProfile,
+} from '@/lib/hiring/hidden-names';
 import { openPath } from '@/lib/navigation';
 import { formatAgo } from '@/lib/time';
+import { CloseVacancySheet } from './close-vacancy-sheet';
 import { FitCard } from './fit-card';
+import { ReasonChips, reasonsFrom } from './reason-chips';
 import { Standing } from './standing';
 import { TeamCard } from './team-card';
 
-function withoutContacts(snapshot: ProfileSnapshot, mask: (text: string) => string): ProfileSnapshot {
-  const { headline, summary } = snapshot;
-  return {
-    ...snapshot,
-    headline: mask(headline),
-    summary: summary && mask(summary),
-    links: [],
-    phone: null,
-    contactEmail: null,
-  };
+const REASONS_SHOWN = 8;
+
+function RoleFilled({ vacancy }: Pick<ApplicationDetail, 'vacancy'>): ReactElement {
+  const [closing, setClosing] = useState(false);
+  return (
+    <>
+      <Banner
+        tone="success"
+        icon="ribbon"
+        title="Is the vacancy filled?"
+        message="Close it, and answer everyone who is still waiting."
+        action={{ label: 'Close vacancy', onPress: () => setClosing(true) }}
+      />
+      {closing && <CloseVacancySheet vacancy={vacancy} onClose={() => setClosing(false)} />}
+    </>
+  );
 }
 
 /** Everything that an applicant sent, and what the team makes of it. */
-export function ApplicationReview({
+export const ApplicationReview = memo(function ApplicationReview({
   application,
   status,
 }: {
   application: ApplicationDetail;
   status: ApplicationStatus;
 }): ReactElement {
-  const { applicant, snapshot, coverNote, answers, cvUrl, cvName, createdAt } = application;
+  const { applicant, vacancy, snapshot, coverNote, answers, cvUrl, cvName, createdAt } = application;
   const { displayName, photoUrl } = useShownPerson(applicant);
   const hidden = useNamesHidden();
   const mask = useNameMask(applicant);
+  const profile = useShownProfile(applicant, snapshot);
+  const match = useApplicationFit(application.id).data;
   return (
     <>
+      {status === 'hired' && vacancy.status === 'open' && <RoleFilled vacancy={vacancy} />}
       <Card stripe={STATUS_TONES[status]}>
         <View className="flex-row items-center gap-3">
           <Avatar name={displayName} url={photoUrl} size={52} />
@@ -61,6 +76,7 @@ export function ApplicationReview({
             <Text variant="title" level={2}>
               {displayName}
             </Text>
+            {profile.headline ? <Text>{profile.headline}</Text> : null}
             <Text variant="caption">
               {snapshot.fieldName} · Applied {formatAgo(createdAt)}
             </Text>
@@ -74,40 +90,42 @@ export function ApplicationReview({
           )}
         </View>
         <ChipRow>
+          {match && <MatchPill match={match} />}
           <Standing application={application} status={status} />
         </ChipRow>
+        {match && <ReasonChips reasons={reasonsFrom(match.criteria)} most={REASONS_SHOWN} />}
+        {answers.map(({ question, value }) => (
+          <Text key={question} variant="caption">
+            {question}{' '}
+            <Text variant="label" tone={value === null ? 'muted' : 'heading'}>
+              {mask(formatAnswer(value))}
+            </Text>
+          </Text>
+        ))}
+      </Card>
+      <ShortlistPanel applicationId={application.id} />
+      <Card>
+        <SectionHeading title="Cover note and CV" />
         {coverNote ? <Prose text={mask(coverNote)} /> : <Text tone="muted">No cover note.</Text>}
         {cvUrl ? (
           <FileRow
             name={(!hidden && cvName) || 'CV'}
-            detail={hidden ? 'The file itself may show their name' : 'CV'}
-            onOpen={() => saveFile(cvUrl)}
+            detail={hidden ? 'The file shows their name' : 'CV'}
+            onOpen={() => openDespiteName('CV', () => saveFile(cvUrl))}
           />
-        ) : null}
+        ) : (
+          <Text tone="muted">No CV.</Text>
+        )}
       </Card>
-      <ShortlistPanel applicationId={application.id} />
-      {answers.length > 0 && (
-        <Card>
-          <SectionHeading title="Answers" />
-          {answers.map(({ question, value }) => (
-            <View key={question}>
-              <Text variant="caption">{question}</Text>
-              <Text variant="strong" tone={value === null ? 'muted' : 'heading'}>
-                {mask(formatAnswer(value))}
-              </Text>
-            </View>
-          ))}
-        </Card>
-      )}
       <FitCard applicationId={application.id} />
       <Card>
         <SectionHeading title="Profile as sent" />
-        <SnapshotView snapshot={hidden ? withoutContacts(snapshot, mask) : snapshot} />
+        <SnapshotView snapshot={{ ...profile, headline: '' }} />
         {snapshot.entries.length === 0 && (
           <Text tone="muted">They list no experience or skills in {snapshot.fieldName}.</Text>
         )}
       </Card>
-      <TeamCard application={application} />
+      <TeamCard application={application} mask={mask} />
     </>
   );
-}
+});

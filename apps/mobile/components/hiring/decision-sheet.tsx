@@ -1,3 +1,4 @@
+import { MESSAGE_TEMPLATES } from '@rung/shared/hiring';
 import type { ReactElement } from 'react';
 import { Button, Sheet, Text } from '@/components/kit';
 import type { Verdict } from '@/lib/hiring/decisions';
@@ -6,15 +7,17 @@ import { DECISION_BUTTONS } from './decision-words';
 import { TemplateField } from './template-field';
 
 interface DecisionSheetProps {
+  orgId: string;
   verdict: Verdict;
   onConfirm: (verdict: Verdict) => void;
   onClose: () => void;
 }
 
 /** Confirms a decision, with the message that goes with it. */
-export function DecisionSheet({ verdict, onConfirm, onClose }: DecisionSheetProps): ReactElement {
-  const { control, submit } = useMessageForm(verdict.vacancyId, verdict.status);
-  const title = `${DECISION_BUTTONS[verdict.status].label} ${verdict.who}`;
+export function DecisionSheet({ orgId, verdict, onConfirm, onClose }: DecisionSheetProps): ReactElement {
+  const { vacancyId, status } = verdict;
+  const { control, submit } = useMessageForm(`${vacancyId}/${status}`, MESSAGE_TEMPLATES[status][0].text);
+  const title = `${DECISION_BUTTONS[status].label} ${verdict.who}`;
   const confirm = submit(({ message }) => {
     onClose();
     onConfirm({ ...verdict, message });
@@ -25,8 +28,11 @@ export function DecisionSheet({ verdict, onConfirm, onClose }: DecisionSheetProp
       onClose={onClose}
       footer={<Button label={title} className="flex-1" onPress={confirm} />}
     >
-      <Text tone="muted">Each person gets one notification, and your message in their inbox.</Text>
-      <TemplateField control={control} name="message" decision={verdict.status} />
+      <Text tone="muted">
+        {verdict.applicationIds.length > 1 ? 'Each person gets' : 'They get'} one notification, and what you
+        write here in Messages.
+      </Text>
+      <TemplateField control={control} name="message" orgId={orgId} decision={status} />
     </Sheet>
   );
 }

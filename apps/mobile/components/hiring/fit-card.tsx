@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { MatchCriteria, MatchPill } from '@/components/matching/match-parts';
+import { MatchCriteria } from '@/components/matching/match-parts';
 import { Card, Loaded, SectionHeading } from '@/components/kit';
 import { useApplicationFit } from '@/lib/hiring';
 
@@ -8,7 +8,7 @@ export function FitCard({ applicationId }: { applicationId: string }): ReactElem
     <Loaded read={useApplicationFit(applicationId)} skeletonRows={1}>
       {(match) => (
         <Card>
-          <SectionHeading title="Fit" action={<MatchPill match={match} />} />
+          <SectionHeading title="Fit" />
           <MatchCriteria criteria={match.criteria} />
         </Card>
       )}

@@ -13,7 +13,9 @@ import {
   StatTile,
   STATUS_TONES,
 } from '@/components/kit';
+import { NextUpList } from '@/components/tracker/next-up-list';
 import { useHiringOverview } from '@/lib/hiring';
+import { useNamesHidden } from '@/lib/hiring/hidden-names';
 import { openPath } from '@/lib/navigation';
 import { useWide } from '@/lib/theme';
 
@@ -25,7 +27,8 @@ function Figures({ overview }: { overview: HiringOverview }): ReactElement | nul
   // On a phone, the details would push the vacancies two screens down.
   const [unfolded, setUnfolded] = useState(false);
   const wide = useWide();
-  if (countOf(pipeline, STAGES) === 0) return null;
+  const namesHidden = useNamesHidden();
+  if (!wide && countOf(pipeline, STAGES) === 0) return null;
   const stages = STAGES.map((status) => ({
     label: APPLICATION_STATUS_LABELS[status],
     value: pipeline[status],
@@ -60,6 +63,7 @@ function Figures({ overview }: { overview: HiringOverview }): ReactElement | nul
           onPress={() => setUnfolded(!unfolded)}
         />
       )}
+      {(wide || unfolded) && !namesHidden && <NextUpList side="admin" />}
       {(wide || unfolded) && (
         <View className="flex-row flex-wrap gap-3">
           {pressing.length > 0 && (
@@ -87,8 +91,8 @@ function Figures({ overview }: { overview: HiringOverview }): ReactElement | nul
   );
 }
 
-/** What is waiting across an admin's vacancies, or one organization's. Empty until somebody has applied. */
-export function HiringOverviewPanel({ orgId }: { orgId?: string }): ReactElement {
+/** What is waiting across an organization's vacancies. On a phone it waits for the first applicant. */
+export function HiringOverviewPanel({ orgId }: { orgId: string }): ReactElement {
   return (
     <Loaded read={useHiringOverview(orgId)} skeletonRows={1}>
       {(overview) => <Figures overview={overview} />}

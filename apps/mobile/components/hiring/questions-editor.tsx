@@ -44,6 +44,7 @@ function QuestionSheet({ question, onSave, onClose }: QuestionSheetProps): React
         label="Question"
         placeholder="Can you work weekends?"
         autoFocus
+        onSubmitEditing={submit(onSave)}
       />
       <ChoiceField
         control={control}

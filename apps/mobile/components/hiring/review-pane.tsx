@@ -5,16 +5,22 @@ import {
   type Decision,
   DECISIONS,
 } from '@rung/shared/applications';
-import { UNDECIDED } from '@rung/shared/hiring';
+import { countOf, pathsAfterMove, type StatusCounts, UNDECIDED } from '@rung/shared/hiring';
 import { appLinks } from '@rung/shared/links';
 import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { MessageButton, openConversation } from '@/components/chat';
-import { EmptyCard, IconButton, Loaded, Screen, Text } from '@/components/kit';
+import { Button, EmptyCard, IconButton, Loaded, Screen, Text } from '@/components/kit';
 import { isFinal } from '@/lib/api';
 import { showActions } from '@/lib/feedback';
-import { pathsAfterMove, useApplication, type ApplicantList, type ApplicantView } from '@/lib/hiring';
-import { decide, undoDecision, useExpectedStatus, type Verdict } from '@/lib/hiring/decisions';
+import { useApplication, useApplicationFit, type ApplicantList, type ApplicantView } from '@/lib/hiring';
+import {
+  decide,
+  stageOf,
+  undoDecision,
+  useExpectedStatus,
+  useVerdictOn,
+  type Verdict,
+} from '@/lib/hiring/decisions';
 import { useShownPerson } from '@/lib/hiring/hidden-names';
 import { useReviewOrder, type ReviewOrder } from '@/lib/hiring/review-order';
 import { openPath, setScreenParams } from '@/lib/navigation';
@@ -23,9 +29,11 @@ import { useMember } from '@/lib/session';
 import { useWide } from '@/lib/theme';
 import { useKeys } from '@/lib/use-keys';
 import { ApplicationReview } from './application-review';
+import { AutoRepliesChip } from './auto-replies';
 import { DecisionButtons } from './decision-buttons';
 import { DecisionSheet } from './decision-sheet';
 import { DECISION_BUTTONS } from './decision-words';
+import { writeTo } from './write-to';
 
 const KEYS = 'J next · K previous · S shortlist · R reject · M message · U undo · 1 to 5 rate';
 
@@ -37,39 +45,38 @@ function show(application: { id: string } | undefined): void {
 function useOpening({ id, vacancyId, status }: ApplicationDetail): void {
   useEffect(() => {
     if (status !== 'submitted') return;
-    const options = { label: 'Opening an application', invalidates: pathsAfterMove(vacancyId) };
+    const options = { label: 'Opening an application', invalidates: pathsAfterMove(vacancyId, [id]) };
     void enqueue(applicationRoutes.view, { params: { id } }, options);
   }, [id, vacancyId, status]);
 }
 
-function OpenApplication({
-  application,
-  order,
-}: {
+interface OpenApplicationProps {
   application: ApplicationDetail;
   order: ReviewOrder;
-}): ReactElement {
-  const { id, vacancyId, userId } = application;
+  counts: StatusCounts | undefined;
+}
+
+/** It stays mounted from one applicant to the next, so that a button keeps the keyboard's focus. */
+function OpenApplication({ application, order, counts }: OpenApplicationProps): ReactElement {
+  const { id, vacancy, userId } = application;
   const { previous, ahead } = order;
   const expectedStatus = useExpectedStatus();
   const status = expectedStatus(application);
   const who = useShownPerson(application.applicant).displayName;
+  const verdictOn = useVerdictOn(vacancy);
   const [writing, setWriting] = useState<Decision>();
   const wide = useWide();
   useOpening(application);
   useApplication(ahead[0]?.id ?? id);
+  useApplicationFit(ahead[0]?.id ?? id);
 
-  const verdictOf = (decision: Decision): Verdict => ({
-    vacancyId,
-    applicationIds: [id],
-    status: decision,
-    who,
-  });
+  const verdictOf = (decision: Decision): Verdict => verdictOn({ id, status, who }, decision);
   function decideAndGoOn(verdict: Verdict): void {
     if (!canDecide(status, verdict.status)) return;
     decide(verdict, () => show(application));
-    const stage = UNDECIDED.includes(status) ? UNDECIDED : [status];
-    show(ahead.find((other) => stage.includes(expectedStatus(other))));
+    // After a hire, the next step is to close the vacancy, which this review offers.
+    if (verdict.status !== 'hired')
+      show(ahead.find((other) => stageOf(expectedStatus(other)) === stageOf(status)));
   }
   const possible = DECISIONS.filter((decision) => canDecide(status, decision));
   const showMore = (): void =>
@@ -86,24 +93,37 @@ function OpenApplication({
     k: () => show(previous),
     s: () => decideAndGoOn(verdictOf('shortlisted')),
     r: () => decideAndGoOn(verdictOf('rejected')),
-    m: () => openConversation(userId),
+    m: () => writeTo(userId),
     u: undoDecision,
   });
 
   const footer = (
     <>
-      <MessageButton userId={userId} icon={undefined} className="grow" />
+      <Button
+        label="Message"
+        variant="secondary"
+        size="small"
+        className="grow"
+        onPress={() => writeTo(userId)}
+      />
       <DecisionButtons
         status={status}
         who="this applicant"
         prominent
-        onDecide={(decision) => decideAndGoOn(verdictOf(decision))}
+        onDecide={(decision) =>
+          decision === 'hired' ? setWriting(decision) : decideAndGoOn(verdictOf(decision))
+        }
       />
+      {wide && (
+        <Text variant="small" className="-mb-1 w-full text-center">
+          {KEYS}
+        </Text>
+      )}
     </>
   );
   return (
-    <Screen footer={footer}>
-      <View className="-my-2 flex-row items-center">
+    <Screen scroll={false} footer={footer}>
+      <View className="flex-row items-center border-b border-line px-2">
         <IconButton
           label="Previous applicant"
           icon="chevron-back"
@@ -116,19 +136,23 @@ function OpenApplication({
           disabled={ahead.length === 0}
           onPress={() => show(ahead[0])}
         />
-        <Text variant="small" numberOfLines={2} className="flex-1 text-center">
-          {wide ? KEYS : application.vacancy.title}
+        <Text variant="caption" className="flex-1 px-1">
+          {counts && `${countOf(counts, UNDECIDED).toLocaleString('en-US')} to decide`}
         </Text>
+        <AutoRepliesChip vacancy={vacancy} />
         <IconButton
-          label="Decide with a message"
+          label={`More for ${who}`}
           icon="ellipsis-horizontal"
           disabled={possible.length === 0}
           onPress={showMore}
         />
       </View>
-      <ApplicationReview application={application} status={status} />
+      <Screen key={id}>
+        <ApplicationReview application={application} status={status} />
+      </Screen>
       {writing && (
         <DecisionSheet
+          orgId={vacancy.orgId}
           verdict={verdictOf(writing)}
           onConfirm={decideAndGoOn}
           onClose={() => setWriting(undefined)}
@@ -152,7 +176,7 @@ export function ReviewPane({
   const order = useReviewOrder(list, view, id);
   const me = useMember().id;
   if (read.data && read.data.userId !== me && !isFinal(read.error)) {
-    return <OpenApplication key={id} application={read.data} order={order} />;
+    return <OpenApplication application={read.data} order={order} counts={list.firstPage?.counts} />;
   }
   const action = { label: 'Open it in My Applications', onPress: () => openPath(appLinks.application(id)) };
   return (

@@ -110,7 +110,10 @@ function NoteRow({ application, note }: OfApplication & { note: TeamNote }): Rea
 }
 
 /** The team's ratings, notes and moves on an application. */
-export function TeamCard({ application }: OfApplication): ReactElement {
+export function TeamCard({
+  application,
+  mask,
+}: OfApplication & { mask: (text: string) => string }): ReactElement {
   const me = useMember().id;
   return (
     <Loaded read={useTeamRecord(application.id)} skeletonRows={1}>
@@ -133,7 +136,7 @@ export function TeamCard({ application }: OfApplication): ReactElement {
             ))}
           <NoteForm application={application} />
           {notes.map((note) => (
-            <NoteRow key={note.id} application={application} note={note} />
+            <NoteRow key={note.id} application={application} note={{ ...note, text: mask(note.text) }} />
           ))}
           {moves.map(({ status, actorName, createdAt }) => (
             <Text key={status} variant="small">

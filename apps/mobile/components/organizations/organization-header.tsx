@@ -43,7 +43,7 @@ export function OrganizationHeader({ organization, isAdmin }: OrganizationHeader
       stripe="accent"
       corner={
         <IconButton
-          label="More"
+          label={`More for ${name}`}
           icon="ellipsis-horizontal"
           onPress={() => showMenu({ organization, isAdmin })}
         />

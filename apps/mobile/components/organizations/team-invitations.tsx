@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button, Card, Text } from '@/components/kit';
 import { toast } from '@/lib/feedback';
+import { go } from '@/lib/navigation';
 import { switchOrganization, useTeamInvitations, useTeamWrite } from '@/lib/organizations';
 
 function InvitationCard({ organization: { id: orgId, name }, inviterName }: TeamInvitation): ReactElement {
@@ -10,6 +11,7 @@ function InvitationCard({ organization: { id: orgId, name }, inviterName }: Team
   const accept = useTeamWrite('accept', () => {
     switchOrganization(orgId);
     toast(`You are now an admin of ${name}.`);
+    go('Vacancies');
   });
   return (
     <Card stripe="warning">

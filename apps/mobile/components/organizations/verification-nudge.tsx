@@ -24,7 +24,7 @@ function RequestSheet({ orgId, onClose }: { orgId: string; onClose: () => void }
         <Button label="Send request" className="flex-1" loading={formState.isSubmitting} onPress={send} />
       }
     >
-      <Text tone="muted">A moderator will see this note, your name and your e-mail address.</Text>
+      <Text tone="muted">A moderator will see this note, your name and your email address.</Text>
       <TextField
         control={control}
         name="note"

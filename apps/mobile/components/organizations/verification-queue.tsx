@@ -48,8 +48,8 @@ export function VerificationQueue({ header }: { header: ReactNode }): ReactEleme
       header={header}
       empty={{
         icon: 'ribbon-outline',
-        title: 'No requests',
-        message: 'Organizations that ask to be verified show here.',
+        title: 'No requests yet',
+        message: 'Organizations that ask to be verified will appear here.',
       }}
     />
   );

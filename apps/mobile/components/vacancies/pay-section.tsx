@@ -67,7 +67,7 @@ export function PaySection({ form: { control, subscribe, setValue } }: { form: A
           icon="cash"
           tone="warning"
           title="State the pay"
-          message="Without it, this job is left out whenever someone filters by pay."
+          message="Without it, this vacancy is left out whenever someone filters by pay."
         />
       )}
     </FormSection>

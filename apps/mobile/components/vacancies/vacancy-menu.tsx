@@ -81,7 +81,7 @@ export function VacancyMenu({ vacancy, editor }: VacancyMenuProps): ReactElement
 
   return (
     <>
-      <IconButton label={`Actions for ${title}`} icon="ellipsis-horizontal" onPress={open} />
+      <IconButton label={`More for ${title}`} icon="ellipsis-horizontal" onPress={open} />
       {closing && <CloseVacancySheet vacancy={closing} onClose={() => setClosing(undefined)} />}
     </>
   );

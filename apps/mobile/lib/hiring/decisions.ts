@@ -6,7 +6,7 @@ import {
   type Decision,
 } from '@rung/shared/applications';
 import type { RouteInput } from '@rung/shared/core';
-import { type DecisionsReport, hiringRoutes } from '@rung/shared/hiring';
+import { type DecisionsReport, hiringRoutes, pathsAfterMove, UNDECIDED } from '@rung/shared/hiring';
 import { useCallback, useEffect } from 'react';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
@@ -14,7 +14,8 @@ import { call } from '../api';
 import { clearDraft, readDraft, saveDraft, useDraft } from '../drafts';
 import { dismissToast, toast } from '../feedback';
 import { enqueue, useQueued } from '../outbox';
-import { pathsAfterMove } from '.';
+import { readMatchingIds, type ApplicantView } from '.';
+import { useAutoReplies, type HiringVacancy } from './templates';
 
 const UNDO_MS = 6000;
 /** A request is one transaction, and a short one keeps the server answering others. */
@@ -27,6 +28,8 @@ export interface Verdict {
   applicationIds: string[];
   status: Decision;
   message?: string | null;
+  /** Whether the admin saw them as undecided, and so does not mean anyone whom a colleague has shortlisted since. */
+  undecidedOnly: boolean;
   /** "Ada Quill" or "12 applicants". */
   who: string;
 }
@@ -43,6 +46,7 @@ function requestsFor({
   applicationIds,
   status,
   message,
+  undecidedOnly,
 }: Verdict): RouteInput<typeof hiringRoutes.decide>[] {
   return Array.from({ length: Math.ceil(applicationIds.length / BATCH) }, (_, part) => ({
     params: { id: vacancyId },
@@ -50,6 +54,7 @@ function requestsFor({
       applicationIds: applicationIds.slice(part * BATCH, (part + 1) * BATCH),
       status,
       message,
+      undecidedOnly,
     },
   }));
 }
@@ -66,13 +71,15 @@ function showExceptions(verdict: Verdict, parts: DecisionsReport[]): void {
 
 async function queueVerdict(verdict: Verdict): Promise<void> {
   useUnderway.setState(({ verdicts }) => ({ verdicts: [...verdicts, verdict] }));
-  const options = {
-    label: `Your decision on ${verdict.who}`,
-    invalidates: pathsAfterMove(verdict.vacancyId),
-    subject: `vacancy:${verdict.vacancyId}`,
-  };
+  const { vacancyId, who } = verdict;
   const outcomes = await Promise.all(
-    requestsFor(verdict).map((request) => enqueue(hiringRoutes.decide, request, options)),
+    requestsFor(verdict).map((request) =>
+      enqueue(hiringRoutes.decide, request, {
+        label: `Your decision on ${who}`,
+        invalidates: pathsAfterMove(vacancyId, request.body.applicationIds),
+        subject: `vacancy:${vacancyId}`,
+      }),
+    ),
   );
   useUnderway.setState(({ verdicts }) => ({ verdicts: verdicts.filter((other) => other !== verdict) }));
   showExceptions(
@@ -98,7 +105,7 @@ export function undoDecision(): void {
   if (takeBackDecision()) onUndo?.();
 }
 
-function sendHeldDecision(): void {
+export function sendHeldDecision(): void {
   const held = takeBackDecision();
   if (held) void queueVerdict(held);
 }
@@ -123,10 +130,13 @@ export function decide(verdict: Verdict, onUndo?: () => void): void {
   countdown = {
     onUndo,
     timer: setTimeout(sendHeldDecision, UNDO_MS),
-    toastId: toast(`${APPLICATION_STATUS_LABELS[verdict.status]} ${verdict.who}`, {
-      action: { label: 'Undo', onPress: undoDecision },
-      milliseconds: UNDO_MS,
-    }),
+    toastId: toast(
+      `${APPLICATION_STATUS_LABELS[verdict.status]} ${verdict.who}${verdict.message ? ', with a message' : ''}.`,
+      {
+        action: { label: 'Undo', onPress: undoDecision },
+        milliseconds: UNDO_MS,
+      },
+    ),
   };
 }
 
@@ -160,4 +170,38 @@ export function useExpectedStatus(): (application: {
         next.applicationIds.includes(id) && canDecide(expected, next.status) ? next.status : expected,
       status,
     );
+}
+
+/** Where the applicants stand who are decided on together. */
+export type Stage = 'undecided' | 'shortlisted';
+
+export function stageOf(status: ApplicationStatus): Stage | undefined {
+  if (UNDECIDED.includes(status)) return 'undecided';
+  return status === 'shortlisted' ? status : undefined;
+}
+
+/** Gives the ids of everyone in a list who is at a stage, but for those just decided on this device. */
+export function useIdsAtStage(vacancyId: string): (stage: Stage, view?: ApplicantView) => Promise<string[]> {
+  const expectedStatus = useExpectedStatus();
+  return async (stage, view = {}) => {
+    const status = stage === 'undecided' ? 'viewed' : stage;
+    const narrowed = UNDECIDED.find((undecided) => undecided === view.status);
+    const ids = await readMatchingIds(vacancyId, { ...view, status: narrowed ?? stage });
+    return ids.filter((id) => expectedStatus({ id, status }) === status);
+  };
+}
+
+/** Gives the verdict of one tap or key on one applicant, with its auto-reply if the admin has chosen one. */
+export function useVerdictOn(
+  vacancy: HiringVacancy,
+): (applicant: { id: string; status: ApplicationStatus; who: string }, decision: Decision) => Verdict {
+  const { templateFor } = useAutoReplies(vacancy);
+  return ({ id, status, who }, decision) => ({
+    vacancyId: vacancy.id,
+    applicationIds: [id],
+    status: decision,
+    message: templateFor(decision)?.text,
+    undecidedOnly: stageOf(status) === 'undecided',
+    who,
+  });
 }

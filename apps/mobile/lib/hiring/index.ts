@@ -46,11 +46,6 @@ function inputFor(id: string, { minRating, ...view }: ApplicantView): Applicants
   };
 }
 
-/** The paths that a move on one of a vacancy's applications changes. */
-export function pathsAfterMove(vacancyId: string): string[] {
-  return [`/vacancies/${vacancyId}`, '/applications', '/hiring'];
-}
-
 export function useApplicants(vacancyId: string, view: ApplicantView): ApplicantList {
   return usePagedRead(hiringRoutes.applicants, inputFor(vacancyId, view), { keepPrevious: true });
 }
@@ -59,8 +54,9 @@ export async function readMatchingIds(vacancyId: string, view: ApplicantView): P
   return (await call(hiringRoutes.selection, inputFor(vacancyId, view))).ids;
 }
 
-export function exportApplicants(vacancyId: string, view: ApplicantView): Promise<void> {
-  return saveFile(routeUrl(hiringRoutes.exportApplicants, inputFor(vacancyId, view)));
+export function exportApplicants(vacancyId: string, view: ApplicantView, hideNames: boolean): Promise<void> {
+  const { params, query } = inputFor(vacancyId, view);
+  return saveFile(routeUrl(hiringRoutes.exportApplicants, { params, query: { ...query, hideNames } }));
 }
 
 export function useApplication(id: string): Read<ApplicationDetail> {

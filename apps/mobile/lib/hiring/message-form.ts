@@ -1,5 +1,4 @@
-import type { Decision } from '@rung/shared/applications';
-import { decisionsInput, MESSAGE_TEMPLATES } from '@rung/shared/hiring';
+import { decisionsInput } from '@rung/shared/hiring';
 import { useEffect } from 'react';
 import type { z } from 'zod';
 import { useDraft } from '../drafts';
@@ -7,15 +6,12 @@ import { useSchemaForm, type SchemaForm } from '../forms';
 
 const messageInput = decisionsInput.pick({ message: true });
 
-/** Starts from the admin's latest wording for this decision on this vacancy, which stays for the next batch. */
+/** Starts from the admin's latest wording under `key`, which stays for the next batch. */
 export function useMessageForm(
-  vacancyId: string,
-  decision: Decision,
+  key: string,
+  firstWording: string,
 ): SchemaForm<z.input<typeof messageInput>, z.output<typeof messageInput>> {
-  const [message, keep] = useDraft(
-    `decision-message/${vacancyId}/${decision}`,
-    MESSAGE_TEMPLATES[decision][0].text,
-  );
+  const [message, keep] = useDraft(`decision-message/${key}`, firstWording);
   const form = useSchemaForm(messageInput, { defaultValues: { message } });
   const { subscribe } = form;
   useEffect(

@@ -24,7 +24,9 @@ export function useReviewOrder(list: ApplicantList, view: ApplicantView, openId:
   }
 
   const index = seen.order.findIndex(({ id }) => id === openId);
-  const ahead = seen.order.slice(index + 1);
+  // Whoever has left the list since, as when a colleague decided on them, is passed over.
+  const listed = new Set(list.items.map(({ id }) => id));
+  const ahead = seen.order.slice(index + 1).filter(({ id }) => listed.has(id));
   const runningOut = ahead.length < LOAD_AHEAD && list.hasMore && !list.isFetching && !list.error;
   useEffect(() => {
     if (runningOut) list.loadMore();

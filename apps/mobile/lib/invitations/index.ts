@@ -19,6 +19,8 @@ export function useSentInvitations(vacancyId: string): PagedReadOf<typeof invita
   return usePagedRead(invitationRoutes.sent, { params: { id: vacancyId } });
 }
 
-export function useInvite(): Write<typeof invitationRoutes.send> {
-  return useWrite(invitationRoutes.send, { invalidates: ['/candidates', '/candidate-lists', '/vacancies'] });
+export function useInvite(): Write<typeof invitationRoutes.sendMany> {
+  return useWrite(invitationRoutes.sendMany, {
+    invalidates: ['/candidates', '/candidate-lists', '/vacancies'],
+  });
 }

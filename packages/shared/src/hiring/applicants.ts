@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { application, APPLICATION_STATUSES, type ApplicationStatus, MAX_TEXT_ANSWER } from '../applications';
-import { line, pageOf, pageQuery, queryFlag, queryNumber } from '../core';
+import { instant, line, pageOf, pageQuery, queryFlag, queryNumber } from '../core';
 import { FIT_SCORES, match } from '../matching';
 import { memberSummary } from '../profiles';
 import { MAX_STARS } from './team';
@@ -64,12 +64,24 @@ export function countOf(counts: StatusCounts, statuses: readonly ApplicationStat
   return statuses.reduce((sum, status) => sum + counts[status], 0);
 }
 
+/** How far a shortlisted applicant has come: their latest offer, or else their latest interview. */
+const shortlistStep = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('offer'), status: z.enum(['open', 'accepted', 'declined']) }),
+  z.object({
+    kind: z.literal('interview'),
+    status: z.enum(['proposed', 'scheduled', 'declined']),
+    startsAt: instant.nullable(),
+  }),
+]);
+export type ShortlistStep = z.output<typeof shortlistStep>;
+
 /** An application as the team sees it in a list. */
 export const listedApplicant = application.extend({
   applicant: memberSummary,
   /** The mean of the team's ratings. */
   rating: z.number().nullable(),
   noteCount: z.int(),
+  step: shortlistStep.nullable(),
   /** How what they sent fits the vacancy as it is now. */
   match,
 });

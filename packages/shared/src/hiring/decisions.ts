@@ -25,3 +25,9 @@ export const decisionsReport = z.object({
   unmessaged: z.array(exception),
 });
 export type DecisionsReport = z.output<typeof decisionsReport>;
+
+/** What a team must read again when some of a vacancy's applications have moved. */
+export function pathsAfterMove(vacancyId: string, applicationIds: string[]): string[] {
+  const ofVacancy = ['applications', 'funnel'].map((part) => `/vacancies/${vacancyId}/${part}`);
+  return ['/hiring', ...ofVacancy, ...applicationIds.map((id) => `/applications/${id}`)];
+}

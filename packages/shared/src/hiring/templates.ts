@@ -32,16 +32,18 @@ export interface MessageTemplate {
   text: string;
 }
 
+export const ROLE_FILLED: MessageTemplate = {
+  label: 'Role filled',
+  text: 'Dear {name},\n\nThank you for applying for {job} at {organization}. The role has now been filled. We are grateful for the time you gave us.',
+};
+
 export const MESSAGE_TEMPLATES: Record<Decision, readonly [MessageTemplate, ...MessageTemplate[]]> = {
   rejected: [
     {
       label: 'Not this time',
       text: 'Dear {name},\n\nThank you for applying for {job} at {organization}. We are going ahead with people whose experience is closer to what the role needs. We wish you well in your search.',
     },
-    {
-      label: 'Role filled',
-      text: 'Dear {name},\n\nThank you for applying for {job} at {organization}. The role has now been filled. We are grateful for the time you gave us.',
-    },
+    ROLE_FILLED,
     {
       label: 'Apply again',
       text: 'Dear {name},\n\nThank you for applying for {job}. We are not going ahead this time, but we liked what we read, and hope that you will apply to {organization} again.',

@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type { ApplicationStatus } from '@rung/shared/applications';
+import { pathsAfterMove } from '@rung/shared/hiring';
 import { appLinks } from '@rung/shared/links';
 import { NotificationService } from '../notifications/notifications.service';
 import { OrganizationService } from '../organizations/organizations.service';
@@ -61,13 +62,14 @@ export class ApplicationNotices {
         actorId: userId,
       });
     }
+    const shared = ['/opportunities', `/vacancies/${vacancy.id}`];
+    this.live.publish([userId], 'stale', { paths: ['/applications', ...shared] });
+    // A team moves a hundred applications in a sitting, so its own moves name no more than they change.
     const paths = [
-      '/applications',
-      '/opportunities',
-      '/hiring',
-      `/vacancies/${vacancy.id}`,
-      '/vacancies/mine',
+      ...pathsAfterMove(vacancy.id, [id]),
+      ...(toAdmins ? [...shared, '/vacancies/mine'] : []),
+      ...(status === 'rejected' || status === 'hired' ? ['/opportunities'] : []),
     ];
-    this.live.publish([userId, ...adminIds], 'stale', { paths });
+    this.live.publish(adminIds, 'stale', { paths });
   }
 }

@@ -6,12 +6,14 @@ import {
   type ApplicantOrder,
   type ApplicantQuery,
   MAX_SELECTION,
+  type ShortlistStep,
   type StatusCounts,
 } from '@rung/shared/hiring';
 import type { MemberSummary } from '@rung/shared/profiles';
 import { and, count, desc, eq, getTableColumns, inArray, type SQL, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { type ApplicationRow, applications, applicationSnapshots } from '../applications/applications.tables';
+import { interviews, offers } from '../opportunities/opportunities.tables';
 import { Database } from '../platform/database/database';
 import { creationOf, cutPage, readCursor, TimeOrder } from '../platform/database/paging';
 import { members, memberSummaryColumns } from '../profiles/profiles.tables';
@@ -29,6 +31,7 @@ export type NamedApplication = ApplicationRow & { applicant: MemberSummary };
 export type ApplicantRecord = NamedApplication & {
   rating: number | null;
   noteCount: number;
+  step: ShortlistStep | null;
   snapshot: ProfileSnapshot;
 };
 
@@ -36,11 +39,18 @@ const newestFirst = new TimeOrder(applications.createdAt, applications.id);
 const ofItsApplicant = eq(members.id, applications.userId);
 const rankPosition = z.tuple([z.number(), recordId]);
 
+const latestStep = sql<ShortlistStep | null>`case when ${applications.status} = 'shortlisted' then coalesce(
+  (select json_build_object('kind', 'offer', 'status', o.status) from ${offers} o
+    where o.application_id = applications.id and o.status <> 'retracted' order by o.id desc limit 1),
+  (select json_build_object('kind', 'interview', 'status', i.status, 'startsAt', i.starts_at) from ${interviews} i
+    where i.application_id = applications.id and i.status <> 'cancelled' order by i.id desc limit 1)) end`;
+
 const namedColumns = { ...getTableColumns(applications), applicant: memberSummaryColumns };
 const applicantColumns = {
   ...namedColumns,
   snapshot: sql<ProfileSnapshot>`(select snapshot from ${applicationSnapshots} where application_id = applications.id)`,
   rating: teamRating,
+  step: latestStep,
   noteCount: sql<number>`(select count(*)::int from ${teamNotes} where application_id = applications.id)`,
 };
 

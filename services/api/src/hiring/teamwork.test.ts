@@ -43,3 +43,19 @@ test('templates are shared by the team, and saving under the same name replaces 
   await colleague.ok('DELETE', `/message-templates/${id}`);
   expect((await admin.get(path)).items).toEqual([]);
 });
+
+test('the list says how far each shortlisted applicant has come', async () => {
+  const { admin, members, ids, path, decide } = await vacancyWith(server, ['Ann']);
+  const step = async () => (await admin.get(`${path}/applications`)).items[0].step;
+  const startsAt = '2099-01-05T09:00:00.000Z';
+  await decide(ids, 'shortlisted');
+  expect(await step()).toBeNull();
+
+  const interview = await admin.ok('POST', `/applications/${ids[0]}/interviews`, { slots: [startsAt] });
+  await members[0].ok('POST', `/interviews/${interview.id}/pick`, { startsAt });
+  expect(await step()).toEqual({ kind: 'interview', status: 'scheduled', startsAt });
+  const offer = await admin.ok('POST', `/applications/${ids[0]}/offers`, { amount: 50_000, currency: 'USD' });
+  expect(await step()).toEqual({ kind: 'offer', status: 'open' });
+  await admin.ok('POST', `/offers/${offer.id}/retract`);
+  expect(await step()).toMatchObject({ kind: 'interview' });
+});
