@@ -88,7 +88,7 @@ function CandidateDesk({
   const list = (
     <Screen scroll={false} footer={actions}>
       <View className="gap-2 px-4 pt-3">
-        <View className="flex-row items-center justify-between gap-3">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
           <Text variant="title" level={1}>
             Candidates
           </Text>

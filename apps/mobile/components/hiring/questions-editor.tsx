@@ -30,7 +30,10 @@ interface QuestionSheetProps {
 }
 
 function QuestionSheet({ question, onSave, onClose }: QuestionSheetProps): ReactElement {
-  const { control, submit } = useSchemaForm(questionInput, { defaultValues: question });
+  const { control, submit } = useSchemaForm(questionInput, {
+    defaultValues: question,
+    draftKey: `question/${question.text}`,
+  });
   const kind = useWatch({ control, name: 'kind' });
   return (
     <Sheet
