@@ -1,6 +1,8 @@
 import { cleanText, messagesByField, webLink } from '@rung/shared/core';
 import {
   type ImportStage,
+  OFFER_STATUSES,
+  offerInput,
   type OpportunityStatus,
   outsideJobInput,
   type OutsideJobInput,
@@ -9,8 +11,11 @@ import { currencyCode, currencyIn, parseTypedPay, payPeriodIn } from '@rung/shar
 import { isFutureDay } from '../opportunities/opportunities.service';
 import { type Reading, type TableRow, Unreadable } from '../tables';
 import type { TrackerTable } from './open-tracker-file';
+import { CONTACTS, INTERVIEWS, readTime, TASKS } from './record-cells';
 import type { JobIdentity } from './same-job';
+import { followsInterview } from './stage-names';
 import { TRACKER_COLUMNS, type TrackerField } from './tracker-columns';
+import type { JobRecords } from './tracker-files.queries';
 
 export type FileJob = Omit<OutsideJobInput, keyof JobIdentity | 'appliedAt'> &
   JobIdentity & {
@@ -18,12 +23,19 @@ export type FileJob = Omit<OutsideJobInput, keyof JobIdentity | 'appliedAt'> &
     importedReply: boolean;
     importedInterview: boolean;
     importedOffer: boolean;
+    records: JobRecords;
   };
 
 /** `unread` holds the cells that went to the job's notes, because they are not what their column says. */
 export type RowOutcome = { job: FileJob; unread: string[] } | { cause: string };
 
 type Pay = Pick<OutsideJobInput, 'salaryMin' | 'salaryMax' | 'currency' | 'salaryPeriod'>;
+
+/** A field's value, or null with the cell set aside for the notes. */
+type Salvager = <Value>(
+  field: TrackerField,
+  read: (cell: string) => Value | null | undefined,
+) => Value | null;
 
 const YES = /^(yes|y|true|x|1|[✓✔✅★⭐]\ufe0f?)$/iu;
 const NO = /^(no|n|false|0|not yet)$/i;
@@ -39,18 +51,22 @@ export class RowReader {
   private readonly savedOn: Reading<string>;
   private readonly salaryMin: Reading<number>;
   private readonly salaryMax: Reading<number>;
+  private readonly offerAmount: Reading<number>;
+  private readonly offerStartDate: Reading<string>;
   /** In our own export an empty cell is the only blank, so that a note of "N/A" comes back. */
-  private readonly isOwnExport: boolean;
+  readonly isOwnExport: boolean;
 
   constructor(
     private readonly source: TrackerTable,
     private readonly stageOf: (name: string) => ImportStage | null,
   ) {
     const { table } = source;
-    this.appliedOn = table.dates('appliedAt', 'savedAt');
-    this.savedOn = table.dates('savedAt', 'appliedAt');
+    this.appliedOn = table.pastDates('appliedAt', 'savedAt');
+    this.savedOn = table.pastDates('savedAt', 'appliedAt');
     this.salaryMin = table.numbers('salaryMin', 'salaryMax');
     this.salaryMax = table.numbers('salaryMax', 'salaryMin');
+    this.offerAmount = table.numbers('offerAmount', 'salaryMin', 'salaryMax');
+    this.offerStartDate = table.dates('offerStartDate', 'appliedAt', 'savedAt');
     this.isOwnExport = table.has('heardBack') && table.has('offered') && table.has('salaryPeriod');
   }
 
@@ -58,11 +74,7 @@ export class RowReader {
     const text = (field: TrackerField): string | null => this.text(row, field);
     const isSet = (field: TrackerField): boolean => !NO.test(text(field) ?? 'no');
     const unread: string[] = [];
-    /** The value, or null with the cell set aside for the notes. */
-    const salvaged = <Value>(
-      field: TrackerField,
-      read: (cell: string) => Value | null | undefined,
-    ): Value | null => {
+    const salvaged: Salvager = (field, read) => {
       const cell = text(field);
       const value = cell === null ? null : (orNull(() => read(cell)) ?? null);
       if (cell !== null && value === null) unread.push(`${TRACKER_COLUMNS[field].label}: ${cell}`);
@@ -95,6 +107,13 @@ export class RowReader {
     if (!this.isOwnExport)
       Object.assign(pay, { salaryMin: pay.salaryMin || null, salaryMax: pay.salaryMax || null });
 
+    const records = {
+      tasks: salvaged('tasks', (cell) => TASKS.read(cell)) ?? [],
+      contacts: salvaged('contacts', (cell) => CONTACTS.read(cell)) ?? [],
+      interviews: salvaged('interviews', (cell) => INTERVIEWS.read(cell)) ?? [],
+      offer: this.offer(row, salvaged),
+    };
+
     const parsed = outsideJobInput.safeParse({
       ...pay,
       title: text('title'),
@@ -121,10 +140,32 @@ export class RowReader {
       appliedOn: status === 'saved' ? null : appliedOn,
       savedOn: savedOn ?? appliedOn,
       importedReply: isSet('heardBack'),
-      importedInterview: stage === 'interviewed' || isSet('interviewed'),
+      importedInterview: stage === 'interviewed' || followsInterview(stageName ?? '') || isSet('interviewed'),
       importedOffer: stage === 'offered' || isSet('offered'),
+      records,
     };
     return { job, unread };
+  }
+
+  /** Without its pay and a currency there is no offer, and its other cells go to the notes. */
+  private offer(row: TableRow, salvaged: Salvager): JobRecords['offer'] {
+    const currency = this.text(row, 'offerCurrency') ?? this.text(row, 'currency');
+    const pay = salvaged(
+      'offerAmount',
+      () => offerInput.safeParse({ amount: this.offerAmount(row), currency }).data,
+    );
+    const term: Salvager = (field, read) => salvaged(field, (cell) => pay && read(cell));
+    const { startDate, deadline, note } = offerInput.shape;
+    const terms = {
+      period: term('offerPeriod', payPeriodIn) ?? 'year',
+      status:
+        term('offerStatus', (cell) => OFFER_STATUSES.find((status) => status === cell.toLowerCase())) ??
+        'open',
+      startDate: term('offerStartDate', () => startDate.safeParse(this.offerStartDate(row)).data),
+      deadline: term('offerDeadline', (cell) => deadline.safeParse(readTime(cell)).data),
+      note: term('offerNote', (cell) => note.safeParse(cell).data),
+    };
+    return pay && { ...pay, ...terms };
   }
 
   private text(row: TableRow, field: TrackerField): string | null {

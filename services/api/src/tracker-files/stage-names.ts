@@ -1,21 +1,34 @@
-import { IMPORT_STAGES, type ImportStage } from '@rung/shared/opportunities';
+import type { ImportStage } from '@rung/shared/opportunities';
 import { words } from '../text';
 
-const USUAL_NAMES: Record<ImportStage, RegExp> = {
-  saved:
-    /^(saved|wish ?list|bookmark(ed)?|interested|to apply|applying|draft|not applied( yet)?|to do|prospect|considering)$/,
-  submitted:
-    /^((application )?(applied|submitted|sent)|no (response|reply|answer)|ghosted|pending|waiting|awaiting (response|reply)|followed up)$/,
-  viewed: /^((application )?viewed|(in|under) review)$/,
-  shortlisted: /^(short ?listed|assessment|take home( test)?|heard back)$/,
-  interviewed:
-    /^(((1st|2nd|3rd|first|second|third|final|phone|video|technical|onsite|on site|hr|recruiter) )?(round )?(interview(s|ing|ed)?( \d| scheduled)?|screen(ing)?( call)?)|on ?site|final round)$/,
-  offered: /^(offer(s|ed)?( received| made)?|negotiating)$/,
-  hired: /^(hired|(offer )?accepted|accepted offer|got the job)$/,
-  rejected: /^(reject(ed|ion)|not selected|unsuccessful|not successful|no offer|denied)$/,
-  withdrawn: /^(withdrawn|(i )?withdrew|offer declined|declined offer|not interested|no longer interested)$/,
-  archived: /^(archived|expired)$/,
-};
+/** The first that a name fits is its meaning, so that "Rejected after interview" is a rejection. */
+const USUAL_NAMES: [ImportStage, RegExp][] = [
+  ['archived', /\b(archived|expired)\b/],
+  [
+    'withdrawn',
+    /\b(withdr[ae]wn?|offer (declined|rejected)|(declined|rejected) (the )?offer|(not|no longer) interested)\b/,
+  ],
+  [
+    'rejected',
+    /\b(reject(ed|ion)?|not (selected|successful|hired|moving forward)|unsuccessful|no offer|denied|filled|rescinded)\b/,
+  ],
+  ['hired', /\b(hired|offer accepted|accepted (the )?offer|got the job)\b|^accepted$/],
+  [
+    'saved',
+    /\b(wish ?list|bookmark(ed)?|to apply|not (yet )?applied)\b|^(saved|interested|applying|draft|to do|prospect|considering)$/,
+  ],
+  ['offered', /\b(?<!(for|awaiting) (an )?)(offer(s|ed)?|negotiating)\b/],
+  [
+    'interviewed',
+    /\b(?<!(no|for|awaiting) (an )?)(interview(s|ing|ed)?|screen(ing)?|round|on ?site|(recruiter|phone|intro|hr) call)\b/,
+  ],
+  ['shortlisted', /\b(short ?listed|assessment|take home)\b|^heard back$/],
+  ['viewed', /\b(?<!not (yet )?)(viewed|(in|under) review)\b/],
+  [
+    'submitted',
+    /\b(?<!not (yet )?)(applied|submitted|sent|no (response|reply|answer)|ghosted|pending|a?waiting|followed up)\b/,
+  ],
+];
 
 /** Letter case, punctuation and emoji make no difference to a stage. */
 export function stageKey(name: string): string {
@@ -32,6 +45,11 @@ export function stageReader(mappings: string[]): (name: string) => ImportStage |
   );
   return (name) => {
     const key = stageKey(name);
-    return chosen.get(key) ?? IMPORT_STAGES.find((stage) => USUAL_NAMES[stage].test(key)) ?? null;
+    return chosen.get(key) ?? USUAL_NAMES.find(([, usual]) => usual.test(key))?.[0] ?? null;
   };
+}
+
+/** Whether a name such as "Rejected after interview" says that the job had come that far. */
+export function followsInterview(name: string): boolean {
+  return /\b(after|post)\b.*\b(interviews?|screen|round|on ?site)\b/.test(stageKey(name));
 }

@@ -1,28 +1,20 @@
 import { TZDate } from '@date-fns/tz';
 import { Injectable } from '@nestjs/common';
-import {
-  type ImportRemark,
-  OPPORTUNITY_STATUS_LABELS,
-  type TrackerImport,
-  type TrackerImportQuery,
-} from '@rung/shared/opportunities';
+import { type ImportRemark, type TrackerImport, type TrackerImportQuery } from '@rung/shared/opportunities';
 import { min } from 'date-fns';
 import { type NewOutsideJob, OutsideJobService } from '../opportunities/outside-jobs.service';
 import { now } from '../platform/clock';
+import { newId } from '../platform/database/columns';
 import { Database } from '../platform/database/database';
-import { writeCsv } from '../tables';
 import { openTrackerFile, type TrackerTable } from './open-tracker-file';
 import { type FileJob, RowReader } from './row-reader';
 import { KnownJobs } from './same-job';
 import { stageKey, stageReader } from './stage-names';
-import { TRACKER_COLUMNS } from './tracker-columns';
-import { type ExportRow, TrackerFileQueries } from './tracker-files.queries';
+import { TrackerFileQueries } from './tracker-files.queries';
+import { writeTracker } from './write-tracker';
 
 const SAMPLE_SIZE = 5;
 const MAX_STAGES = 50;
-const EXPORTED_FIELDS = Object.keys(TRACKER_COLUMNS).filter(
-  (field) => field !== 'pay',
-) as (keyof ExportRow)[];
 
 /** A file gives only the day, and noon there keeps it that day for the member. */
 function noonOn(day: string, timeZone: string): Date {
@@ -30,10 +22,13 @@ function noonOn(day: string, timeZone: string): Date {
   return min([new Date(new TZDate(year, month - 1, date, 12, timeZone).getTime()), now()]);
 }
 
-function asRecord({ appliedOn, savedOn, ...job }: FileJob, timeZone: string): NewOutsideJob {
+function asRecord(
+  { appliedOn, savedOn, ...job }: FileJob,
+  timeZone: string,
+): NewOutsideJob & Pick<FileJob, 'records'> & { id: string } {
   const appliedAt = appliedOn ? noonOn(appliedOn, timeZone) : null;
   const createdAt = savedOn === appliedOn ? (appliedAt ?? now()) : noonOn(savedOn ?? '', timeZone);
-  return { ...job, appliedAt, createdAt, movedAt: appliedAt ?? createdAt };
+  return { ...job, id: newId(), appliedAt, createdAt, movedAt: appliedAt ?? createdAt };
 }
 
 function stagesIn(sources: TrackerTable[], stageOf: ReturnType<typeof stageReader>): TrackerImport['stages'] {
@@ -74,6 +69,7 @@ export class TrackerFileService {
     const jobs: FileJob[] = [];
     const problems: ImportRemark[] = [];
     const warnings: ImportRemark[] = [];
+    const isOwnExport = sources.every(({ reader }) => reader.isOwnExport);
     for (const { outcome, ...place } of rows) {
       if ('cause' in outcome) {
         problems.push({ ...place, ...outcome });
@@ -81,7 +77,8 @@ export class TrackerFileService {
       }
       const { job, unread } = outcome;
       const twin = known.admit(job, place.row);
-      if (twin) {
+      // Jobs that look alike in our own export were kept apart on purpose.
+      if (twin && !(isOwnExport && twin.row !== null)) {
         const where = twin.row === null ? 'is already in your list' : 'is in this file twice';
         problems.push({ ...place, cause: `${job.title} at ${job.organization} ${where}.` });
         continue;
@@ -89,11 +86,11 @@ export class TrackerFileService {
       jobs.push(job);
       warnings.push(...unread.map((cell) => ({ ...place, cause: cell.slice(0, 200) })));
     }
-    if (!query.preview)
-      await this.outsideJobs.addAll(
-        userId,
-        jobs.map((job) => asRecord(job, query.timeZone)),
-      );
+    if (!query.preview) {
+      const added = jobs.map((job) => asRecord(job, query.timeZone));
+      await this.outsideJobs.addAll(userId, added);
+      await this.queries.addRecords(added);
+    }
 
     return {
       created: jobs.length,
@@ -107,15 +104,6 @@ export class TrackerFileService {
   }
 
   async export(userId: string, timeZone: string): Promise<string> {
-    const rows = await this.queries.everything(userId, timeZone);
-    return writeCsv(
-      EXPORTED_FIELDS.map((field) => TRACKER_COLUMNS[field].label),
-      rows.map((row) =>
-        EXPORTED_FIELDS.map((field) => {
-          const value = field === 'status' ? OPPORTUNITY_STATUS_LABELS[row.status] : row[field];
-          return typeof value === 'boolean' ? (value ? 'Yes' : null) : value;
-        }),
-      ),
-    );
+    return writeTracker(await this.queries.everything(userId, timeZone), timeZone);
   }
 }

@@ -3,6 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { form } from '../../test/client';
 import { useServer } from '../../test/test-server';
 import { workbook } from '../../test/workbook';
+import { stageReader } from './stage-names';
 
 const server = useServer();
 const send = (member, file, query = '') =>
@@ -125,6 +126,35 @@ test('a preview saves nothing and says what is open; the choices settle it', asy
   ]);
 });
 
+test.each([
+  ['Need to apply', 'saved'],
+  ['Waiting to hear back', 'submitted'],
+  ['Applied - no interview yet', 'submitted'],
+  ['2nd round', 'interviewed'],
+  ['Interview 1/12', 'interviewed'],
+  ['Interviewed, waiting for offer', 'interviewed'],
+  ['Rejected after interview', 'rejected'],
+  ['Position filled', 'rejected'],
+  ['Not hired', 'rejected'],
+  ['Offer rejected', 'withdrawn'],
+  ['Declined', null],
+  ['Not submitted', null],
+])('the stage "%s" is read as %s', (name, stage) => {
+  expect(stageReader([])(name)).toBe(stage);
+});
+
+test('a day without a year is the latest such day', async () => {
+  await server.travelTo(new Date('2031-01-06T12:00Z'));
+  const { jobs } = await imported(
+    'Role,Company,Applied,Salary\nCook,Inn,10/29,?\nBaker,Inn,Nov 13,not listed\nChef,Inn,1/2,\n',
+  );
+  expect(jobs.map(({ appliedAt, notes }) => [appliedAt.slice(0, 10), notes])).toEqual([
+    ['2030-10-29', null],
+    ['2030-11-13', null],
+    ['2031-01-02', null],
+  ]);
+});
+
 test('the same job is not added twice, and two jobs are never merged', async () => {
   const file = [
     'Title,Company,Link,Location,Date applied',
@@ -146,13 +176,41 @@ test('the same job is not added twice, and two jobs are never merged', async () 
   expect(one.problems.map(({ row }) => row)).toEqual([3, 10]);
 });
 
+const RECORDS = {
+  tasks: [
+    { title: 'Send portfolio', done: false, dueAt: '2099-01-11T09:00:00.000Z' },
+    { title: '"Pay" | perks |', done: true, dueAt: null },
+  ],
+  contacts: [{ name: 'Dana', role: null, email: 'dana@example.com', phone: '555 0100' }],
+  interviews: [
+    { startsAt: '2024-07-01T14:30:00.000Z', minutes: 45, place: 'Zoom', note: 'Ask about\n\nshifts' },
+  ],
+  offers: [
+    {
+      amount: 18.75,
+      currency: 'EUR',
+      period: 'hour',
+      startDate: '2099-03-01',
+      deadline: '2099-02-01T17:00:00.000Z',
+      note: 'Car',
+    },
+  ],
+};
+
+async function addRecords(member, job) {
+  for (const kind of ['tasks', 'contacts'])
+    for (const record of RECORDS[kind])
+      await member.ok('PUT', `${job}/${kind}/${crypto.randomUUID()}`, record);
+  for (const kind of ['interviews', 'offers']) await member.ok('POST', `${job}/${kind}`, RECORDS[kind][0]);
+}
+
 test('an export holds no formula and imports back unchanged', async () => {
   const [admin, member] = [await server.employer(), await server.member()];
   await admin.decide(
     await member.apply(await admin.publish({ salaryMin: 18.75, salaryPeriod: 'hour' })),
     'shortlisted',
   );
-  for (const notes of ['+2 days remote', '=1+1', 'one\ntwo', 'N/A']) {
+  for (const notes of ['+2 days remote', '=1+1', 'one\ntwo', 'N/A', 'N/A']) {
     const job = {
       title: 'Cook',
       organization: 'Café "Nørd", Ltd',
@@ -162,21 +220,34 @@ test('an export holds no formula and imports back unchanged', async () => {
       starred: true,
     };
     const { id } = await member.ok('POST', '/opportunities', job);
-    if (notes === 'N/A') await member.ok('POST', `/opportunities/${id}/interviews`, { startsAt: new Date() });
+    if (notes === 'N/A') await addRecords(member, `/opportunities/${id}`);
   }
   const exported = async (who) =>
-    Buffer.from(await (await who.fetch('/opportunities/export.csv')).arrayBuffer());
+    Buffer.from(await (await who.fetch('/opportunities/export.csv?timeZone=America/New_York')).arrayBuffer());
   const file = await exported(member);
   expect(file.toString()).toMatch(/^\ufeffTitle,/);
   expect(file.toString()).not.toMatch(/(^|,)"?[=+-]/m);
 
-  const copy = await imported(file);
-  expect(copy.jobs.map(({ notes }) => notes)).toEqual([null, '+2 days remote', '=1+1', 'one\ntwo', 'N/A']);
+  const copy = await imported(file, 'timeZone=America/New_York');
+  expect(copy.body.warnings).toEqual([]);
+  expect(await copy.member.get(`/opportunities/${copy.jobs.at(-1).id}`)).toMatchObject(RECORDS);
+  expect(file.toString()).toContain('Send portfolio | To do | 2099-01-11 04:00 -05:00');
+  expect(copy.jobs.map(({ notes }) => notes)).toEqual([
+    null,
+    '+2 days remote',
+    '=1+1',
+    'one\ntwo',
+    'N/A',
+    'N/A',
+  ]);
   expect((await exported(copy.member)).toString()).toBe(file.toString());
   expect((await copy.member.get('/opportunities/insights')).funnel).toEqual(
     (await member.get('/opportunities/insights')).funnel,
   );
-  expect((await send(member, file)).body).toMatchObject({ created: 0, skipped: 5 });
+  expect((await send(member, file, 'timeZone=America/New_York')).body).toMatchObject({
+    created: 0,
+    skipped: 6,
+  });
 });
 
 test('2,000 rows go in, and a file past a limit is refused', async () => {
