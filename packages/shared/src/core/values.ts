@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import './messages';
 
-// Control characters other than tab and newline, and halves of broken surrogate pairs.
-const STRAY_CHARACTERS = /[^\P{Cc}\t\n]|\p{Cs}/gu;
+// Control characters other than tab and newline, with any terminal colour that one starts, and halves of broken surrogate pairs.
+const STRAY_CHARACTERS = /[^\P{Cc}\t\n](\[[\d;]*m)?|\p{Cs}/gu;
 
 export function cleanText(pasted: string): string {
   return pasted.replace(/\r\n?/g, '\n').replace(STRAY_CHARACTERS, '').normalize('NFC').trim();

@@ -3,6 +3,7 @@ import { MEDIA_LIMITS } from '@rung/shared/media';
 import { contentOf } from '../media/content-of';
 import type { ReceivedFile } from '../platform/http/endpoint';
 import { fileTooLarge, wrongFile } from '../platform/http/refusals';
+import { decodeText } from '../tables/decode-text';
 import { fitProfile } from './fit-profile';
 import { damagedFile, type FoundProfile, lockedFile, type ReadProfile } from './found-profile';
 import { readJsonResume } from './read-json-resume';
@@ -18,7 +19,7 @@ async function find(file: ReceivedFile): Promise<FoundProfile> {
   if (content?.locked) throw lockedFile();
   if (isWord) return (await import('./read-docx')).readDocx(bytes);
   if (content?.ext === 'pdf') return (await import('./read-pdf')).readPdf(bytes);
-  if (!content && /^\s*\{(?!\\rtf)/.test(bytes.toString('utf8', 0, 1000))) return readJsonResume(bytes);
+  if (/^\s*\{(?!\\rtf)/.test(decodeText(bytes.subarray(0, 1000)))) return readJsonResume(bytes);
 
   if (content?.mime.startsWith('image/')) {
     throw wrongFile('This is a scan or a photo, with no text to read. Import the PDF or DOCX that it shows.');

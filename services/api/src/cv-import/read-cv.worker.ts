@@ -1,4 +1,4 @@
-import { parentPort, workerData } from 'node:worker_threads';
+import { parentPort } from 'node:worker_threads';
 import type { RefusalBody } from '@rung/shared/core';
 import type { ReceivedFile } from '../platform/http/endpoint';
 import { Refusal } from '../platform/http/refusals';
@@ -16,4 +16,6 @@ async function reply(file: ReceivedFile): Promise<WorkerReply> {
   }
 }
 
-void reply(workerData as ReceivedFile).then((answer) => parentPort?.postMessage(answer));
+parentPort?.on('message', (file: ReceivedFile) => {
+  void reply(file).then((answer) => parentPort?.postMessage(answer));
+});

@@ -1,12 +1,12 @@
 import { z } from 'zod';
 import { wrongFile } from '../platform/http/refusals';
-import { writtenDate } from '../tables/written-dates';
-import { damagedFile, type FoundEntry, type FoundProfile } from './found-profile';
+import { decodeText } from '../tables/decode-text';
+import { damagedFile, type FoundEntry, type FoundProfile, unreadable } from './found-profile';
+import { settleDates } from './settle-dates';
 
 // Nothing in the format is required, and a part of the wrong type costs only itself.
 const text = z.union([z.string(), z.number().transform(String)]).catch('');
 const texts = z.array(text).catch([]);
-const date = text.transform((written) => writtenDate(written, 'month-first'));
 
 function listOf<Shape extends z.ZodRawShape>(shape: Shape): z.ZodType<z.output<z.ZodObject<Shape>>[]> {
   const item = z.object(shape);
@@ -19,7 +19,7 @@ function listOf<Shape extends z.ZodRawShape>(shape: Shape): z.ZodType<z.output<z
 }
 
 /** Our own export adds these wherever the schema has no place for them. */
-const span = { startDate: date, endDate: date, summary: text };
+const span = { startDate: text, endDate: text, summary: text };
 
 const resume = z.object({
   basics: z
@@ -35,18 +35,25 @@ const resume = z.object({
     .catch(undefined),
   work: listOf({ ...span, position: text, name: text, company: text, highlights: texts }),
   skills: listOf({ ...span, name: text, organization: text, keywords: texts }),
-  awards: listOf({ ...span, title: text, awarder: text, date }),
+  awards: listOf({ ...span, title: text, awarder: text, date: text }),
   education: listOf({ ...span, institution: text, studyType: text, area: text }),
-  certificates: listOf({ ...span, name: text, issuer: text, date }),
+  certificates: listOf({ ...span, name: text, issuer: text, date: text }),
 });
 
 const OTHER_SECTIONS = ['volunteer', 'projects', 'publications', 'languages', 'interests', 'references'];
 
 function parseJson(bytes: Uint8Array): Record<string, unknown> {
+  const json = decodeText(bytes);
   try {
-    return z.looseObject({}).parse(JSON.parse(new TextDecoder().decode(bytes)));
-  } catch {
-    throw damagedFile();
+    return z.looseObject({}).parse(JSON.parse(json));
+  } catch (error) {
+    const position = Number(/at position (\d+)/.exec(String(error))?.[1] ?? json.length);
+    if (position >= json.length) throw damagedFile();
+    const line = json.slice(0, position).split('\n').length;
+    throw unreadable(
+      'cv_damaged',
+      `This JSON has a mistake at line ${line}, such as a stray comma or a comment.`,
+    );
   }
 }
 
@@ -62,7 +69,7 @@ function entryOf(
     kind,
     title,
     organization,
-    startDate: item.date ?? item.startDate,
+    startDate: item.date || item.startDate,
     endDate: item.endDate,
     description,
   };
@@ -77,7 +84,7 @@ export function readJsonResume(bytes: Uint8Array): FoundProfile {
   }
   const { basics, work, skills, awards, education, certificates } = resume.parse(file);
   const unread = OTHER_SECTIONS.filter((name) => Array.isArray(file[name]) && file[name].length > 0);
-  return {
+  return settleDates({
     details: {
       displayName: basics?.name,
       headline: basics?.label,
@@ -100,5 +107,5 @@ export function readJsonResume(bytes: Uint8Array): FoundProfile {
       ...certificates.map((each) => entryOf('certificate', each.name, each.issuer, each)),
     ],
     notes: unread.length > 0 ? [`These parts of the file were not read: ${unread.join(', ')}.`] : [],
-  };
+  });
 }

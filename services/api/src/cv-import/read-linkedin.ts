@@ -2,8 +2,8 @@ import { CV_IMPORT_LIMITS } from '@rung/shared/cvs';
 import type { EntryKind } from '@rung/shared/profiles';
 import { Refusal, wrongFile } from '../platform/http/refusals';
 import { type ColumnRule, readTable, unzipChosen } from '../tables';
-import { writtenDate } from '../tables/written-dates';
 import type { FoundEntry, FoundProfile } from './found-profile';
+import { settleDates } from './settle-dates';
 
 const MAX_ROWS = 5000;
 
@@ -51,24 +51,19 @@ function fileName(path: string): string {
 }
 
 async function rowsOf(bytes: Uint8Array | undefined, headers: Record<string, string>): Promise<Row[]> {
-  if (!bytes) return [];
+  // An empty file says the same as a missing one.
+  if (!bytes?.length) return [];
   const columns = Object.fromEntries(
     Object.entries(headers).map(([field, label]): [string, ColumnRule] => [field, { label, names: [label] }]),
   );
-  try {
-    const table = await readTable(bytes, {
-      columns,
-      maxBytes: CV_IMPORT_LIMITS.unpackedBytes,
-      maxRows: MAX_ROWS,
-    });
-    return table.rows.map((row) =>
-      Object.fromEntries(Object.keys(headers).map((field) => [field, table.value(row, field)])),
-    );
-  } catch (error) {
-    // An empty file says the same as a missing one.
-    if (error instanceof Refusal && error.status === 400) return [];
-    throw error;
-  }
+  const table = await readTable(bytes, {
+    columns,
+    maxBytes: CV_IMPORT_LIMITS.unpackedBytes,
+    maxRows: MAX_ROWS,
+  });
+  return table.rows.map((row) =>
+    Object.fromEntries(Object.keys(headers).map((field) => [field, table.value(row, field)])),
+  );
 }
 
 /** Only the profile's files are unpacked. The archive's messages, addresses and birth date are never read. */
@@ -88,21 +83,19 @@ export async function readLinkedIn(archive: Uint8Array): Promise<FoundProfile> {
 
   const entries: FoundEntry[] = [];
   const notes: string[] = [];
-  const dateOf = (written: string | null | undefined): string | undefined => {
-    const date = writtenDate(written ?? '', 'month-first');
-    if (written && !date)
-      notes.push(`"${written.slice(0, 40)}" could not be read as a date, and was left out.`);
-    return date;
-  };
+  const rowsIn = (name: string, headers: Record<string, string>): Promise<Row[]> =>
+    rowsOf(files.get(name), headers).catch((error: unknown) => {
+      if (!(error instanceof Refusal && error.status === 400)) throw error;
+      notes.push(`${name} was left out. ${error.message}`);
+      return [];
+    });
   for (const [name, [kind, headers]] of Object.entries(ENTRY_FILES)) {
-    for (const row of await rowsOf(files.get(name), headers)) {
-      entries.push({ ...row, kind, startDate: dateOf(row.startDate), endDate: dateOf(row.endDate) });
-    }
+    for (const row of await rowsIn(name, headers)) entries.push({ ...row, kind });
   }
-  const [{ firstName, lastName, ...details } = {}] = await rowsOf(files.get('profile.csv'), PROFILE_COLUMNS);
-  return {
+  const [{ firstName, lastName, ...details } = {}] = await rowsIn('profile.csv', PROFILE_COLUMNS);
+  return settleDates({
     details: { ...details, displayName: [firstName, lastName].filter(Boolean).join(' ') },
     entries,
     notes,
-  };
+  });
 }

@@ -9,13 +9,15 @@ export interface ColumnRule {
   required?: boolean;
   /** Takes every column with one of the names, not only the first. */
   gathers?: boolean;
+  /** Read when the file has it, and otherwise not offered for mapping. */
+  rare?: boolean;
 }
 export type ColumnRules<Field extends string> = Record<Field, ColumnRule>;
 
 /** The places of each field's columns. */
 export type Places<Field extends string> = Record<Field, number[]>;
 
-const MAX_ROWS_ABOVE_HEADER = 30;
+export const MAX_ROWS_ABOVE_HEADER = 30;
 const MAX_COLUMNS = 200;
 const MAX_HEADER_LENGTH = 120;
 
@@ -46,12 +48,13 @@ export function findHeader(
     ...Object.entries(rules).flatMap(([field, rule]) => keysOf(field, rule)),
     ...map.map((mapping) => keyOf(splitMapping(mapping)[1])),
   ]);
+  // One familiar word is as likely to be a value, such as "Remote", as a header.
+  const enough = Math.min(2, Object.keys(rules).length);
   const candidates = sheets.flatMap((sheet) =>
     sheet.slice(0, MAX_ROWS_ABOVE_HEADER).map((cells, at) => {
       const keys = new Set(cells.slice(0, MAX_COLUMNS).map(keyOf).filter(Boolean));
       const recognised = [...keys].filter((key) => known.has(key)).length;
-      // One familiar word is as likely to be a value, such as "Remote", as a header.
-      return { sheet, at, recognised: recognised > 1 ? recognised : 0, width: keys.size };
+      return { sheet, at, recognised: recognised >= enough ? recognised : 0, width: keys.size };
     }),
   );
   const widest = Math.max(...candidates.map(({ width }) => width));

@@ -1,4 +1,5 @@
-export type { ColumnRule } from './find-columns';
+export { type ColumnRule, MAX_ROWS_ABOVE_HEADER } from './find-columns';
+export { delimitedText } from './read-sheets';
 export { readTable, type TableRules } from './read-table';
 export { type Reading, type Table, type TableRow, Unreadable } from './table';
 export { unzipChosen } from './unzip-chosen';

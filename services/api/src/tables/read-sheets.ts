@@ -1,10 +1,8 @@
-import { Readable, type Transform } from 'node:stream';
-import { text } from 'node:stream/consumers';
-import AutoDetectDecoderStream from 'autodetect-decoder-stream';
 import { zipSync } from 'fflate';
 import { fileTypeFromBuffer } from 'file-type';
 import Papa from 'papaparse';
 import { invalid, wrongFile } from '../platform/http/refusals';
+import { decodeText } from './decode-text';
 import { unzipChosen } from './unzip-chosen';
 import { withoutFormulaGuard } from './write-csv';
 
@@ -12,21 +10,20 @@ import { withoutFormulaGuard } from './write-csv';
 export type Cell = string | number;
 export type Sheet = Cell[][];
 
-/** The encoding is judged from the first chunk, at nearly a second for each megabyte. */
-const FIRST_CHUNK_BYTES = 2 ** 20;
 const MAX_UNPACKED_BYTES = 60 * 2 ** 20;
 /** Sheets are often saved with formatted but empty rows, so this is far above any limit on filled ones. */
 const MAX_LINES = 200_000;
 
-// The library's own declaration has no types.
-const Decoder = AutoDetectDecoderStream as new (options: { defaultEncoding: string }) => Transform;
-
-async function delimitedSheet(bytes: Uint8Array): Promise<Sheet> {
-  const chunks = Readable.from([bytes.subarray(0, FIRST_CHUNK_BYTES), bytes.subarray(FIRST_CHUNK_BYTES)]);
-  const decoded = await text(chunks.pipe(new Decoder({ defaultEncoding: 'windows-1252' })));
+/** The text of a CSV or TSV file, and its separator. */
+export function delimitedText(bytes: Uint8Array): { content: string; delimiter: string } {
   // The parser expects one kind of line end, and a file that was added to may have two.
-  const content = decoded.replace(/\r\n?/g, '\n');
+  const content = decodeText(bytes).replace(/\r\n?/g, '\n');
   const { delimiter } = Papa.parse(content, { preview: 1, skipEmptyLines: 'greedy' }).meta;
+  return { content, delimiter };
+}
+
+function delimitedSheet(bytes: Uint8Array): Sheet {
+  const { content, delimiter } = delimitedText(bytes);
   // Parsed with its empty rows, so that rows keep the numbers that a spreadsheet shows.
   const { data, errors, meta } = Papa.parse<string[]>(content, { delimiter, preview: MAX_LINES });
   if (meta.truncated) throw invalid('file', 'This file has too many rows. Split it into smaller ones.');
@@ -56,5 +53,5 @@ export async function readSheets(bytes: Uint8Array): Promise<Sheet[]> {
   if (kind === 'xlsx' || kind === 'zip') return workbookSheets(bytes);
   // A UTF-16 byte order mark looks like the start of MPEG audio.
   if (kind && kind !== 'mp1') throw wrongFile('This is not a table. Save it as .xlsx or CSV.');
-  return [await delimitedSheet(bytes)];
+  return [delimitedSheet(bytes)];
 }

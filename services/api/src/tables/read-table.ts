@@ -6,6 +6,9 @@ import { type ColumnRules, findColumns, findHeader, nameColumns } from './find-c
 import { readSheets } from './read-sheets';
 import { Table } from './table';
 
+/** A last row that only sums up the others. */
+const TOTALS = /^(grand )?totals?\P{L}*$/iu;
+
 export interface TableRules<Field extends string> {
   columns: ColumnRules<Field>;
   maxBytes: number;
@@ -29,6 +32,7 @@ export async function readTable<Field extends string>(
     .map((cells, index) => ({ number: index + 1, cells }))
     .slice(header.at + 1)
     .filter(({ cells }) => cells.some((cell) => String(cell).trim() !== ''));
+  if (TOTALS.test(rows.at(-1)?.cells.join(' ').trim() ?? '')) rows.pop();
   if (rows.length > maxRows) {
     throw tooLarge(`This file has more than ${counted(maxRows, 'row')}. Split it into smaller ones.`);
   }

@@ -9,7 +9,7 @@ import {
 import { invalid } from '../platform/http/refusals';
 import type { ColumnRules, Places } from './find-columns';
 import type { Cell } from './read-sheets';
-import { writtenDate } from './written-dates';
+import { writtenDate, writtenPastDate } from './written-dates';
 import { writtenNumber } from './written-numbers';
 
 export interface TableRow {
@@ -49,7 +49,7 @@ const NUMBERS: Convention<(typeof DECIMAL_MARKS)[number], number> = {
   show: (value) => value.toLocaleString('en-US', { useGrouping: false }),
 };
 
-const NO_VALUE = /^(n\/a|null|[-–—]|(error: )?#[a-z/0]+[?!]?)?$/i;
+const NO_VALUE = /^(n\/a|null|[-–—]|\?+|not (listed|stated|given|specified)|(error: )?#[a-z/0]+[?!]?)?$/i;
 const SAMPLE_LENGTH = 60;
 
 function isFilled(cell: Cell | undefined): cell is Cell {
@@ -100,6 +100,11 @@ export class Table<Field extends string> {
     return this.reading(DATES, this.choices.dateOrder, field, related);
   }
 
+  /** As `dates`, for what has already happened, which may be written without its year. */
+  pastDates(field: Field, ...related: Field[]): Reading<string> {
+    return this.reading({ ...DATES, read: writtenPastDate }, this.choices.dateOrder, field, related);
+  }
+
   /** Reads a column as numbers. Where it leaves the decimal mark open, the `related` columns may settle it. */
   numbers(field: Field, ...related: Field[]): Reading<number> {
     return this.reading(NUMBERS, this.choices.decimalMark, field, related);
@@ -112,12 +117,14 @@ export class Table<Field extends string> {
         name,
         sample: excerpt(this.rows.find(({ cells }) => isFilled(cells[place]))?.cells[place] ?? ''),
       })),
-      fields: (Object.keys(this.rules) as Field[]).map((field) => ({
-        field,
-        label: this.rules[field].label,
-        required: this.rules[field].required ?? false,
-        columns: this.places[field].map((place) => this.columns[place] ?? ''),
-      })),
+      fields: (Object.keys(this.rules) as Field[])
+        .filter((field) => !this.rules[field].rare || this.has(field))
+        .map((field) => ({
+          field,
+          label: this.rules[field].label,
+          required: this.rules[field].required ?? false,
+          columns: this.places[field].map((place) => this.columns[place] ?? ''),
+        })),
       questions: [...this.questions.values()],
     };
   }

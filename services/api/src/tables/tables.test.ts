@@ -29,6 +29,8 @@ test.each([
   ['with mixed line ends', CLEAN.replace('\n', '\r\n')],
   ['with exponents', CLEAN.replace('1234.5', '1.2345E+03')],
   ['in Windows-1252', Buffer.from(CLEAN, 'latin1')],
+  ['with a row of totals', `${CLEAN}Total,3234.5,\n`],
+  ['in a code fence', `\`\`\`csv\n${CLEAN}\`\`\`\n`],
   ['in UTF-16', Buffer.from(`\ufeff${CLEAN.replaceAll(',', '\t')}`, 'utf16le')],
   [
     'in Germany',
@@ -51,6 +53,18 @@ test.each([
     ['Café cook', 1234.5, '2026-04-03'],
     ['Nurse', 2000, '2026-04-25'],
   ]);
+});
+
+test.each([
+  ['Windows-1252, which could pass for Polish', 'Köchin, Straße', 'latin1', ''],
+  ['UTF-8, beside terminal colours', '\x1b[31mCafé\x1b[0m', 'utf8', ''],
+  ['UTF-8, after a megabyte without accents', 'Café', 'utf8', ' '.repeat(2 ** 20)],
+])('accents are kept in %s', async (_, title, encoding, padding) => {
+  const table = await readTable(Buffer.from(`Title;Pay${padding}\n${title};1\n`, encoding), {
+    ...rules,
+    maxBytes: 2 ** 21,
+  });
+  expect(table.text(table.rows[0], 'title')).toBe(title);
 });
 
 test('what the file cannot settle is named, and a choice settles it', async () => {

@@ -1,5 +1,6 @@
 import { calendarDate } from '@rung/shared/core';
 import type { DateOrder } from '@rung/shared/tables';
+import { now } from '../platform/clock';
 import type { Cell } from './read-sheets';
 
 const MONTHS = 'january february march april may june july august september october november december'.split(
@@ -52,4 +53,16 @@ export function writtenDate(cell: Cell, order: DateOrder): string | undefined {
   if (first.length === 4) return dateOf(first, second, third);
   if (third === undefined) return second.length === 4 ? dateOf(second, first) : undefined;
   return order === 'day-first' ? dateOf(third, second, first) : dateOf(third, first, second);
+}
+
+/** As `writtenDate`, for what has already happened: a day without a year is the latest such day. */
+export function writtenPastDate(cell: Cell, order: DateOrder): string | undefined {
+  // Somewhere it is already tomorrow.
+  const latest = new Date(now().getTime() + DAY_MS).toISOString().slice(0, 10);
+  const inYear = (back: number): string | undefined =>
+    writtenDate(`${cell} ${parseInt(latest) - back}`, order);
+  return (
+    writtenDate(cell, order) ??
+    [0, 1].map(inYear).find((day) => day?.length === latest.length && day <= latest)
+  );
 }

@@ -22,7 +22,7 @@ export function payReader(table: Table<VacancyField>, defaultCurrency?: string):
       table.values(row, field),
     );
     const written = cells.map(({ column, text }) => `${text} ${column}`).join(' ');
-    const statedPeriod = table.value(row, 'salaryPeriod');
+    const statedPeriod = table.value(row, 'salaryPeriod')?.normalize('NFKC');
     const period = payPeriodIn(statedPeriod ?? written);
     if (statedPeriod && (!period || UNSUPPORTED_PERIOD.test(statedPeriod))) {
       throw new Unreadable('Pay period: use hour, day, week, month or year.');
@@ -32,7 +32,7 @@ export function payReader(table: Table<VacancyField>, defaultCurrency?: string):
 
     // A bare dollar sign could be any dollar, so it gives way to the person's choice.
     const marked = currencyIn(defaultCurrency ? written.replace(/(?<![A-Z])\$/g, '') : written);
-    const statedCurrency = table.value(row, 'currency');
+    const statedCurrency = table.value(row, 'currency')?.normalize('NFKC');
     const currency = currencyIn(statedCurrency ?? '') ?? statedCurrency ?? marked ?? defaultCurrency ?? null;
     return { salaryMin, salaryMax, currency, salaryPeriod: period ?? 'year' };
   };

@@ -5,6 +5,7 @@ import type { RowProblem } from '@rung/shared/tables';
 import { type EmploymentType, type Pay, vacancyAd, type VacancyAd } from '@rung/shared/vacancies';
 import type { VacancyImportChoices } from '@rung/shared/vacancy-import';
 import { type Table, type TableRow, Unreadable } from '../tables';
+import { fold } from '../text';
 import { restoreLayout } from './ad-layout';
 import { payReader } from './pay-reader';
 import { separateNames, tagReader } from './tag-reader';
@@ -78,8 +79,8 @@ function rowReader(
     const terms = {
       ...pay(row),
       location: cell('location'),
-      remote: cell('remote') ? isRemote(cell('remote')) : /^remote\b/i.test(cell('location')),
-      type: employmentType(cell('type')),
+      remote: cell('remote') ? isRemote(fold(cell('remote'))) : /^remote\b/i.test(cell('location')),
+      type: employmentType(fold(cell('type'))),
     };
     const parsed = vacancyAd.safeParse({
       ...terms,

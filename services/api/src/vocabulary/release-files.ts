@@ -1,9 +1,9 @@
-import { createReadStream } from 'node:fs';
-import { readdir } from 'node:fs/promises';
+import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { cleanLine } from '@rung/shared/core';
 import Papa from 'papaparse';
 import { OperatorError } from '../platform/operator-error';
+import { delimitedText, MAX_ROWS_ABOVE_HEADER } from '../tables';
 
 /** Gives a row's cell by its column's name, or '' when the file has no such column. */
 export type Cells = (column: string) => string;
@@ -23,30 +23,31 @@ export function namesIn(cell: string): string[] {
   return cell.split(/\n|\|/).map(cleanLine).filter(Boolean);
 }
 
-// Streamed, because a release is far larger than what the table reader takes, and it is always UTF-8.
-function readFile(path: string, kinds: FileKind[]): Promise<void> {
-  const stream = createReadStream(path, 'utf8');
-  let kind: FileKind | undefined;
-  let header: string[] = [];
-  const places = new Map<string, number>();
-  const placeOf = (column: string): number => {
-    if (!places.has(column)) places.set(column, header.indexOf(plainHeader(column)));
+/** Gives a header's place for each column name, looking each up only once. */
+function placesIn(header: string[]): (column: string) => number {
+  const [names, places] = [header.map(plainHeader), new Map<string, number>()];
+  return (column) => {
+    if (!places.has(column)) places.set(column, names.indexOf(plainHeader(column)));
     return places.get(column) ?? -1;
   };
-  return new Promise<void>((resolve, reject) => {
-    Papa.parse<string[]>(stream, {
-      delimitersToGuess: ['\t', ',', ';'],
-      skipEmptyLines: 'greedy',
-      step({ data }, parser) {
-        if (kind) return kind.take((column) => data[placeOf(column)]?.trim() ?? '');
-        header = data.map(plainHeader);
-        kind = kinds.find(({ columns }) => columns.every((column) => placeOf(column) >= 0));
-        if (!kind) parser.abort();
-      },
-      complete: () => resolve(),
-      error: reject,
-    });
-  }).finally(() => stream.destroy());
+}
+
+// Row by row, because a release is far larger than what the table reader takes.
+function readRows(bytes: Uint8Array, kinds: FileKind[]): void {
+  const { content, delimiter } = delimitedText(bytes);
+  let kind: FileKind | undefined;
+  let placeOf = placesIn([]);
+  let rowsAbove = 0;
+  Papa.parse<string[]>(content, {
+    delimiter,
+    skipEmptyLines: 'greedy',
+    step({ data }, parser) {
+      if (kind) return kind.take((column) => data[placeOf(column)]?.trim() ?? '');
+      placeOf = placesIn(data);
+      kind = kinds.find(({ columns }) => columns.every((column) => placeOf(column) >= 0));
+      if (!kind && ++rowsAbove === MAX_ROWS_ABOVE_HEADER) parser.abort();
+    },
+  });
 }
 
 /** Hands each row of each text file below a folder to the first kind whose columns the file has. */
@@ -56,5 +57,5 @@ export async function readFolder(folder: string, kinds: FileKind[]): Promise<voi
   });
   const tables = files.filter((file) => !file.isDirectory() && /\.(csv|tsv|txt)$/i.test(file.name));
   for (const path of tables.map((file) => join(file.parentPath, file.name)).sort())
-    await readFile(path, kinds);
+    readRows(await readFile(path), kinds);
 }

@@ -63,11 +63,18 @@ function mayHeadJob(line: Line | undefined): line is Line {
   );
 }
 
-function isIndented(line: Line | undefined, { x, heading }: Anchor): boolean {
-  return heading !== '' && (line?.cells[0]?.x ?? 0) > x + INDENT;
+function startOf(line: Line | undefined): number {
+  return line?.cells[0]?.x ?? 0;
 }
 
-/** Where each job's heading begins. The first job shows how many lines this CV puts above the dates. */
+function isIndented(line: Line | undefined, { x, heading }: Anchor): boolean {
+  return heading !== '' && startOf(line) > x + INDENT;
+}
+
+/**
+ * Where each job's heading begins. The first job shows how many lines this CV puts above the dates, and an
+ * indented line above those ends the list of the job before.
+ */
 function headingStarts(lines: Line[], anchors: Anchor[]): number[] {
   let usual: number | undefined;
   return anchors.map((anchor, place) => {
@@ -77,12 +84,12 @@ function headingStarts(lines: Line[], anchors: Anchor[]): number[] {
       start > floor &&
       anchor.at - start < MAX_LINES_ABOVE &&
       mayHeadJob(lines[start - 1]) &&
-      !isIndented(lines[start - 1], anchor)
+      !isIndented(lines[start - 1], anchor) &&
+      !(anchor.at - start === usual && startOf(lines[start - 1]) > startOf(lines[start]) + INDENT)
     )
       start -= 1;
     usual ??= anchor.at - start;
-    const afterDescription =
-      start > floor && (usual > 0 || (lines[start]?.cells[0]?.x ?? 0) < anchor.x - INDENT);
+    const afterDescription = start > floor && (usual > 0 || startOf(lines[start]) < anchor.x - INDENT);
     return afterDescription ? start : Math.max(start, anchor.at - usual);
   });
 }

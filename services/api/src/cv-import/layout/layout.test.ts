@@ -149,3 +149,18 @@ test.each([
   const found = findDates(text);
   expect([found?.start, found?.end]).toEqual([start, end]);
 });
+
+test("a list whose bullets are drawn, not written, does not lend its last line to the next job's heading", async () => {
+  const lines = `Noor Haddad|Nurse moving into healthcare data analysis|EXPERIENCE
+    |Healthcare Assistant|Oakview|Sep 2018 – Feb 2021|>Mentored 14 new starters
+    |Staff Nurse|Larkfield|Mar 2021 – Present`.split(/\s*\|/);
+  const file = await pdfOf((pdf) => {
+    for (const line of lines) pdf.text(line.replace('>', ''), line.startsWith('>') ? 80 : 50).moveDown(1);
+  });
+  const found = await readPdf(file);
+  expect(rows(found)).toEqual([
+    'Healthcare Assistant / Oakview / 2018-09 / 2021-02',
+    'Staff Nurse / Larkfield / 2021-03 / ',
+  ]);
+  expect(found.details.headline).toBe('Nurse moving into healthcare data analysis');
+});

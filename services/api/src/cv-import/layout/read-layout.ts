@@ -1,3 +1,4 @@
+import { MAX_HEADLINE } from '@rung/shared/profiles';
 import type { FoundEntry, FoundProfile } from '../found-profile';
 import { namesRole } from './cues';
 import { findDates } from './dates';
@@ -28,6 +29,12 @@ function nameIn(line: Line): string | undefined {
   return name.toLowerCase().replace(/(?<![\p{L}\p{M}])\p{L}/gu, (letter) => letter.toUpperCase());
 }
 
+/** A role, perhaps with a few words about it, as against the first sentence of a summary. */
+function isHeadline(text: string): boolean {
+  const isSentence = isProse(text) && (text.endsWith('.') || text.length > MAX_HEADLINE);
+  return namesRole(text) && !EMAIL.test(text) && !isSentence;
+}
+
 function detailsOf(sections: Section[]): FoundProfile['details'] {
   const linesOf = (...kinds: Section['kind'][]): Line[] =>
     kinds.flatMap((kind) =>
@@ -42,7 +49,7 @@ function detailsOf(sections: Section[]): FoundProfile['details'] {
     among.map((piece) => pattern.exec(piece)?.[0]).find(Boolean);
   return {
     displayName: named && nameIn(named),
-    headline: namesRole(headline) && !EMAIL.test(headline) && !isProse(headline) ? headline : undefined,
+    headline: isHeadline(headline) ? headline : undefined,
     location: pieces.find((piece) => isPlace(piece) && !/\d/.test(piece)),
     summary: describe(linesOf('summary')),
     contactEmail: first(EMAIL, pieces),
