@@ -98,7 +98,7 @@ export const plantApplications: Planter = async (world) => {
     const chosen = employers.filter(
       (vacancy, place) => fieldFor(member, vacancy) && (index + place + Math.floor(index / 18)) % 3 !== 2,
     );
-    const cvUrl = chosen.length > 0 && index % 4 !== 3 ? await sampleCv(world, member) : undefined;
+    const cvUrl = chosen.length > 0 && index % 3 === 0 ? await sampleCv(world, member) : undefined;
     for (const vacancy of chosen)
       await play(world, member, vacancy, cycle(OTHER_STORIES, world.applications.length), cvUrl);
   }

@@ -1,10 +1,21 @@
 import type { EmploymentType, VacancyInput } from '@rung/shared/vacancies';
-import { addDays, startOfHour } from 'date-fns';
+import { addDays, startOfHour, subMinutes } from 'date-fns';
 import { OrganizationService } from '../organizations/organizations.service';
 import { found } from '../platform/http/refusals';
+import { VacancyQueries } from '../vacancies/vacancies.queries';
 import { VacancyService } from '../vacancies/vacancies.service';
+import type { NewVacancy } from '../vacancies/vacancies.tables';
 import { type Employer, readEmployers, readTrades, type Trade } from './sample-files';
-import { cycle, daysAgo, type Planter, type SampleOrganization, type SampleWorld } from './sample-world';
+import {
+  cycle,
+  daysAgo,
+  type Planter,
+  type SampleOrganization,
+  type SampleVacancy,
+  type SampleWorld,
+} from './sample-world';
+
+type Established = SampleOrganization & SampleVacancy['organization'];
 
 const TYPES: EmploymentType[] = ['full', 'full', 'full', 'full', 'part', 'full', 'contract'];
 const SAMPLE_MARK = 'Sample data: this is invented.';
@@ -57,39 +68,51 @@ function writeAd(employer: Employer, trade: Trade, rank: number, seed: number): 
   };
 }
 
-async function establish(world: SampleWorld, employer: Employer, index: number): Promise<SampleOrganization> {
+async function establish(world: SampleWorld, employer: Employer, index: number): Promise<Established> {
   const organizations = world.services.get(OrganizationService);
   const adminId = index === 0 ? world.employer.id : cycle(world.members.toReversed(), index).id;
   const { name, location, about } = employer;
-  const { id } = await organizations.create(adminId, {
+  const organization = await organizations.create(adminId, {
     name,
     location,
     description: `${about}\n\n${SAMPLE_MARK}`,
   });
-  await organizations.verify(id);
-  return { id, name, adminId };
+  await organizations.verify(organization.id);
+  return { ...organization, verified: true, adminId };
 }
 
 export const plantEmployers: Planter = async (world) => {
-  const vacancies = world.services.get(VacancyService);
   const trades = new Map(readTrades().map((trade) => [trade.name, trade]));
+  const employers = readEmployers();
+  const organizations = await daysAgo(110, () =>
+    Promise.all(employers.map((employer, index) => establish(world, employer, index))),
+  );
+  world.organizations.push(...organizations);
 
-  for (const [index, employer] of readEmployers().entries()) {
-    const organization = await daysAgo(110, () => establish(world, employer, index));
-    const { id: orgId, adminId } = organization;
-    world.organizations.push(organization);
-
+  const ads: NewVacancy[] = [];
+  for (const [index, employer] of employers.entries()) {
     for (const [place, tradeName] of employer.hires.entries()) {
-      const seed = world.vacancies.length;
-      const rank = world.vacancies.filter(({ fieldTags }) => fieldTags.includes(tradeName)).length;
-      const ad = writeAd(employer, found(trades.get(tradeName), 'trade'), rank, seed);
+      const seed = ads.length;
+      const rank = ads.filter(({ fieldTags }) => fieldTags?.includes(tradeName)).length;
       const staysDraft = index === 0 && place === employer.hires.length - 1;
       const age = index === 0 ? 40 - place * 4.3 : 0.1 + ((seed * 13) % 450) / 10;
-      const vacancy = await daysAgo(age, async () => {
-        const draft = await vacancies.create(adminId, { ...ad, orgId });
-        return staysDraft ? draft : vacancies.move(adminId, draft.id, 'publish');
+      const createdAt = subMinutes(new Date(), age * 24 * 60);
+      ads.push({
+        ...writeAd(employer, found(trades.get(tradeName), 'trade'), rank, seed),
+        ...(!staysDraft && { status: 'open', publishedAt: createdAt }),
+        orgId: cycle(organizations, index).id,
+        createdAt,
       });
-      world.vacancies.push({ ...vacancy, adminId });
     }
+  }
+  // In one step, as an import adds them.
+  const vacancies = await world.services.get(VacancyQueries).insert(ads);
+  await world.services.get(VacancyService).changed.run(vacancies);
+  for (const vacancy of vacancies) {
+    const organization = found(
+      organizations.find(({ id }) => id === vacancy.orgId),
+      'organization',
+    );
+    world.vacancies.push({ ...vacancy, organization, adminId: organization.adminId });
   }
 };

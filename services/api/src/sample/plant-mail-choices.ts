@@ -1,12 +1,14 @@
 import { MAIL_KINDS } from '@rung/shared/mail';
-import { AddressConfirmation } from '../mail/address-confirmation';
-import { MailService } from '../mail/mail.service';
+import { mailChoices } from '../mail/mail.tables';
+import { now } from '../platform/clock';
+import { Database } from '../platform/database/database';
 import type { Planter } from './sample-world';
 
 /** Invented members can publish like confirmed ones, and are never written to. */
 export const plantMailChoices: Planter = async ({ services, seeker, professional, employer, members }) => {
-  for (const { id } of [seeker, professional, employer, ...members]) {
-    await services.get(AddressConfirmation).confirm(id);
-    await services.get(MailService).mute(id, MAIL_KINDS);
-  }
+  const choices = { confirmedAt: now(), muted: [...MAIL_KINDS] };
+  await services
+    .get(Database)
+    .orm.insert(mailChoices)
+    .values([seeker, professional, employer, ...members].map(({ id }) => ({ userId: id, ...choices })));
 };

@@ -10,8 +10,11 @@ import {
 import { z } from 'zod';
 import { PasswordService } from '../accounts/passwords.service';
 import { now } from '../platform/clock';
-import { EntryService } from '../profiles/entries.service';
-import { MemberService, type MemberWithFields } from '../profiles/members.service';
+import { Database } from '../platform/database/database';
+import { onlyRow } from '../platform/database/only-row';
+import type { MemberWithFields } from '../profiles/members.service';
+import { ProfileHooks } from '../profiles/profile-hooks';
+import { entries, fields, members } from '../profiles/profiles.tables';
 import { SAMPLE_ACCOUNTS, SAMPLE_PASSWORD } from './sample-accounts';
 import {
   type Employer,
@@ -83,19 +86,30 @@ function inventPeople(): Person[] {
   });
 }
 
+/** Written whole and indexed once, where onboarding and then adding entries would index it at every step. */
 async function enrol(services: INestApplicationContext, person: Person): Promise<MemberWithFields> {
-  const { email, details, fields, ...basics } = person;
-  const members = services.get(MemberService);
-  const { id } = await members.create(email);
-  const member = await members.onboard(id, {
-    ...basics,
-    ...details,
-    interests: details.interests ?? [],
-    fields: Object.keys(fields),
-  });
-  for (const field of member.fields)
-    await services.get(EntryService).add(id, field.id, fields[field.name] ?? []);
-  return member;
+  const { email, details, fields: entriesByField, ...basics } = person;
+  const { orm } = services.get(Database);
+  const member = onlyRow(
+    await orm
+      .insert(members)
+      .values({ email, ...basics, ...details, onboardedAt: now() })
+      .returning(),
+  );
+  const userId = member.id;
+  const own = await orm
+    .insert(fields)
+    .values(Object.keys(entriesByField).map((name, order) => ({ userId, name, order })))
+    .returning();
+  await orm
+    .insert(entries)
+    .values(
+      own.flatMap(({ id: fieldId, name }) =>
+        (entriesByField[name] ?? []).map((entry, order) => ({ ...entry, userId, fieldId, order })),
+      ),
+    );
+  await services.get(ProfileHooks).changed.run({ userId });
+  return { ...member, onboarded: true, fields: own };
 }
 
 export async function plantMembers(
@@ -111,14 +125,14 @@ export async function plantMembers(
       return member;
     });
 
-  const members: MemberWithFields[] = [];
-  for (const [index, person] of inventPeople().entries()) {
-    members.push(await daysAgo(190 - index, () => enrol(services, person)));
-  }
+  // Side by side, so that one is being indexed while the database stores another.
+  const others = await Promise.all(
+    inventPeople().map((person, index) => daysAgo(190 - index, () => enrol(services, person))),
+  );
   return {
     seeker: await oneTap('seeker'),
     professional: await oneTap('professional'),
     employer: await oneTap('employer'),
-    members,
+    members: others,
   };
 }

@@ -13,7 +13,7 @@ export interface SampleOrganization {
 
 export type SampleVacancy = VacancyRecord & { adminId: string };
 
-/** What has been planted so far. Planters go through the services, so sample data obeys every rule. */
+/** What has been planted so far. Apart from profiles and ads, which are written in bulk, planters go through the services. */
 export interface SampleWorld {
   services: INestApplicationContext;
   /** The three one-tap accounts. */
