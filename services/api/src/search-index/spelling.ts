@@ -26,9 +26,13 @@ function oneSlipFrom(word: string): string[] {
   return [...new Set(slips.flat())].filter((slip) => slip !== word);
 }
 
+const MAX_REMEMBERED = 30_000;
+
 @Injectable()
 export class Spelling {
   private readonly knownAmong;
+  /** Words that are sure to be in the table, which never loses one. */
+  private readonly stored = new Set<string>();
 
   constructor(private readonly db: Database) {
     this.knownAmong = db.orm
@@ -41,10 +45,17 @@ export class Spelling {
 
   async learn(words: Iterable<string>): Promise<void> {
     // Sorted, so that two writers cannot deadlock.
-    const learnt = [...new Set(words)].filter((word) => CORRECTABLE.test(word)).sort();
+    const learnt = [...new Set(words)]
+      .filter((word) => !this.stored.has(word) && CORRECTABLE.test(word))
+      .sort();
+    if (learnt.length === 0) return;
     await this.db.rows(
       sql`insert into ${knownWords} select unnest(${sql.param(learnt)}::text[]) on conflict do nothing`,
     );
+    this.db.afterCommit(() => {
+      if (this.stored.size > MAX_REMEMBERED) this.stored.clear();
+      for (const word of learnt) this.stored.add(word);
+    });
   }
 
   /** The known words that this one could be a slip for. Longer ones come first: most slips drop a letter. */

@@ -1,4 +1,5 @@
 import anyAscii from 'any-ascii';
+import { memoize } from './memoize';
 
 const MAX_WORD_LENGTH = 40;
 
@@ -40,14 +41,24 @@ function spaceOut(run: string): string {
   return ` ${letters.map((letter, at) => (at === 0 ? letter : `${letters[at - 1]}${letter} ${letter}`)).join(' ')} `;
 }
 
-/** The folded words of a text, in order. C, C++, C#, .NET and R&D stay apart; Node.js and NodeJS agree. */
-export function words(text: string): string[] {
-  const spaced = fold(text)
+function wordsIn(piece: string): string[] {
+  const spaced = fold(piece)
     .replace(/'s\b/g, '')
     .replace(/\bdotnet\b/g, '.net')
     .replace(/(?<=[a-z]{3})js\b/g, ' js')
     .replace(UNSPACED_RUN, spaceOut);
   return (spaced.match(WORD) ?? []).filter((word) => word.length <= MAX_WORD_LENGTH);
+}
+
+const wordsInShort = memoize(30_000, wordsIn);
+
+/** The folded words of a text, in order. C, C++, C#, .NET and R&D stay apart; Node.js and NodeJS agree. */
+export function words(text: string): string[] {
+  const found: string[] = [];
+  for (const piece of text.split(/[ \n]/))
+    for (const word of piece.length > MAX_WORD_LENGTH ? wordsIn(piece) : wordsInShort(piece))
+      found.push(word);
+  return found;
 }
 
 const STOP_WORDS = new Set(

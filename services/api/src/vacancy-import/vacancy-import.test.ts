@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { form, type Member } from '../../test/client';
 import { launch, rung, scratchFolder } from '../../test/rung-process';
-import { useServer } from '../../test/test-server';
+import { copyEmptyData, useServer } from '../../test/test-server';
 import { workbook } from '../../test/workbook';
 import { restoreLayout } from './ad-layout';
 import { tagReader } from './tag-reader';
@@ -118,7 +118,7 @@ test('a long ad on one line gets its paragraphs and numbered items back', () => 
 });
 
 test('the command creates organizations and publishes, with or without a running server', async () => {
-  const env = { DATA_DIR: scratchFolder() };
+  const env = { DATA_DIR: copyEmptyData(scratchFolder()) };
   const file = join(env.DATA_DIR, 'postings.csv');
   writeFileSync(file, POSTINGS);
   const running = await launch(env).ready();

@@ -1,5 +1,4 @@
-import { LRUCache } from 'lru-cache';
-import { stem, words } from '../text';
+import { memoize, stem, words } from '../text';
 import type { Skill } from './release';
 
 /** A word of a text, with the run of characters that it was written in. */
@@ -22,6 +21,8 @@ export interface Mention {
 }
 
 const PIECE = /[,;:()•|!?\n]|\.(?=\s|$)|[^\s,;:()•|!?/]*[^\s,;:()•|!?/.]/g;
+/** One employer's ads repeat whole sentences. */
+const REMEMBERED_SENTENCES = 15_000;
 const BREAK = '';
 const ACRONYM = /^[A-Z][A-Z\d&]{1,4}s?$/;
 const CAPITALISED = /^\p{Lu}/u;
@@ -29,21 +30,18 @@ const JOINERS = new Set([BREAK, 'and', 'or']);
 const LEADS_IN = new Set(['in', 'with', 'using', 'including', 'as', 'like', 'fluent']);
 const FOLLOWS = new Set(['skill', 'experienc', 'proficiency', 'certification', 'programming', 'developer']);
 
-const tokensOfPiece = new LRUCache<string, Token[]>({
-  max: 20_000,
-  memoMethod(written) {
-    // Only plurals are stemmed here: "a test" is not Testing.
-    const found = words(written).map((word) =>
-      word.endsWith('s') ? stem(word) : word.replace(/(?<=.{4})e$/, ''),
-    );
-    if (found.length === 0) return [{ term: written === '&' ? 'and' : BREAK, written }];
-    return found.map((term) => ({ term, written }));
-  },
+const tokensOfPiece = memoize(20_000, (written): Token[] => {
+  // Only plurals are stemmed here: "a test" is not Testing.
+  const found = words(written).map((word) =>
+    word.endsWith('s') ? stem(word) : word.replace(/(?<=.{4})e$/, ''),
+  );
+  if (found.length === 0) return [{ term: written === '&' ? 'and' : BREAK, written }];
+  return found.map((term) => ({ term, written }));
 });
 
 function tokenize(text: string): Token[] {
   const tokens: Token[] = [];
-  for (const piece of text.match(PIECE) ?? []) tokens.push(...tokensOfPiece.memo(piece));
+  for (const piece of text.match(PIECE) ?? []) tokens.push(...tokensOfPiece(piece));
   return tokens;
 }
 
@@ -86,7 +84,9 @@ export class MentionFinder {
   }
 
   /** In prose, where a word may have another sense. */
-  inProse(text: string): Mention[] {
+  readonly inProse = memoize(REMEMBERED_SENTENCES, (text) => this.find(text));
+
+  private find(text: string): readonly Mention[] {
     const tokens = tokenize(text);
     return this.scan(tokens, ({ name, ambiguous }, from, to) => {
       if (ACRONYM.test(name) && !tokens[from]?.written.includes(name.slice(0, 2))) return false;
