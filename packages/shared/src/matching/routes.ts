@@ -50,6 +50,7 @@ export const matchingRoutes = {
     access: 'admin',
     body: adDraft.extend({ orgId: recordId }),
     response: fitCounts,
+    ownTransactions: true,
   }),
   skillDemand: route({
     method: 'GET',

@@ -50,7 +50,18 @@ export const applications = pgTable(
     index().on(table.userId, table.createdAt, table.id),
     index().on(table.vacancyId, table.createdAt, table.id),
     index().on(table.vacancyId, table.status, table.userId),
-    index().on(table.orgId, table.status, table.userId),
+    // It holds all that the hiring overview reads.
+    index('applications_workload_index').on(
+      table.orgId,
+      table.vacancyId,
+      table.status,
+      table.userId,
+      table.replyDueAt,
+      table.repliedAt,
+    ),
+    index('applications_cv_id_index')
+      .on(table.cvUrl)
+      .where(sql`${table.cvUrl} is not null`),
     index().on(table.fieldId),
     index()
       .on(table.remindAt)

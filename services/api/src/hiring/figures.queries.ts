@@ -4,6 +4,7 @@ import {
   type StatusCounts,
   type VacancyFunnel,
   type VacancyWorkload,
+  type Workload,
 } from '@rung/shared/hiring';
 import { addDays } from 'date-fns';
 import { and, type AnyColumn, between, count, eq, gt, isNull, lte, ne, or, type SQL, sql } from 'drizzle-orm';
@@ -53,8 +54,8 @@ export class FigureQueries {
     return onlyRow(rows);
   }
 
-  /** Each vacancy with something to open or answer, most pressing first. */
-  async workloads(remit: Remit): Promise<VacancyWorkload[]> {
+  /** The most pressing vacancies with something to open or answer, each with the sums over all of them. */
+  async workloads(remit: Remit, limit: number): Promise<(VacancyWorkload & { totals: Workload })[]> {
     const time = now();
     const soon = and(
       gt(applications.replyDueAt, time),
@@ -65,14 +66,19 @@ export class FigureQueries {
       dueSoon: countWhere(and(replyOwed, soon)),
       unopened: countWhere(eq(applications.status, 'submitted')),
     };
-    const rows = await this.db.orm
-      .select({ id: vacancies.id, title: vacancies.title, ...figures })
-      .from(applications)
-      .innerJoin(vacancies, eq(vacancies.id, applications.vacancyId))
-      .where(and(within(remit, applications.orgId), notOwnApplication(remit.adminId), isUndecided))
-      .groupBy(vacancies.id)
-      .orderBy(...Object.values(figures).map((figure) => sql`${figure} desc`), vacancies.id);
-    return rows.filter(({ overdue, dueSoon, unopened }) => overdue + dueSoon + unopened > 0);
+    return this.db.rows(sql`
+      select pressing.*, title from (
+        select *, json_build_object('overdue', sum(overdue) over (), 'dueSoon', sum("dueSoon") over (),
+          'unopened', sum(unopened) over ()) as totals
+        from (select vacancy_id as id, ${figures.overdue} as overdue, ${figures.dueSoon} as "dueSoon",
+            ${figures.unopened} as unopened
+          from ${applications}
+          where ${and(within(remit, applications.orgId), notOwnApplication(remit.adminId), isUndecided)}
+          group by vacancy_id) each_vacancy
+        where overdue + "dueSoon" + unopened > 0
+        order by overdue desc, "dueSoon" desc, unopened desc, id limit ${limit}) pressing
+      join ${vacancies} using (id)
+      order by overdue desc, "dueSoon" desc, unopened desc, id`);
   }
 
   async pipeline(remit: Remit): Promise<StatusCounts> {

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import type { HiringOverview, VacancyFunnel, Workload } from '@rung/shared/hiring';
+import type { HiringOverview, VacancyFunnel } from '@rung/shared/hiring';
 import { VacancyService } from '../vacancies/vacancies.service';
 import { FigureQueries, type Remit } from './figures.queries';
 import { ViewCounter } from './view-counter';
@@ -21,21 +21,13 @@ export class FigureService {
   }
 
   async overview(remit: Remit): Promise<HiringOverview> {
-    const [workloads, pipeline, interviews, openOffers] = await Promise.all([
-      this.queries.workloads(remit),
+    const [pressing, pipeline, interviews, openOffers] = await Promise.all([
+      this.queries.workloads(remit, MOST_PRESSING),
       this.queries.pipeline(remit),
       this.queries.interviewsThisWeek(remit),
       this.queries.openOffers(remit),
     ]);
-    const total = (figure: keyof Workload): number => workloads.reduce((sum, row) => sum + row[figure], 0);
-    return {
-      unopened: total('unopened'),
-      dueSoon: total('dueSoon'),
-      overdue: total('overdue'),
-      interviews,
-      openOffers,
-      pipeline,
-      pressing: workloads.slice(0, MOST_PRESSING),
-    };
+    const totals = pressing[0]?.totals ?? { unopened: 0, dueSoon: 0, overdue: 0 };
+    return { ...totals, interviews, openOffers, pipeline, pressing };
   }
 }

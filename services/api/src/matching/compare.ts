@@ -1,14 +1,20 @@
 import { counted } from '@rung/shared/core';
-import { type Criterion, fitLevel, type Match } from '@rung/shared/matching';
+import { type Criterion, FIT_SCORES, fitLevel, type Match } from '@rung/shared/matching';
 import { nearness } from '../vocabulary/vocabulary';
-import { type Demand, skillPoints, type WantedSkill, YEARS_PENALTY } from './demand';
+import { type Demand, mustHaves, skillPoints, type WantedSkill } from './demand';
 import { yearsOf } from './experience';
 import type { Offer } from './offer';
 
-/** Scores are whole numbers of these parts, so that the database and the server agree on ties. */
+/** Scores are whole numbers of these parts, so that ranking and explaining agree on ties. */
 export const SCORE_PARTS = 10_000;
 export const SAME_ROLE = 0.65;
 export const RELATED_ROLE = 0.2;
+/** What having none of the years costs. */
+const YEARS_PENALTY = 0.3;
+
+export function leastPoints(level: keyof typeof FIT_SCORES): number {
+  return Math.round(FIT_SCORES[level] * SCORE_PARTS);
+}
 
 function judgeRole(demand: Demand, offer: Offer): { credit: number; criterion: Criterion } {
   let best = { credit: 0, near: 0, shownBy: '' };
@@ -43,17 +49,38 @@ function judgeSkill({ kind, label, identity, kin }: WantedSkill, { features }: O
   return { kind, label, state: 'missing', evidence: null };
 }
 
-/** How well a field meets a vacancy, and why. `scoredFields` is the same sum over the index. */
-export function compare(demand: Demand, offer: Offer, today: Date): Match {
-  const role = judgeRole(demand, offer);
-  let sum = role.credit * demand.roleShare;
-  for (const [feature, points] of skillPoints(demand))
-    sum += points * (offer.features.get(feature)?.strength ?? 0);
+interface Earned {
+  /** From 0 to 1. */
+  role: number;
+  /** The sum of `skillPoints`, each at the strength of its evidence. */
+  skills: number;
+  hasMustHaves: boolean;
+  years: number;
+}
 
-  const { minYears } = demand;
-  const years = yearsOf(offer.tenure, today);
+/** The score, in parts. Ranking and explaining both end here. */
+export function pointsFor(
+  { roleShare, minYears }: Demand,
+  { role, skills, hasMustHaves, years }: Earned,
+): number {
   const shortfall = minYears > 0 ? Math.max(0, 1 - years / minYears) : 0;
-  const score = Math.round(sum * (1 - YEARS_PENALTY * shortfall) * SCORE_PARTS) / SCORE_PARTS;
+  const score = (role * roleShare + skills) * (1 - YEARS_PENALTY * shortfall);
+  const { good, strong } = FIT_SCORES;
+  if (score <= good || (hasMustHaves && shortfall === 0)) return Math.round(score * SCORE_PARTS);
+  // Only who meets every requirement is a strong fit. The others keep their order within good.
+  return Math.floor((good + ((score - good) / (1 - good)) * (strong - good) * 0.999) * SCORE_PARTS);
+}
+
+/** How well a field meets a vacancy, and why. */
+export function compare(demand: Demand, offer: Offer, today: Date): Match {
+  const { minYears } = demand;
+  const role = judgeRole(demand, offer);
+  const years = yearsOf(offer.tenure, today);
+  let earned = 0;
+  for (const [feature, points] of skillPoints(demand))
+    earned += points * (offer.features.get(feature)?.strength ?? 0);
+  const hasMustHaves = [...mustHaves(demand)].every((skill) => offer.features.has(skill));
+  const score = pointsFor(demand, { role: role.credit, skills: earned, hasMustHaves, years }) / SCORE_PARTS;
 
   const skills = demand.skills.map((skill) => judgeSkill(skill, offer));
   return {

@@ -41,8 +41,6 @@ const MAX_TAGS = 4;
 const MAX_MENTIONED = 8;
 /** What a related skill earns of the skill's own share. */
 const KIN_CREDIT = 0.3;
-/** What having none of the years costs. */
-export const YEARS_PENALTY = 0.3;
 
 export function topicOf(vocabulary: Vocabulary, text: string, weight: number): Topic {
   return { text, weight, title: vocabulary.title(text) };
@@ -53,20 +51,34 @@ export function listedTopics(vocabulary: Vocabulary, { title, fieldTags = [] }: 
   return [...fieldTags.map((tag) => topicOf(vocabulary, tag, 1)), topicOf(vocabulary, title, 0.9)];
 }
 
-function listsOf(vocabulary: Vocabulary, ad: AdDraft): [SkillKind, string[]][] {
-  const { mustHave = [], niceToHave = [] } = ad;
-  if (mustHave.length + niceToHave.length > 0)
+function hasLists({ mustHave = [], niceToHave = [] }: AdDraft): boolean {
+  return mustHave.length + niceToHave.length > 0;
+}
+
+/** The skills that stand in for the lists of an ad that has none. */
+export function mentionedSkills(vocabulary: Vocabulary, ad: AdDraft): string[] {
+  if (hasLists(ad)) return [];
+  return skillsAskedFor(vocabulary, ad)
+    .slice(0, MAX_MENTIONED)
+    .map(({ name }) => name);
+}
+
+function listsOf(vocabulary: Vocabulary, ad: AdDraft, mentioned: string[]): [SkillKind, string[]][] {
+  if (hasLists(ad))
     return [
-      ['must', mustHave],
-      ['nice', niceToHave],
+      ['must', ad.mustHave ?? []],
+      ['nice', ad.niceToHave ?? []],
     ];
-  const mentioned = skillsAskedFor(vocabulary, ad).map(({ name }) => name);
-  if (mentioned.length > 0) return [['mentioned', mentioned.slice(0, MAX_MENTIONED)]];
+  if (mentioned.length > 0) return [['mentioned', mentioned]];
   return [['typical', vocabulary.title(ad.title).typicalSkills]];
 }
 
-export function demandOf(vocabulary: Vocabulary, ad: AdDraft): Demand {
-  const lists = listsOf(vocabulary, ad).filter(([, labels]) => labels.length > 0);
+export function demandOf(
+  vocabulary: Vocabulary,
+  ad: AdDraft,
+  mentioned = mentionedSkills(vocabulary, ad),
+): Demand {
+  const lists = listsOf(vocabulary, ad, mentioned).filter(([, labels]) => labels.length > 0);
   const total = lists.reduce((sum, [kind]) => sum + WEIGHTS[kind], WEIGHTS.role);
   return {
     title: ad.title,
@@ -85,6 +97,10 @@ export function demandOf(vocabulary: Vocabulary, ad: AdDraft): Demand {
     ),
     minYears: ad.minYears ?? 0,
   };
+}
+
+export function mustHaves({ skills }: Demand): Set<string> {
+  return new Set(skills.filter(({ kind }) => kind === 'must').map(({ identity }) => identity));
 }
 
 /** What each feature of an offer earns at full strength. The index and the explanation both score with it. */

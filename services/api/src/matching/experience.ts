@@ -1,7 +1,9 @@
 import { type Entry, yearsOfExperience } from '@rung/shared/profiles';
-import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
 type DatedEntry = Pick<Entry, 'kind' | 'startDate' | 'endDate'>;
+
+/** The feature under which a field's tenure is indexed. */
+export const TENURE = 'tenure';
 
 function monthOf(date: Date): number {
   return date.getUTCFullYear() * 12 + date.getUTCMonth();
@@ -23,9 +25,4 @@ export function tenureOf(entries: DatedEntry[], today: Date): number {
 
 export function yearsOf(tenure: number, today: Date): number {
   return (tenure < 0 ? tenure + monthOf(today) : tenure) / 12;
-}
-
-/** `yearsOf`, for a column. */
-export function yearsIn(tenure: SQLWrapper, today: Date): SQL<number> {
-  return sql`((case when ${tenure} < 0 then ${tenure} + ${monthOf(today)}::int else ${tenure} end) / 12::float8)`;
 }

@@ -1,51 +1,35 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq, inArray, ne, notExists, type SQL, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray, ne, notExists, type SQL, sql } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
 import { Database } from '../platform/database/database';
 import { fields, members } from '../profiles/profiles.tables';
 import { vacancies, type VacancyRow } from '../vacancies/vacancies.tables';
-import type { Vector } from '../vocabulary/vectors';
-import { fingerprint, type Title } from '../vocabulary/vocabulary';
-import {
-  fieldPostings,
-  indexedFields,
-  indexedTitles,
-  indexedVacancies,
-  titlePostings,
-  vacancyPostings,
-} from './matching.tables';
+import { indexedFields, indexedTitles, indexedVacancies } from './matching.tables';
 
-type Posted<Row> = Row & { postings: Vector<number> };
-export type FieldItem = Posted<typeof indexedFields.$inferInsert>;
-export type VacancyItem = Posted<typeof indexedVacancies.$inferInsert>;
+export type TitleItem = typeof indexedTitles.$inferInsert;
+export type FieldItem = typeof indexedFields.$inferInsert;
+export type VacancyItem = typeof indexedVacancies.$inferInsert;
 
-/** Rows as a table, passed as one array for each column. */
-function columns(rows: number[][], types: string[]): SQL {
-  const arrays = types.map((type, at) => sql`${sql.param(rows.map((row) => row[at]))}::${sql.raw(type)}[]`);
-  return sql`select * from unnest(${sql.join(arrays, sql`, `)})`;
+/** Every column but the item takes the value that was to be inserted. */
+function replacing(table: typeof indexedFields | typeof indexedVacancies): Record<string, SQL> {
+  const names = Object.keys(getTableColumns(table)).filter((name) => name !== 'item');
+  return Object.fromEntries(names.map((name) => [name, sql`excluded.${sql.identifier(toSnakeCase(name))}`]));
 }
 
 @Injectable()
 export class MatchIndexQueries {
   constructor(private readonly db: Database) {}
 
-  async addTitles(titles: Title[], edition: number): Promise<void> {
-    const vectors = new Map(titles.map(({ key, vector }) => [key, vector]));
-    // In order, so that two transactions with the same new titles wait and do not deadlock.
-    const added = await this.db.rows<{ title: string | number }>(sql`
-      insert into ${indexedTitles} (title, edition)
-      select title, ${edition}::int8 from unnest(${sql.param([...vectors.keys()])}::int8[]) title order by title
-      on conflict do nothing returning title`);
-    const rows = added.flatMap(({ title }) =>
-      Array.from(vectors.get(Number(title)) ?? [], ([feature, weight]) => [
-        fingerprint(feature),
-        Number(title),
-        weight,
-      ]),
-    );
-    if (rows.length === 0) return;
-    await this.db.rows(
-      sql`insert into ${titlePostings} (feature, title, weight) ${columns(rows, ['int8', 'int8', 'float8'])}`,
-    );
+  async knownTitles(keys: number[]): Promise<Set<number>> {
+    const rows = await this.db.orm
+      .select({ title: indexedTitles.title })
+      .from(indexedTitles)
+      .where(sql`${indexedTitles.title} = any(${sql.param(keys)}::int8[])`);
+    return new Set(rows.map(({ title }) => title));
+  }
+
+  async addTitles(items: TitleItem[]): Promise<void> {
+    await this.db.orm.insert(indexedTitles).values(items).onConflictDoNothing();
   }
 
   async fieldContents(userIds: string[]): Promise<Map<string, number>> {
@@ -57,64 +41,17 @@ export class MatchIndexQueries {
   }
 
   async putFields(items: FieldItem[]): Promise<void> {
-    const saved = await this.db.orm
+    await this.db.orm
       .insert(indexedFields)
       .values(items)
-      .onConflictDoUpdate({
-        target: indexedFields.fieldId,
-        set: {
-          skills: sql`excluded.skills`,
-          tenure: sql`excluded.tenure`,
-          content: sql`excluded.content`,
-          edition: sql`excluded.edition`,
-        },
-      })
-      .returning({ item: indexedFields.item, fieldId: indexedFields.fieldId, tenure: indexedFields.tenure });
-    const postings = new Map(items.map(({ fieldId, postings }) => [fieldId, postings]));
-    const rows = saved.flatMap(({ item, fieldId, tenure }) =>
-      Array.from(postings.get(fieldId) ?? [], ([feature, weight]) => [feature, item, weight, tenure]),
-    );
-    await this.db.orm.delete(fieldPostings).where(
-      inArray(
-        fieldPostings.item,
-        saved.map(({ item }) => item),
-      ),
-    );
-    await this.db.rows(sql`insert into ${fieldPostings} (feature, item, weight, tenure)
-      ${columns(rows, ['int8', 'int', 'float8', 'int'])}`);
+      .onConflictDoUpdate({ target: indexedFields.fieldId, set: replacing(indexedFields) });
   }
 
   async putVacancies(items: VacancyItem[]): Promise<void> {
-    const saved = await this.db.orm
+    await this.db.orm
       .insert(indexedVacancies)
       .values(items)
-      .onConflictDoUpdate({
-        target: indexedVacancies.vacancyId,
-        set: {
-          title: sql`excluded.title`,
-          place: sql`excluded.place`,
-          remote: sql`excluded.remote`,
-          type: sql`excluded.type`,
-          yearlyPay: sql`excluded.yearly_pay`,
-          currency: sql`excluded.currency`,
-          skills: sql`excluded.skills`,
-          edition: sql`excluded.edition`,
-        },
-      })
-      .returning({ item: indexedVacancies.item, vacancyId: indexedVacancies.vacancyId });
-    const postings = new Map(items.map(({ vacancyId, postings }) => [vacancyId, postings]));
-    const rows = saved.flatMap(({ item, vacancyId }) =>
-      Array.from(postings.get(vacancyId) ?? [], ([feature, weight]) => [feature, item, weight]),
-    );
-    await this.db.orm.delete(vacancyPostings).where(
-      inArray(
-        vacancyPostings.item,
-        saved.map(({ item }) => item),
-      ),
-    );
-    await this.db.rows(
-      sql`insert into ${vacancyPostings} (feature, item, weight) ${columns(rows, ['int8', 'int', 'float8'])}`,
-    );
+      .onConflictDoUpdate({ target: indexedVacancies.vacancyId, set: replacing(indexedVacancies) });
   }
 
   async removeVacancies(ids: string[]): Promise<void> {
@@ -167,9 +104,6 @@ export class MatchIndexQueries {
   }
 
   async dropTitlesOutside(edition: number): Promise<void> {
-    if ((await this.db.orm.$count(indexedTitles, ne(indexedTitles.edition, edition))) === 0) return;
-    await this.db.rows(sql`
-      with dropped as (delete from ${indexedTitles} where edition <> ${edition} returning title)
-      delete from ${titlePostings} where title in (select title from dropped)`);
+    await this.db.orm.delete(indexedTitles).where(ne(indexedTitles.edition, edition));
   }
 }

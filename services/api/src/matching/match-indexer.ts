@@ -11,10 +11,12 @@ import type { VacancyRow } from '../vacancies/vacancies.tables';
 import { addTo, raiseTo, type Vector } from '../vocabulary/vectors';
 import { fingerprint, type Title, type Vocabulary } from '../vocabulary/vocabulary';
 import { VocabularyService } from '../vocabulary/vocabulary.service';
-import { demandOf, listedTopics } from './demand';
+import { demandOf, listedTopics, mentionedSkills } from './demand';
+import { TENURE } from './experience';
 import { type FieldItem, MatchIndexQueries, type VacancyItem } from './index.queries';
 import { MatchingQueries, type OwnedField } from './matching.queries';
 import { offerOf } from './offer';
+import { packed } from './ranking/postings';
 
 const BATCH = 250;
 
@@ -33,25 +35,25 @@ function contentOf({ edition }: Vocabulary, field: OwnedField): number {
 }
 
 function fieldItem(vocabulary: Vocabulary, field: OwnedField): FieldItem & { titles: Title[] } {
-  const { titles, features, skills, tenure } = offerOf(vocabulary, field, now());
+  const { titles, features, tenure } = offerOf(vocabulary, field, now());
   const postings: Vector<number> = new Map();
   for (const { title, strength } of titles) raiseTo(postings, title.key, strength);
   for (const [feature, { strength }] of features) postings.set(fingerprint(feature), strength);
+  postings.set(fingerprint(TENURE), tenure);
   return {
     fieldId: field.fieldId,
     userId: field.userId,
-    skills: skills.map(({ name }) => name),
-    tenure,
     content: contentOf(vocabulary, field),
     edition: vocabulary.edition,
-    postings,
+    postings: packed(postings),
     titles: titles.map(({ title }) => title),
   };
 }
 
 function vacancyItem(vocabulary: Vocabulary, vacancy: VacancyRow): VacancyItem & { titles: Title[] } {
   const topics = listedTopics(vocabulary, vacancy);
-  const asked = demandOf(vocabulary, vacancy).skills.filter(({ kind }) => kind !== 'typical');
+  const mentioned = mentionedSkills(vocabulary, vacancy);
+  const asked = demandOf(vocabulary, vacancy, mentioned).skills.filter(({ kind }) => kind !== 'typical');
   const postings: Vector<number> = new Map();
   for (const { title, weight } of topics) raiseTo(postings, title.key, weight);
   for (const { identity, share, general } of asked)
@@ -65,8 +67,10 @@ function vacancyItem(vocabulary: Vocabulary, vacancy: VacancyRow): VacancyItem &
     yearlyPay: yearlyCeiling(vacancy),
     currency: vacancy.currency,
     skills: [...new Set(asked.map(({ name }) => name))],
+    mentioned,
+    listing: fingerprint([vacancy.orgId, vacancy.title, vacancy.location].join('\0')),
     edition: vocabulary.edition,
-    postings,
+    postings: packed(postings),
     titles: topics.map(({ title }) => title),
   };
 }
@@ -129,11 +133,20 @@ export class MatchIndexer {
       .filter((field) => contents.get(field.fieldId) !== contentOf(vocabulary, field))
       .map((field) => fieldItem(vocabulary, field));
     if (items.length === 0) return;
-    await this.index.addTitles(
-      items.flatMap(({ titles }) => titles),
-      vocabulary.edition,
-    );
+    await this.indexTitles(items, vocabulary);
     await this.index.putFields(items);
+  }
+
+  private async indexTitles(holders: { titles: Title[] }[], { edition }: Vocabulary): Promise<void> {
+    const vectors = new Map(holders.flatMap(({ titles }) => titles.map(({ key, vector }) => [key, vector])));
+    for (const key of await this.index.knownTitles([...vectors.keys()])) vectors.delete(key);
+    const items = Array.from(vectors, ([title, vector]) => ({
+      title,
+      edition,
+      postings: packed(new Map(Array.from(vector, ([feature, weight]) => [fingerprint(feature), weight]))),
+    }));
+    // In order, so that two transactions with the same new titles wait and do not deadlock.
+    for (const batch of inBatches(items.sort((a, b) => a.title - b.title))) await this.index.addTitles(batch);
   }
 
   private async indexVacancies(rows: VacancyRow[]): Promise<void> {
@@ -142,10 +155,7 @@ export class MatchIndexer {
     for (const batch of inBatches(rows.filter(({ status }) => status === 'open'))) {
       const vocabulary = this.vocabulary.current;
       const items = batch.map((vacancy) => vacancyItem(vocabulary, vacancy));
-      await this.index.addTitles(
-        items.flatMap(({ titles }) => titles),
-        vocabulary.edition,
-      );
+      await this.indexTitles(items, vocabulary);
       await this.index.putVacancies(items);
     }
   }

@@ -7,10 +7,12 @@ import { found } from '../platform/http/refusals';
 import { addTo, heaviest, type Vector } from '../vocabulary/vectors';
 import { fingerprint } from '../vocabulary/vocabulary';
 import { VocabularyService } from '../vocabulary/vocabulary.service';
-import { compare } from './compare';
+import { compare, leastPoints } from './compare';
 import { type Demand, demandOf, topicOf } from './demand';
 import { MatchingQueries } from './matching.queries';
 import { type Offer, offerOf, type ReadField } from './offer';
+import { Ranker } from './ranking/ranker';
+import { firstPassing, itemsOf } from './ranking/scores';
 import { featuresOfName } from './skill-features';
 
 export interface Candidate {
@@ -21,6 +23,8 @@ export interface Candidate {
 }
 
 const SKILLS_IN_DEMAND = 12;
+/** How near, and how many, the vacancies are whose skills count as a field's demand. */
+const NEAR_A_FIELD = { least: 0.35, vacancies: 500 };
 
 /** The one matcher. A `where` is a condition on `indexedFields`, and must hold the rules of discovery. */
 @Injectable()
@@ -31,6 +35,7 @@ export class Matcher {
   constructor(
     private readonly vocabulary: VocabularyService,
     private readonly queries: MatchingQueries,
+    private readonly ranker: Ranker,
   ) {}
 
   /** Differs whenever the vacancy or the vocabulary changes in a way that could change a score. */
@@ -87,14 +92,18 @@ export class Matcher {
 
   /** Members, the best first, each once under their best field. It suits `pageByRank`. */
   async candidates(vacancy: AdDraft, where: SQL, offset: number, limit: number): Promise<Candidate[]> {
-    return this.matchFields(
-      vacancy,
-      await this.queries.bestFieldIds(this.demand(vacancy), where, offset, limit),
+    const scores = await this.ranker.scoreFields(this.demand(vacancy), now());
+    const fieldIds = await firstPassing(
+      offset + limit,
+      (depth) => scores.leaders(depth),
+      (leaders) => this.queries.firstFieldIds(leaders, where),
     );
+    return this.matchFields(vacancy, fieldIds.slice(offset));
   }
 
-  countFits(draft: AdDraft, where: SQL): Promise<FitCounts> {
-    return this.queries.countFits(this.demand(draft), where);
+  async countFits(draft: AdDraft, where: SQL): Promise<FitCounts> {
+    const scores = await this.ranker.scoreFields(this.demand(draft), now());
+    return this.queries.countFits(scores.leaders(Infinity, { least: leastPoints('partial') }), where);
   }
 
   /** The skills most asked for in the open vacancies near one of a member's own fields. */
@@ -107,7 +116,13 @@ export class Matcher {
     const vocabulary = this.vocabulary.current;
     const { titles, features } = this.offer(field, now());
     const topics = titles.slice(0, 2).map(({ shownBy }) => topicOf(vocabulary, shownBy, 1));
-    const lists = await this.queries.skillsAskedNear([topicOf(vocabulary, field.fieldName, 1), ...topics]);
+    const { scores } = await this.ranker.scoreVacancies(
+      [topicOf(vocabulary, field.fieldName, 1), ...topics],
+      new Map(),
+      NEAR_A_FIELD.least,
+    );
+    const nearest = await this.queries.openVacancies(itemsOf(scores.leaders(NEAR_A_FIELD.vacancies)));
+    const lists = nearest.map(({ skills }) => skills);
     const counts: Vector = new Map();
     for (const name of lists.flat().sort()) addTo(counts, name, 1);
     const skills = Array.from(heaviest(counts, SKILLS_IN_DEMAND), ([name, count]) => ({

@@ -10,11 +10,12 @@ import { MatchIndexer } from './match-indexer';
 import { Matcher } from './matcher';
 import { MatchingController } from './matching.controller';
 import { MatchingQueries } from './matching.queries';
+import { Ranker } from './ranking/ranker';
 
 @Module({
   imports: [ProfilesModule, VacanciesModule, PreferencesModule, ApplicationsModule, VocabularyModule],
   controllers: [MatchingController],
-  providers: [MatchIndexQueries, MatchingQueries, MatchIndexer, Matcher, ApplicationFits],
-  exports: [Matcher, MatchIndexer, ApplicationFits, MatchingQueries],
+  providers: [MatchIndexQueries, MatchingQueries, MatchIndexer, Matcher, Ranker, ApplicationFits],
+  exports: [Matcher, MatchIndexer, ApplicationFits, MatchingQueries, Ranker],
 })
 export class MatchingModule {}

@@ -1,25 +1,18 @@
 import { Injectable } from '@nestjs/common';
-import { FIT_SCORES, type FitCounts } from '@rung/shared/matching';
-import { MAX_FIELDS } from '@rung/shared/profiles';
+import type { FitCounts } from '@rung/shared/matching';
 import { type AnyColumn, type SQL, sql } from 'drizzle-orm';
-import { now } from '../platform/clock';
 import { Database } from '../platform/database/database';
 import { onlyRow } from '../platform/database/only-row';
 import { entries, fields } from '../profiles/profiles.tables';
-import { SCORE_PARTS } from './compare';
-import type { Demand, Topic } from './demand';
+import { leastPoints } from './compare';
 import { indexedFields, indexedVacancies } from './matching.tables';
 import type { ReadField } from './offer';
-import { scoredFields, scoredVacancies } from './scoring-sql';
+import { itemsOf, type Scored } from './ranking/scores';
 
 export interface OwnedField extends ReadField {
   fieldId: string;
   userId: string;
 }
-
-/** How near, and how many, the vacancies are whose skills count as a field's demand. */
-const NEAR_A_FIELD = { least: 0.35, vacancies: 500 };
-const FIRST_LEADERS = 2000;
 
 @Injectable()
 export class MatchingQueries {
@@ -58,43 +51,41 @@ export class MatchingQueries {
     return this.byIds.execute({ ids });
   }
 
-  /** The best field of each member, best first. */
-  async bestFieldIds(demand: Demand, where: SQL, offset: number, limit: number): Promise<string[]> {
-    // The condition is tried only on the leaders, unless it turns so many away that the page is not full.
-    const depth = offset + limit;
-    for (const leaders of [Math.max(depth * 3, FIRST_LEADERS), null]) {
-      const rows = await this.db.rows<{ id: string }>(sql`
-        select field_id as id from (
-          select distinct on (user_id) * from (
-            select allowed.*, scored.*
-            from (select * from ${scoredFields(demand, now())} every_field
-                order by points desc, item limit ${leaders} offset 0) scored,
-              lateral (select field_id, user_id from ${indexedFields} where item = scored.item and ${where} offset 0) allowed
-            order by points desc, item limit ${leaders ? depth * 3 : depth * MAX_FIELDS}) first_allowed
-          order by user_id, points desc, item) best
-        order by points desc, item offset ${offset} limit ${limit}`);
-      if (rows.length === limit || leaders === null) return rows.map(({ id }) => id);
-    }
-    return [];
+  /** Of the leaders that meet the condition, the first field of each member, in the leaders' order. */
+  async firstFieldIds(leaders: Scored[], where: SQL): Promise<string[]> {
+    const rows = await this.db.rows<{ id: string }>(sql`
+      select field_id as id from (
+        select distinct on (user_id) field_id, place
+        from unnest(${sql.param(itemsOf(leaders))}::int[]) with ordinality leader (item, place),
+          lateral (select field_id, user_id from ${indexedFields} where item = leader.item and ${where} offset 0) allowed
+        order by user_id, place) first
+      order by place`);
+    return rows.map(({ id }) => id);
   }
 
-  async countFits(demand: Demand, where: SQL): Promise<FitCounts> {
-    const least = (level: keyof FitCounts): number => Math.round(FIT_SCORES[level] * SCORE_PARTS);
+  /** Members who meet the condition, by the level of their best field among those given. */
+  async countFits(fitting: Scored[], where: SQL): Promise<FitCounts> {
+    const atLeast = (level: keyof FitCounts): number =>
+      fitting.filter(({ points }) => points >= leastPoints(level)).length;
+    const [strong, good] = [atLeast('strong'), atLeast('good')];
     return onlyRow(
       await this.db.rows<FitCounts>(sql`
-        select count(*) filter (where points >= ${least('strong')})::int as strong,
-          count(*) filter (where points >= ${least('good')} and points < ${least('strong')})::int as good,
-          count(*) filter (where points < ${least('good')})::int as partial
-        from (select max(points) as points from ${scoredFields(demand, now())} scored join ${indexedFields} using (item)
-          where points >= ${least('partial')} and ${where} group by user_id) best`),
+        select count(*) filter (where place <= ${strong})::int as strong,
+          count(*) filter (where place > ${strong} and place <= ${good})::int as good,
+          count(*) filter (where place > ${good})::int as partial
+        from (select min(place) as place
+          from unnest(${sql.param(itemsOf(fitting))}::int[]) with ordinality leader (item, place)
+            join ${indexedFields} using (item)
+          where ${where} group by user_id) best`),
     );
   }
 
-  /** The skill lists of the open vacancies nearest to the topics. */
-  async skillsAskedNear(topics: Topic[]): Promise<string[][]> {
-    const rows = await this.db.rows<{ skills: string[] }>(sql`
-      select skills from (select item from ${scoredVacancies(topics, new Map(), NEAR_A_FIELD.least)} scored
-        order by points desc, item desc limit ${NEAR_A_FIELD.vacancies}) nearest join ${indexedVacancies} using (item)`);
-    return rows.map(({ skills }) => skills);
+  /** Those of the items that are still open, in their order. */
+  openVacancies(items: number[]): Promise<{ id: string; skills: string[] }[]> {
+    return this.db.rows(sql`
+      select vacancy_id as id, skills
+      from unnest(${sql.param(items)}::int[]) with ordinality leader (item, place),
+        lateral (select vacancy_id, skills from ${indexedVacancies} where item = leader.item offset 0) open
+      order by place`);
   }
 }

@@ -2,16 +2,16 @@ import { EMPLOYMENT_TYPES } from '@rung/shared/vacancies';
 import {
   bigint,
   boolean,
+  customType,
   doublePrecision,
   index,
   integer,
   type PgBigInt53BuilderInitial,
   pgTable,
-  primaryKey,
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
-import type { NotNull } from 'drizzle-orm';
+import { type NotNull, sql } from 'drizzle-orm';
 import { applications } from '../applications/applications.tables';
 import { fields } from '../profiles/profiles.tables';
 import { vacancies } from '../vacancies/vacancies.tables';
@@ -20,18 +20,28 @@ function fingerprintColumn(): NotNull<PgBigInt53BuilderInitial<''>> {
   return bigint({ mode: 'number' }).notNull();
 }
 
+const bytes = customType<{ data: Buffer }>({ dataType: () => 'bytea' });
+const transactionId = customType<{ data: string }>({ dataType: () => 'xid8' });
+
+/** What a `Mirror` reads. An update must set `writtenIn` again. */
+const mirroredColumns = {
+  postings: bytes()
+    .notNull()
+    .default(sql`''`),
+  writtenIn: transactionId()
+    .notNull()
+    .default(sql`pg_current_xact_id()`),
+};
+
 /** Each distinct title is indexed once, however many fields and vacancies have it. No text is kept. */
-export const indexedTitles = pgTable('indexed_titles', {
-  title: fingerprintColumn().primaryKey(),
-  edition: fingerprintColumn(),
-});
-
-// A postings table's key holds all its columns, so that ranking reads the index alone.
-
-export const titlePostings = pgTable(
-  'title_postings',
-  { feature: fingerprintColumn(), title: fingerprintColumn(), weight: doublePrecision().notNull() },
-  (table) => [primaryKey({ columns: [table.feature, table.title, table.weight] })],
+export const indexedTitles = pgTable(
+  'indexed_titles',
+  {
+    title: fingerprintColumn().primaryKey(),
+    edition: fingerprintColumn(),
+    ...mirroredColumns,
+  },
+  (table) => [index().on(table.writtenIn)],
 );
 
 export const indexedFields = pgTable(
@@ -43,62 +53,40 @@ export const indexedFields = pgTable(
       .unique()
       .references(() => fields.id, { onDelete: 'cascade' }),
     userId: uuid().notNull(),
-    /** Main names where the vocabulary has them, whether listed or shown in an entry's text. */
-    skills: text().array().notNull(),
-    /** Read it through `yearsIn`. */
-    tenure: integer().notNull(),
     /** Of what was read, so that an unchanged field is left alone. */
     content: fingerprintColumn(),
     edition: fingerprintColumn(),
+    ...mirroredColumns,
   },
-  (table) => [index().on(table.userId), index().using('gin', table.skills)],
-);
-
-export const fieldPostings = pgTable(
-  'field_postings',
-  {
-    feature: fingerprintColumn(),
-    item: integer()
-      .notNull()
-      .references(() => indexedFields.item, { onDelete: 'cascade' }),
-    weight: doublePrecision().notNull(),
-    tenure: integer().notNull(),
-  },
-  (table) => [
-    primaryKey({ columns: [table.feature, table.item, table.weight, table.tenure] }),
-    index().on(table.item),
-  ],
+  (table) => [index().on(table.userId), index().on(table.writtenIn)],
 );
 
 /** Exactly the open vacancies. Items rise in the order of publishing. */
-export const indexedVacancies = pgTable('indexed_vacancies', {
-  item: integer().primaryKey().generatedAlwaysAsIdentity(),
-  vacancyId: uuid()
-    .notNull()
-    .unique()
-    .references(() => vacancies.id, { onDelete: 'cascade' }),
-  title: fingerprintColumn(),
-  /** Its words, with a space before and after each. */
-  place: text().notNull(),
-  remote: boolean().notNull(),
-  type: text({ enum: EMPLOYMENT_TYPES }).notNull(),
-  yearlyPay: doublePrecision(),
-  currency: text(),
-  /** The main names of the skills that it lists, or else mentions. */
-  skills: text().array().notNull(),
-  edition: fingerprintColumn(),
-});
-
-export const vacancyPostings = pgTable(
-  'vacancy_postings',
+export const indexedVacancies = pgTable(
+  'indexed_vacancies',
   {
-    feature: fingerprintColumn(),
-    item: integer()
+    item: integer().primaryKey().generatedAlwaysAsIdentity(),
+    vacancyId: uuid()
       .notNull()
-      .references(() => indexedVacancies.item, { onDelete: 'cascade' }),
-    weight: doublePrecision().notNull(),
+      .unique()
+      .references(() => vacancies.id, { onDelete: 'cascade' }),
+    title: fingerprintColumn(),
+    /** Its words, with a space before and after each. */
+    place: text().notNull(),
+    remote: boolean().notNull(),
+    type: text({ enum: EMPLOYMENT_TYPES }).notNull(),
+    yearlyPay: doublePrecision(),
+    currency: text(),
+    /** The main names of the skills that it lists, or else mentions. */
+    skills: text().array().notNull(),
+    /** The skills that it mentions, in its own words, since reading an ad is the slow part of matching it. */
+    mentioned: text().array().notNull().default([]),
+    /** Of its employer, title and place. */
+    listing: fingerprintColumn().default(0),
+    edition: fingerprintColumn(),
+    ...mirroredColumns,
   },
-  (table) => [primaryKey({ columns: [table.feature, table.item, table.weight] }), index().on(table.item)],
+  (table) => [index().on(table.writtenIn)],
 );
 
 /** The score of what each applicant sent. Call `ApplicationFits.refresh` before ordering by it. */

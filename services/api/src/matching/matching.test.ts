@@ -1,9 +1,14 @@
+import { EventEmitter, once } from 'node:events';
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { sql } from 'drizzle-orm';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 import { scratchFolder } from '../../test/rung-process';
 import { useServer } from '../../test/test-server';
+import { Database } from '../platform/database/database';
+import { Scheduler } from '../platform/scheduler';
+import { ProfileHooks } from '../profiles/profile-hooks';
 import { importVocabularyCommand } from './import-vocabulary.command';
 
 const server = useServer();
@@ -75,6 +80,77 @@ describe('a match', () => {
       level: 'strong',
       criteria: [{ state: 'met' }, { state: 'met' }],
     });
+  });
+});
+
+describe('a strong fit', () => {
+  it('needs every must-have and the years, and no licence is implied', async () => {
+    const employer = await server.employer();
+    const mustHave = ['AutoCAD', 'Stormwater Management', 'Hydrology', 'Surveying'];
+    const vacancy = await employer.publish({
+      title: 'Civil Engineer',
+      mustHave,
+      niceToHave: ['PE License'],
+      minYears: 3,
+    });
+    const engineer = (skills: string[], endDate: string) =>
+      memberWith('Civil Engineer', [
+        role('Civil Engineer', { startDate: '2015-01', endDate }),
+        ...skills.map(skill),
+      ]);
+    const [whole, tooNew, lacking] = [
+      await engineer(mustHave, '2018-12'),
+      await engineer(mustHave, '2017-06'),
+      await engineer(mustHave.slice(1), '2024-12'),
+    ];
+    const found = (await employer.all(`/vacancies/${vacancy.id}/candidates`)).slice(0, 3);
+    expect(found.map(({ userId, match }) => [userId, match.level])).toEqual([
+      [whole.id, 'strong'],
+      [tooNew.id, 'good'],
+      [lacking.id, 'good'],
+    ]);
+    expect(found[0].match.criteria.at(-1)).toMatchObject({ label: 'PE License', state: 'missing' });
+  });
+});
+
+describe('the ranking', () => {
+  it('follows edits and deletions at once, before and after it is tidied', async () => {
+    const employer = await server.employer();
+    const vacancy = await employer.publish({ title: 'Quillmaker' });
+    const found = async () =>
+      (await employer.all(`/vacancies/${vacancy.id}/candidates`)).map(({ userId }) => userId);
+    const [leaving, changing] = [await memberWith('Quillmaker'), await memberWith('Inkmixer')];
+    expect(await found()).toEqual([leaving.id]);
+    await changing.ok('PATCH', `/me/fields/${changing.fieldId}`, { name: 'Quillmaker' });
+    expect(await found()).toEqual([leaving.id, changing.id]);
+    await leaving.ok('DELETE', '/me', { password: leaving.credentials.password });
+    expect(await found()).toEqual([changing.id]);
+    await server.app.get(Scheduler).runAll();
+    expect(await found()).toEqual([changing.id]);
+    await changing.ok('PATCH', `/me/fields/${changing.fieldId}`, { name: 'Inkmixer' });
+    expect(await found()).toEqual([]);
+  });
+
+  // The embedded database has one connection, so nothing there commits out of order.
+  it.runIf(process.env.TEST_DATABASE_URL)('takes in a change that commits after a later one', async () => {
+    const employer = await server.employer();
+    const vacancy = await employer.publish({ title: 'Sealcarver' });
+    const found = async () =>
+      (await employer.all(`/vacancies/${vacancy.id}/candidates`)).map(({ userId }) => userId);
+    const slow = await memberWith('Waxpourer');
+    const [db, events] = [server.app.get(Database), new EventEmitter()];
+    const edit = db.transaction(async () => {
+      await db.rows(sql`update fields set name = 'Sealcarver' where user_id = ${slow.id}`);
+      await server.app.get(ProfileHooks).changed.run({ userId: slow.id });
+      events.emit('written');
+      await once(events, 'commit');
+    });
+    await once(events, 'written');
+    const quick = await memberWith('Sealcarver');
+    expect(await found()).toEqual([quick.id]);
+    events.emit('commit');
+    await edit;
+    expect(await found()).toEqual([slow.id, quick.id]);
   });
 });
 
@@ -178,9 +254,21 @@ describe('suggested jobs', () => {
     expect((await idsFor(member)).slice(0, 2)).toEqual([pounds.id, dollars.id]);
   });
 
-  it('learn from "Not for me", which can be undone', async () => {
+  it('give each field a turn near the top, and lower repeats of one ad', async () => {
     const employer = await server.employer();
-    const publish = (title: string) => employer.publish({ title, fieldTags: ['Sailing'] });
+    const publish = (title: string, location: string) => employer.publish({ title, location });
+    const farming = await publish('Dairy Farmer', 'Hull');
+    const other = await publish('Librarian', 'Bath');
+    for (let copy = 0; copy < 5; copy++) await publish('Librarian', 'Leeds');
+    const member = await memberWith('Librarian', [role('Librarian')], {
+      fields: ['Librarian', 'Dairy Farming'],
+    });
+    expect((await idsFor(member)).slice(0, 3)).toEqual(expect.arrayContaining([farming.id, other.id]));
+  });
+
+  it('learn from "Not for me", which can be undone', async () => {
+    const publish = async (title: string) =>
+      (await server.employer()).publish({ title, fieldTags: ['Sailing'] });
     const [cook, porter, another] = [
       await publish('Pastry Chef'),
       await publish('Security Guard'),

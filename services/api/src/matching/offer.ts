@@ -87,8 +87,13 @@ export function offerOf(vocabulary: Vocabulary, { fieldName, entries }: ReadFiel
   const roles = entries.filter(({ kind }) => kind === 'experience');
   const claims = entries.flatMap((entry) => claimsOf(vocabulary, entry));
   const ownName = vocabulary.skills.named(fieldName);
+  // A field's name claims that skill, but is no evidence of those related to it.
   if (ownName)
-    claims.push({ skill: featuresOfSkill(ownName), strength: STRENGTH.listed, shownBy: fieldName });
+    claims.push({
+      skill: { ...featuresOfSkill(ownName), kin: [] },
+      strength: STRENGTH.listed,
+      shownBy: fieldName,
+    });
   const held = settle([...claims, ...usesOfListed(claims, roles)]);
 
   const features = new Map<string, Evidence>();

@@ -14,10 +14,13 @@ export interface SkillFeatures {
   general: boolean;
 }
 
+const CREDENTIAL = /\b(licen[cs]e|certifi(ed|cate|cation))\b/i;
+
 export function featuresOfSkill({ name, group, sector }: Skill): SkillFeatures {
   const general = sector === 'general';
-  // French is no evidence of Spanish, nor one soft skill of another.
-  return { name, identity: `skill ${name}`, kin: general ? [] : [`group ${group}`], general };
+  // French is no evidence of Spanish, nor one soft skill of another, and a licence is held or it is not.
+  const kin = general || CREDENTIAL.test(name) ? [] : [`group ${group}`];
+  return { name, identity: `skill ${name}`, kin, general };
 }
 
 /** An unknown skill is kin to the known skills that its name holds, or else to any that shares its words. */
@@ -26,6 +29,6 @@ export function featuresOfName(vocabulary: Vocabulary, name: string): SkillFeatu
   if (known) return featuresOfSkill(known);
   const inside = vocabulary.mentions.inProse(name).flatMap(({ skill }) => featuresOfSkill(skill).kin);
   const ownWords = terms(name).flatMap((term) => (isStopWord(term) ? [] : `word ${term}`));
-  const kin = [...new Set(inside.length > 0 ? inside : ownWords)];
+  const kin = CREDENTIAL.test(name) ? [] : [...new Set(inside.length > 0 ? inside : ownWords)];
   return { name, identity: `name ${skillKey(name)}`, kin, general: false };
 }

@@ -26,6 +26,7 @@ export const reports = pgTable(
     unique().on(table.targetId, table.reporterId),
     index().on(table.createdAt, table.id),
     index().on(table.userId),
+    index().on(table.reporterId),
   ],
 );
 export type ReportRow = typeof reports.$inferSelect;

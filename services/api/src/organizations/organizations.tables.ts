@@ -4,16 +4,20 @@ import { fileColumn, files } from '../media/media.tables';
 import { idColumn, stampColumn } from '../platform/database/columns';
 import { memberColumn } from '../profiles/profiles.tables';
 
-export const organizations = pgTable('organizations', {
-  id: idColumn(),
-  name: text().notNull(),
-  description: text().notNull().default(''),
-  logoUrl: fileColumn('logo_id').references(() => files.url, { onDelete: 'set null' }),
-  location: text(),
-  website: text(),
-  verified: boolean().notNull().default(false),
-  createdAt: stampColumn(),
-});
+export const organizations = pgTable(
+  'organizations',
+  {
+    id: idColumn(),
+    name: text().notNull(),
+    description: text().notNull().default(''),
+    logoUrl: fileColumn('logo_id').references(() => files.url, { onDelete: 'set null' }),
+    location: text(),
+    website: text(),
+    verified: boolean().notNull().default(false),
+    createdAt: stampColumn(),
+  },
+  (table) => [index('organizations_logo_id_index').on(table.logoUrl)],
+);
 export type OrganizationRow = typeof organizations.$inferSelect;
 
 /** Selects an `OrganizationSummary`. */

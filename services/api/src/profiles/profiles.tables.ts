@@ -12,23 +12,31 @@ import {
 import { fileColumn, files } from '../media/media.tables';
 import { idColumn, instantColumn, stampColumn } from '../platform/database/columns';
 
-export const members = pgTable('members', {
-  id: idColumn(),
-  /** Trimmed and in lower case. */
-  email: text().notNull().unique(),
-  displayName: text().notNull().default('New member'),
-  headline: text().notNull().default(''),
-  photoUrl: fileColumn('photo_id').references(() => files.url, { onDelete: 'set null' }),
-  interests: text().array().notNull().default([]),
-  audience: text({ enum: AUDIENCES }).notNull().default('seeker'),
-  location: text(),
-  summary: text(),
-  links: text().array().notNull().default([]),
-  phone: text(),
-  contactEmail: text(),
-  onboardedAt: instantColumn(),
-  createdAt: stampColumn(),
-});
+export const members = pgTable(
+  'members',
+  {
+    id: idColumn(),
+    /** Trimmed and in lower case. */
+    email: text().notNull().unique(),
+    displayName: text().notNull().default('New member'),
+    headline: text().notNull().default(''),
+    photoUrl: fileColumn('photo_id').references(() => files.url, { onDelete: 'set null' }),
+    interests: text().array().notNull().default([]),
+    audience: text({ enum: AUDIENCES }).notNull().default('seeker'),
+    location: text(),
+    summary: text(),
+    links: text().array().notNull().default([]),
+    phone: text(),
+    contactEmail: text(),
+    onboardedAt: instantColumn(),
+    createdAt: stampColumn(),
+  },
+  (table) => [
+    index('members_photo_id_index')
+      .on(table.photoUrl)
+      .where(sql`${table.photoUrl} is not null`),
+  ],
+);
 export type MemberRow = typeof members.$inferSelect;
 
 /** A member whose row this is; it goes when their account does. */

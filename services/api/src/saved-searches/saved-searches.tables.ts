@@ -36,5 +36,9 @@ export const alertedVacancies = pgTable(
       .references(() => vacancies.id, { onDelete: 'cascade' }),
     createdAt: stampColumn(),
   },
-  (table) => [primaryKey({ columns: [table.userId, table.vacancyId] }), index().on(table.createdAt)],
+  (table) => [
+    primaryKey({ columns: [table.userId, table.vacancyId] }),
+    index().on(table.createdAt),
+    index().on(table.vacancyId),
+  ],
 );

@@ -8,10 +8,11 @@ import { VocabularyModule } from '../vocabulary/vocabulary.module';
 import { SuggestedJobsController } from './suggested-jobs.controller';
 import { SuggestedJobQueries } from './suggested-jobs.queries';
 import { SuggestedJobService } from './suggested-jobs.service';
+import { SuggestionOrder } from './suggestion-order';
 
 @Module({
   imports: [ProfilesModule, VacanciesModule, PreferencesModule, VocabularyModule, MatchingModule, JobsModule],
   controllers: [SuggestedJobsController],
-  providers: [SuggestedJobQueries, SuggestedJobService],
+  providers: [SuggestedJobQueries, SuggestedJobService, SuggestionOrder],
 })
 export class SuggestedJobsModule {}

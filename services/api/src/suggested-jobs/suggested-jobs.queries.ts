@@ -1,36 +1,25 @@
 import { Injectable } from '@nestjs/common';
 import { and, desc, eq, type SQL, sql } from 'drizzle-orm';
 import { applications } from '../applications/applications.tables';
-import { SCORE_PARTS } from '../matching/compare';
-import type { Topic } from '../matching/demand';
 import { spacedWords } from '../matching/match-indexer';
 import { indexedVacancies } from '../matching/matching.tables';
-import { scoredVacancies, titlesNear } from '../matching/scoring-sql';
+import { itemsOf, type Scored } from '../matching/ranking/scores';
 import { Database } from '../platform/database/database';
+import { onlyRow } from '../platform/database/only-row';
 import type { Preferences } from '../preferences/preferences.service';
 import { vacancies } from '../vacancies/vacancies.tables';
-import type { Vector } from '../vocabulary/vectors';
 import { dismissedJobs } from './suggested-jobs.tables';
 
-export interface Taste {
-  topics: Topic[];
-  skills: Vector;
-  /** The sum of the titles that were "Not for me". */
-  aversion: Vector;
-  preferences: Preferences;
+export interface Suggestible {
+  title: number;
+  listing: number;
+  /** What the member's preferences leave of its score. */
+  kept: number;
 }
 
-export interface Suggestion {
-  id: string;
-  skills: string[];
-}
-
-/** Preferences reorder the list within runs of this many, so that a page never reads every related vacancy. */
-const RUN = 2000;
 /** What is left of a score when a vacancy goes against a preference. */
 const KEPT = { elsewhere: 0.7, otherType: 0.8, underpaid: 0.5 };
-const AVERSION = { each: 0.2, most: 0.6, titles: 20 };
-const LEAST_SIMILAR = 0.15;
+const DISMISSED_READ = 20;
 
 function keptFor({ places, remote, types, minPay, currency }: Preferences): SQL {
   const patterns = places.map((place) => `%${spacedWords(place.split(',')[0] ?? place)}%`);
@@ -45,40 +34,22 @@ function keptFor({ places, remote, types, minPay, currency }: Preferences): SQL 
 export class SuggestedJobQueries {
   constructor(private readonly db: Database) {}
 
-  suggested(userId: string, taste: Taste, offset: number, limit: number): Promise<Suggestion[]> {
-    return this.db.rows<Suggestion>(sql`
-      select vacancy_id as id, skills
-      from (
-        select *, (row_number() over (order by points desc, item desc) - 1) / ${RUN} as run from (
-          select * from ${scoredVacancies(taste.topics, taste.skills)} scored
-          where item not in (select item from ${indexedVacancies} where vacancy_id = any(array(
-            select vacancy_id from ${applications} where user_id = ${userId} and status <> 'withdrawn'
-            union all select vacancy_id from ${dismissedJobs} where user_id = ${userId})))
-          order by points desc, item desc limit ${Math.ceil((offset + limit) / RUN) * RUN}) leaders) ranked
-        cross join lateral (select * from ${indexedVacancies} where item = ranked.item offset 0) vacancy
-        left join ${titlesNear(taste.aversion, LEAST_SIMILAR)} averse using (title)
-      order by run,
-        points * ${keptFor(taste.preferences)}
-          * (1 - least(${AVERSION.most}::float8, ${AVERSION.each}::float8 * coalesce(averse.near, 0))) desc,
-        ranked.item desc
-      offset ${offset} limit ${limit}`);
-  }
-
-  async similar(
-    id: string,
-    topics: Topic[],
-    skills: Vector,
-    offset: number,
-    limit: number,
-  ): Promise<string[]> {
-    const rows = await this.db.rows<{ id: string }>(sql`
-      select vacancy_id as id from (
-        select * from ${scoredVacancies(topics, skills, LEAST_SIMILAR)} scored
-        where points >= ${LEAST_SIMILAR * SCORE_PARTS}::float8
-          and item not in (select item from ${indexedVacancies} where vacancy_id = ${id})
-        order by points desc, item desc offset ${offset} limit ${limit}) nearest join ${indexedVacancies} using (item)
-      order by points desc, item desc`);
-    return rows.map((row) => row.id);
+  /** By item, those that are still open and that the member has neither applied to nor dismissed. */
+  async suggestible(
+    userId: string,
+    leaders: Scored[],
+    preferences: Preferences,
+  ): Promise<Map<number, Suggestible>> {
+    // As one JSON value, which is read several times quicker than a thousand rows.
+    const { found } = onlyRow(
+      await this.db.rows<{ found: [number, number, number, number][] | null }>(sql`
+        select json_agg(json_build_array(item, title, listing, ${keptFor(preferences)})) as found
+        from ${indexedVacancies}
+        where item = any(array(select unnest(${sql.param(itemsOf(leaders))}::int[]))) and vacancy_id not in (
+          select vacancy_id from ${applications} where user_id = ${userId} and status <> 'withdrawn'
+          union all select vacancy_id from ${dismissedJobs} where user_id = ${userId})`),
+    );
+    return new Map(found?.map(([item, title, listing, kept]) => [item, { title, listing, kept }]));
   }
 
   async lastDismissedTitles(userId: string): Promise<string[]> {
@@ -88,7 +59,7 @@ export class SuggestedJobQueries {
       .innerJoin(vacancies, eq(vacancies.id, dismissedJobs.vacancyId))
       .where(eq(dismissedJobs.userId, userId))
       .orderBy(desc(dismissedJobs.createdAt), dismissedJobs.vacancyId)
-      .limit(AVERSION.titles);
+      .limit(DISMISSED_READ);
     return rows.map(({ title }) => title);
   }
 

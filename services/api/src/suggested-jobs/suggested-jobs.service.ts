@@ -2,10 +2,13 @@ import { Injectable } from '@nestjs/common';
 import type { Page, PageQuery } from '@rung/shared/core';
 import { JobSearchService } from '../jobs/job-search.service';
 import { JobQueries, type ListedJobRecord } from '../jobs/jobs.queries';
+import { SCORE_PARTS } from '../matching/compare';
 import { listedTopics, topicOf } from '../matching/demand';
 import { Matcher } from '../matching/matcher';
 import { MatchingQueries } from '../matching/matching.queries';
 import { offerOf } from '../matching/offer';
+import { Ranker } from '../matching/ranking/ranker';
+import { firstPassing, itemsOf } from '../matching/ranking/scores';
 import { now } from '../platform/clock';
 import { pageByRank } from '../platform/database/ranked-paging';
 import { PreferenceService } from '../preferences/preferences.service';
@@ -14,11 +17,13 @@ import { VacancyService } from '../vacancies/vacancies.service';
 import { addTo, raiseTo, type Vector } from '../vocabulary/vectors';
 import { VocabularyService } from '../vocabulary/vocabulary.service';
 import { type OwnTopic, reasonFor } from './reasons';
-import { SuggestedJobQueries, type Taste } from './suggested-jobs.queries';
+import { SuggestedJobQueries } from './suggested-jobs.queries';
+import { SuggestionOrder, type Taste } from './suggestion-order';
 
 /** Fields and interests lead; past roles and skills refine. */
 const WEIGHTS = { field: 1, interest: 0.85, role: 0.8, skills: 0.5 };
 const ROLES_PER_FIELD = 2;
+const LEAST_SIMILAR = 0.15;
 
 @Injectable()
 export class SuggestedJobService {
@@ -26,6 +31,8 @@ export class SuggestedJobService {
     private readonly queries: SuggestedJobQueries,
     private readonly matching: MatchingQueries,
     private readonly matcher: Matcher,
+    private readonly ranker: Ranker,
+    private readonly order: SuggestionOrder,
     private readonly vocabulary: VocabularyService,
     private readonly jobs: JobQueries,
     private readonly searches: JobSearchService,
@@ -37,8 +44,8 @@ export class SuggestedJobService {
   async list(userId: string, query: PageQuery): Promise<Page<ListedJobRecord & { reason: string }>> {
     const taste = await this.tasteOf(userId);
     if (taste.topics.length === 0) return { items: [], nextCursor: null };
-    const page = await pageByRank(query, (offset, limit) =>
-      this.queries.suggested(userId, taste, offset, limit),
+    const page = await pageByRank(query, async (offset, limit) =>
+      this.matching.openVacancies((await this.order.first(userId, taste, offset + limit)).slice(offset)),
     );
     const shared = new Map(
       page.items.map(({ id, skills }) => [id, skills.filter((name) => taste.skillNames.has(name))]),
@@ -54,9 +61,16 @@ export class SuggestedJobService {
   async similar(userId: string, id: string, query: PageQuery): Promise<Page<ListedJobRecord>> {
     const { topics, skills } = this.matcher.demand(await this.vacancies.visibleTo(userId, id));
     const shared = new Map(skills.map(({ identity }) => [identity, WEIGHTS.skills]));
-    const page = await pageByRank(query, (offset, limit) =>
-      this.queries.similar(id, topics, shared, offset, limit),
-    );
+    const { scores } = await this.ranker.scoreVacancies(topics, shared, LEAST_SIMILAR);
+    const page = await pageByRank(query, async (offset, limit) => {
+      const others = await firstPassing(
+        offset + limit,
+        (depth) => scores.leaders(depth, { least: LEAST_SIMILAR * SCORE_PARTS }),
+        async (leaders) =>
+          (await this.matching.openVacancies(itemsOf(leaders))).filter((other) => other.id !== id),
+      );
+      return others.slice(offset).map((other) => other.id);
+    });
     return { ...page, items: await this.jobs.listed(userId, page.items) };
   }
 
@@ -77,22 +91,21 @@ export class SuggestedJobService {
       this.queries.lastDismissedTitles(userId),
     ]);
     const vocabulary = this.vocabulary.current;
-    const own = (texts: string[], source: string, weight: number): OwnTopic[] =>
-      texts.map((text) => ({ ...topicOf(vocabulary, text, weight), source }));
-    const roles = fields.flatMap(({ entries }) =>
-      entries.filter(({ kind }) => kind === 'experience').slice(0, ROLES_PER_FIELD),
-    );
+    const own = (text: string, source: string, weight: number, strand: number): OwnTopic => ({
+      ...topicOf(vocabulary, text, weight),
+      source,
+      strand,
+    });
     const topics = [
-      ...own(
-        fields.map(({ fieldName }) => fieldName),
-        'your field',
-        WEIGHTS.field,
+      ...fields.map(({ fieldName }, strand) => own(fieldName, 'your field', WEIGHTS.field, strand)),
+      ...interests.map((text, place) =>
+        own(text, 'your interest in', WEIGHTS.interest, fields.length + place),
       ),
-      ...own(interests, 'your interest in', WEIGHTS.interest),
-      ...own(
-        roles.map(({ title }) => title),
-        'your work as',
-        WEIGHTS.role,
+      ...fields.flatMap(({ entries }, strand) =>
+        entries
+          .filter(({ kind }) => kind === 'experience')
+          .slice(0, ROLES_PER_FIELD)
+          .map(({ title }) => own(title, 'your work as', WEIGHTS.role, strand)),
       ),
     ];
 

@@ -12,7 +12,7 @@ import { titleTerms } from './title-words';
 import { dot, type Vector } from './vectors';
 
 /** Raise it when a change to the code alters what is indexed, and every instance re-indexes by itself. */
-const METHOD = 3;
+const METHOD = 4;
 
 /** Titles that are less near than this have nothing to do with each other. */
 export const LEAST_NEARNESS = 0.05;

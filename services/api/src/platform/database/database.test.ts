@@ -51,3 +51,11 @@ test('a transaction holds no connection before its first query', async () => {
   await waiting;
   expect(await has('meanwhile')).toBe(true);
 });
+
+test('deleting a member, a file or a vacancy finds what refers to it through an index', async () => {
+  const unindexed = await db.rows(sql`
+    select conname from pg_constraint
+    where confrelid::regclass::text in ('members', 'files', 'vacancies')
+      and not exists (select from pg_index where indrelid = conrelid and indkey[0] = conkey[1])`);
+  expect(unindexed).toEqual([]);
+});
