@@ -9,6 +9,7 @@ import { ListPane } from '@/components/candidates/list-pane';
 import { MatchesPane } from '@/components/candidates/matches-pane';
 import { SavedPane } from '@/components/candidates/saved-pane';
 import { SearchPane } from '@/components/candidates/search-pane';
+import { OpenedPane } from '@/components/hiring/opened-pane';
 import { ListDetail, Screen, SegmentedTabs, Text } from '@/components/kit';
 import { AsOrganization } from '@/components/organizations/as-organization';
 import { OrganizationSwitcher } from '@/components/organizations/organization-switcher';
@@ -114,7 +115,13 @@ function CandidateDesk({
     <Screen scroll={false}>
       <ListDetail
         list={list}
-        detail={opened && <CandidateScreen key={opened.userId} {...opened} />}
+        detail={
+          opened && (
+            <OpenedPane opening={opened}>
+              <CandidateScreen key={opened.userId} {...opened} />
+            </OpenedPane>
+          )
+        }
         placeholder={{
           icon: 'person-outline',
           title: 'Choose a candidate',

@@ -1,6 +1,8 @@
-import type { ReactElement } from 'react';
+import type { ListedApplicant } from '@rung/shared/hiring';
+import { useState, type ReactElement } from 'react';
 import { ApplicantListPane } from '@/components/hiring/applicant-list-pane';
 import { DecisionsReportSheet } from '@/components/hiring/decisions-report';
+import { OpenedPane } from '@/components/hiring/opened-pane';
 import { ReviewPane } from '@/components/hiring/review-pane';
 import { ListDetail, Loaded, Screen } from '@/components/kit';
 import { isFinal } from '@/lib/api';
@@ -19,14 +21,23 @@ export default function ApplicantsScreen({
 }: ApplicantsProps): ReactElement {
   const job = useJob(vacancyId);
   const list = useApplicants(vacancyId, view);
+  const [openings, setOpenings] = useState(0);
   const wide = useWide();
   useSendDecisionOnLeaving();
 
   // The view lives in the address, so that a reload or a link keeps it.
   const changeView = (next: ApplicantView): void =>
     setScreenParams({ ...Object.fromEntries(Object.keys(view).map((name) => [name, undefined])), ...next });
-  const open = (id: string): void =>
-    wide ? setScreenParams({ applicationId: id }) : go('Review', { ...view, vacancyId, applicationId: id });
+  function open(id: string): void {
+    setOpenings(openings + 1);
+    if (wide) setScreenParams({ applicationId: id });
+    else go('Review', { ...view, vacancyId, applicationId: id });
+  }
+  /** Among the undecided, the list shortens with each answer, a colleague's included. */
+  function startReviewing({ id, status }: ListedApplicant): void {
+    const narrowed = !view.status && stageOf(status) === 'undecided';
+    setScreenParams({ applicationId: id, ...(narrowed && { status: 'undecided' }) });
+  }
   const first = list.items.find(({ status }) => stageOf(status) === 'undecided') ?? list.items[0];
 
   return (
@@ -44,13 +55,19 @@ export default function ApplicantsScreen({
                 onOpen={open}
               />
             }
-            detail={applicationId && <ReviewPane id={applicationId} list={list} view={view} />}
+            detail={
+              applicationId && (
+                <OpenedPane opening={openings}>
+                  <ReviewPane id={applicationId} list={list} view={view} />
+                </OpenedPane>
+              )
+            }
             placeholder={{
               icon: 'reader-outline',
               title: 'Review one after another',
               message:
                 'Each decision opens the next applicant. Opening an application tells its applicant that it was viewed.',
-              action: first && { label: 'Start reviewing', onPress: () => open(first.id) },
+              action: first && { label: 'Start reviewing', onPress: () => startReviewing(first) },
             }}
           />
         )}

@@ -2,7 +2,7 @@ import type { Candidate } from '@rung/shared/candidates';
 import { counted } from '@rung/shared/core';
 import { INVITATION_STATUS_LABELS, type InvitationStatus } from '@rung/shared/invitations';
 import type { ReactElement } from 'react';
-import { ChipRow, StatusPill, type Tone } from '../kit';
+import { Chip, ChipRow, StatusPill, type Tone } from '../kit';
 import { MatchPill } from '../matching/match-parts';
 
 const INVITATION_TONES: Record<InvitationStatus, Tone> = {
@@ -43,7 +43,7 @@ export function CandidateMarks({
     candidate.isNew && <StatusPill key="new" label="New" tone="accent" />,
     candidate.openToWork && <StatusPill key="open" label="Open to work" tone="success" icon="sunny" />,
     ...candidate.unmetWishes.map((wish) => (
-      <StatusPill key={wish} label={wish} tone="warning" icon="alert-circle-outline" />
+      <Chip key={wish} label={wish} tone="warning" icon="alert-circle-outline" />
     )),
     standing && <InvitationPill key="standing" status={standing} />,
     standing !== 'accepted' && candidate.applications.length > 0 && (

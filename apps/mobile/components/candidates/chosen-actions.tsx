@@ -3,6 +3,8 @@ import { useState, type ReactElement } from 'react';
 import type { Yardstick } from '@/lib/candidates';
 import { toast } from '@/lib/feedback';
 import { go } from '@/lib/navigation';
+import { useKeys } from '@/lib/use-keys';
+import { KeyHints } from '../hiring/key-hints';
 import { SelectionCount } from '../hiring/selection-count';
 import { Button } from '../kit';
 import { InviteSheet } from './invite-sheet';
@@ -23,6 +25,8 @@ export function ChosenActions({ candidates, orgId, vacancyId, onClear }: ChosenA
     else toast(`Select 2 to ${MAX_COMPARED} candidates to compare them.`);
   }
 
+  useKeys({ c: compare, i: () => setInviting(true) });
+
   return (
     <>
       <SelectionCount count={count} onClear={onClear} />
@@ -33,6 +37,7 @@ export function ChosenActions({ candidates, orgId, vacancyId, onClear }: ChosenA
         className="grow"
         onPress={() => setInviting(true)}
       />
+      <KeyHints hints={['C compare', 'I invite']} />
       {inviting && (
         <InviteSheet
           candidates={candidates}

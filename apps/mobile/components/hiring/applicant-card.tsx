@@ -58,7 +58,7 @@ const Facts = memo(function Facts({
       ) : null}
       <ChipRow>
         <MatchPill match={application.match} />
-        <Standing application={application} status={status} />
+        <Standing application={application} status={status} brief />
         {status === 'shortlisted' && step && <StepChip step={step} />}
         {rating !== null && <Chip icon="star" tone="warning" label={rating.toFixed(1)} />}
         {noteCount > 0 && <Chip icon="create-outline" label={counted(noteCount, 'note')} />}

@@ -17,11 +17,13 @@ import {
   type Verdict,
 } from '@/lib/hiring/decisions';
 import { openPath } from '@/lib/navigation';
+import { useKeys } from '@/lib/use-keys';
 import { ApplicantCard } from './applicant-card';
 import { filtersInUse } from './applicant-filter-sheet';
 import { ApplicantListHeader } from './applicant-list-header';
 import { DecisionButtons } from './decision-buttons';
 import { DecisionSheet } from './decision-sheet';
+import { KeyHints } from './key-hints';
 import { SelectionCount } from './selection-count';
 
 interface ApplicantListPaneProps {
@@ -132,6 +134,16 @@ export function ApplicantListPane({
     );
   }
 
+  // With Shift, because the plain keys decide on the open review.
+  useKeys(
+    chosen.length > 0
+      ? {
+          R: () => decideOnChosen('rejected'),
+          S: stage === 'undecided' ? () => decideOnChosen('shortlisted') : undefined,
+        }
+      : {},
+  );
+
   const canSelect = list.items.some(({ status }) => stageOf(status) === stage);
   const selectAllButton = canSelect && (
     <Button
@@ -149,6 +161,9 @@ export function ApplicantListPane({
         who="the selected"
         prominent
         onDecide={decideOnChosen}
+      />
+      <KeyHints
+        hints={stage === 'undecided' ? ['Shift R reject', 'Shift S shortlist'] : ['Shift R reject']}
       />
     </>
   );

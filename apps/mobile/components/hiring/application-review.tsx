@@ -69,11 +69,22 @@ export const ApplicationReview = memo(function ApplicationReview({
   return (
     <>
       {status === 'hired' && vacancy.status === 'open' && <RoleFilled vacancy={vacancy} />}
-      <Card stripe={STATUS_TONES[status]}>
+      <Card
+        stripe={STATUS_TONES[status]}
+        corner={
+          !hidden && (
+            <IconButton
+              label="Open their profile"
+              icon="person-circle-outline"
+              onPress={() => openPath(appLinks.member(applicant.id))}
+            />
+          )
+        }
+      >
         <View className="flex-row items-center gap-3">
           <Avatar name={displayName} url={photoUrl} size={52} />
           <View className="flex-1">
-            <Text variant="title" level={2}>
+            <Text variant="title" level={2} className="pr-8">
               {displayName}
             </Text>
             {profile.headline ? <Text>{profile.headline}</Text> : null}
@@ -81,13 +92,6 @@ export const ApplicationReview = memo(function ApplicationReview({
               {snapshot.fieldName} · Applied {formatAgo(createdAt)}
             </Text>
           </View>
-          {!hidden && (
-            <IconButton
-              label="Open their profile"
-              icon="person-circle-outline"
-              onPress={() => openPath(appLinks.member(applicant.id))}
-            />
-          )}
         </View>
         <ChipRow>
           {match && <MatchPill match={match} />}

@@ -5,13 +5,19 @@ import {
   type Decision,
   DECISIONS,
 } from '@rung/shared/applications';
-import { countOf, pathsAfterMove, type StatusCounts, UNDECIDED } from '@rung/shared/hiring';
+import {
+  countOf,
+  type ListedApplicant,
+  pathsAfterMove,
+  type StatusCounts,
+  UNDECIDED,
+} from '@rung/shared/hiring';
 import { appLinks } from '@rung/shared/links';
 import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button, EmptyCard, IconButton, Loaded, Screen, Text } from '@/components/kit';
 import { isFinal } from '@/lib/api';
-import { showActions } from '@/lib/feedback';
+import { showActions, toast } from '@/lib/feedback';
 import { useApplication, useApplicationFit, type ApplicantList, type ApplicantView } from '@/lib/hiring';
 import {
   decide,
@@ -19,6 +25,7 @@ import {
   undoDecision,
   useExpectedStatus,
   useVerdictOn,
+  type Stage,
   type Verdict,
 } from '@/lib/hiring/decisions';
 import { useShownPerson } from '@/lib/hiring/hidden-names';
@@ -26,16 +33,16 @@ import { useReviewOrder, type ReviewOrder } from '@/lib/hiring/review-order';
 import { openPath, setScreenParams } from '@/lib/navigation';
 import { enqueue } from '@/lib/outbox';
 import { useMember } from '@/lib/session';
-import { useWide } from '@/lib/theme';
 import { useKeys } from '@/lib/use-keys';
 import { ApplicationReview } from './application-review';
 import { AutoRepliesChip } from './auto-replies';
 import { DecisionButtons } from './decision-buttons';
 import { DecisionSheet } from './decision-sheet';
 import { DECISION_BUTTONS } from './decision-words';
+import { KeyHints } from './key-hints';
 import { writeTo } from './write-to';
 
-const KEYS = 'J next · K previous · S shortlist · R reject · M message · U undo · 1 to 5 rate';
+const KEYS = ['J next', 'K previous', 'S shortlist', 'R reject', 'M message', 'U undo', '1 to 5 rate'];
 
 function show(application: { id: string } | undefined): void {
   if (application) setScreenParams({ applicationId: application.id });
@@ -65,18 +72,23 @@ function OpenApplication({ application, order, counts }: OpenApplicationProps): 
   const who = useShownPerson(application.applicant).displayName;
   const verdictOn = useVerdictOn(vacancy);
   const [writing, setWriting] = useState<Decision>();
-  const wide = useWide();
   useOpening(application);
   useApplication(ahead[0]?.id ?? id);
   useApplicationFit(ahead[0]?.id ?? id);
 
   const verdictOf = (decision: Decision): Verdict => verdictOn({ id, status, who }, decision);
+  const nextAt = (stage: Stage | undefined): ListedApplicant | undefined =>
+    ahead.find((other) => stageOf(expectedStatus(other)) === stage);
+  const nextUndecided = nextAt('undecided');
   function decideAndGoOn(verdict: Verdict): void {
-    if (!canDecide(status, verdict.status)) return;
+    if (!canDecide(status, verdict.status)) {
+      // A colleague may have been a moment quicker.
+      toast(`This application is already ${status}.`);
+      return show(nextUndecided);
+    }
     decide(verdict, () => show(application));
     // After a hire, the next step is to close the vacancy, which this review offers.
-    if (verdict.status !== 'hired')
-      show(ahead.find((other) => stageOf(expectedStatus(other)) === stageOf(status)));
+    if (verdict.status !== 'hired') show(nextAt(stageOf(status)));
   }
   const possible = DECISIONS.filter((decision) => canDecide(status, decision));
   const showMore = (): void =>
@@ -114,11 +126,10 @@ function OpenApplication({ application, order, counts }: OpenApplicationProps): 
           decision === 'hired' ? setWriting(decision) : decideAndGoOn(verdictOf(decision))
         }
       />
-      {wide && (
-        <Text variant="small" className="-mb-1 w-full text-center">
-          {KEYS}
-        </Text>
+      {possible.length === 0 && nextUndecided && (
+        <Button label="Next to decide" size="small" className="grow" onPress={() => show(nextUndecided)} />
       )}
+      <KeyHints hints={KEYS} />
     </>
   );
   return (

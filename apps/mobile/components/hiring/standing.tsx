@@ -10,9 +10,10 @@ import type { ReactElement } from 'react';
 import { Chip, STATUS_TONES, StatusPill } from '@/components/kit';
 import { formatDaysAway } from '@/lib/time';
 
-function ReplyDue({ dueAt }: { dueAt: string }): ReactElement {
+function ReplyDue({ dueAt, brief }: { dueAt: string; brief: boolean }): ReactElement | null {
   if (isPast(dueAt)) return <StatusPill label="Reply overdue" tone="danger" icon="alert-circle" />;
   const soon = differenceInCalendarDays(dueAt, new Date()) <= DUE_SOON_DAYS;
+  if (brief && !soon) return null;
   return (
     <Chip
       label={`Reply due ${formatDaysAway(dueAt)}`}
@@ -26,9 +27,12 @@ function ReplyDue({ dueAt }: { dueAt: string }): ReactElement {
 export function Standing({
   application,
   status,
+  brief = false,
 }: {
   application: Application;
   status: ApplicationStatus;
+  /** Leaves out a reply's date until it is near. */
+  brief?: boolean;
 }): ReactElement {
   return (
     <>
@@ -40,7 +44,7 @@ export function Standing({
         (application.repliedAt ? (
           <Chip label="Messaged" icon="chatbubble-outline" />
         ) : (
-          <ReplyDue dueAt={application.replyDueAt} />
+          <ReplyDue dueAt={application.replyDueAt} brief={brief} />
         ))}
     </>
   );

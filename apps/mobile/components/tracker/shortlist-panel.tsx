@@ -157,7 +157,7 @@ function Progress({
       <ButtonRow>
         {canInterview && (
           <Button
-            label="Propose an interview"
+            label={interviews.length > 0 ? 'Add an interview' : 'Propose an interview'}
             icon="calendar-outline"
             className="grow"
             variant="tinted"

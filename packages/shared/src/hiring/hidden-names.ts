@@ -2,7 +2,6 @@ import type { MemberSummary } from '../profiles';
 
 export type NamedPerson = Pick<MemberSummary, 'id' | 'displayName' | 'photoUrl'>;
 
-const BLANK = '•••';
 const WORD = /[\p{L}\p{M}]{2,}/gu;
 /** An email address, a link, or a phone number, which has more digits than two years do. */
 const CONTACT =
@@ -10,7 +9,7 @@ const CONTACT =
 
 /** The same person keeps the same number on every screen and in an export. */
 export function withoutName<Person extends NamedPerson>(person: Person): Person {
-  const number = 1000 + (parseInt(person.id.slice(-6), 16) % 9000);
+  const number = 100_000 + (parseInt(person.id.slice(-8), 16) % 900_000);
   return { ...person, displayName: `Candidate ${number}`, photoUrl: null };
 }
 
@@ -20,5 +19,5 @@ export function maskName(text: string, displayName: string): string {
   const parts = written.map((part) => part.toLowerCase());
   const isName = (word: string): boolean =>
     written.includes(word) || (word !== word.toLowerCase() && parts.includes(word.toLowerCase()));
-  return text.replace(CONTACT, BLANK).replace(WORD, (word) => (isName(word) ? BLANK : word));
+  return text.replace(CONTACT, '[contact]').replace(WORD, (word) => (isName(word) ? '[name]' : word));
 }

@@ -104,7 +104,7 @@ describe('the applicant list', () => {
     await member.apply(vacancy, { coverNote: 'Write to zm@example.com. ZOË MÜLLER' });
 
     const csv = await admin.get(`${path}/applications/export.csv?hideNames=true`);
-    expect(csv).toMatch(/Candidate \d{4},••• the nurse,Nursing/);
+    expect(csv).toMatch(/Candidate \d{6},\[name\] the nurse,Nursing/);
     expect(csv).not.toMatch(/zoë|müller|zm@|7946/i);
   });
 
