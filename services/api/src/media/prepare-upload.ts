@@ -3,6 +3,7 @@ import { MEDIA_LIMITS, type MediaType } from '@rung/shared/media';
 import type { ReceivedFile } from '../platform/http/endpoint';
 import { fileTooLarge, wrongFile } from '../platform/http/refusals';
 import { contentOf } from './content-of';
+import { prepareVideo } from './prepare-video';
 
 const ACCEPTED: { type: MediaType; extensions: string[]; maxBytes: number }[] = [
   {
@@ -36,14 +37,13 @@ export async function prepareUpload(file: ReceivedFile): Promise<PreparedUpload>
   if (!content || !kind) throw wrongFile('Use a PDF, a Word document (.docx), a photo or a video.');
   if (file.bytes > kind.maxBytes) throw fileTooLarge(kind.maxBytes);
 
-  // The libraries for photos and videos are large, so each is loaded when its first file arrives.
   if (kind.type === 'photo') {
+    // Its library is large, so it is loaded when the first photo arrives.
     const { preparePhoto } = await import('./prepare-photo');
     const { extension, ...photo } = await preparePhoto(file.path);
     return { ...photo, type: 'photo', name: nameEndingIn(extension, file.name) };
   }
   const named = { type: kind.type, contentType: content.mime, name: nameEndingIn(content.ext, file.name) };
   if (kind.type === 'document') return { ...file, ...named };
-  const { prepareVideo } = await import('./prepare-video');
   return { ...(await prepareVideo(file.path, content.ext)), ...named };
 }
