@@ -1,7 +1,7 @@
 import { type MigrationMeta, readMigrationFiles } from 'drizzle-orm/migrator';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
-import type pg from 'pg';
+import pg from 'pg';
 import { MIGRATIONS_DIR } from '../../paths';
 import { OperatorError } from '../operator-error';
 
@@ -14,12 +14,18 @@ export function knownMigrations(): MigrationMeta[] {
   return readMigrationFiles(source);
 }
 
+/** Most often the database's user may not create tables, or an extension is not installed. */
+function explainRefusal(error: Error): never {
+  if (!(error.cause instanceof pg.DatabaseError)) throw error;
+  throw new OperatorError(`Cannot bring the database up to date: ${error.cause.message}.`);
+}
+
 /** Applies what is missing, one node at a time, and refuses data that a later release wrote. */
 export async function migrateForwards(pool: pg.Pool): Promise<void> {
   const client = await pool.connect();
   try {
     await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
-    await migrate(drizzle(client), source);
+    await migrate(drizzle(client), source).catch(explainRefusal);
     const applied = await client.query('select 1 from drizzle.__drizzle_migrations');
     if (applied.rows.length > knownMigrations().length) throw new OperatorError(NEWER_DATA);
   } finally {

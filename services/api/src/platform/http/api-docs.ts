@@ -23,6 +23,6 @@ export function serveApiDocs(routes: Route[]): RequestHandler {
   let docs: Promise<Express> | undefined;
   return (request, response, next) =>
     request.url.startsWith(PATH)
-      ? (docs ??= createDocs(routes)).then((serve) => serve(request, response, next) as unknown)
+      ? (docs ??= createDocs(routes)).then((serve) => serve(request, response, next))
       : next();
 }

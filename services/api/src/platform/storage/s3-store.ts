@@ -8,6 +8,9 @@ import { OperatorError } from '../operator-error';
 import type { Settings } from '../settings';
 import { FileStore } from './file-store';
 
+// The SDK is pinned to a release that runs here, and its notice about later ones would break the log's JSON.
+process.env.AWS_SDK_JS_NODE_VERSION_SUPPORT_WARNING_DISABLED = 'true';
+
 export class S3Store extends FileStore {
   private constructor(
     private readonly s3: S3,
