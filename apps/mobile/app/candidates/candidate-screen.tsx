@@ -3,17 +3,17 @@ import type { Candidate } from '@rung/shared/candidates';
 import type { MemberProfile } from '@rung/shared/profiles';
 import { EMPLOYMENT_TYPE_LABELS } from '@rung/shared/vacancies';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { SnapshotView } from '@/components/applications/snapshot-view';
 import { ContactActions, SortingActions } from '@/components/candidates/candidate-actions';
 import { CandidateHistory } from '@/components/candidates/candidate-history';
 import { CandidateMarks, describeCandidate } from '@/components/candidates/candidate-marks';
 import { CandidateNotes } from '@/components/candidates/candidate-notes';
+import { PersonHeading } from '@/components/hiring/person-heading';
 import { MatchCriteria } from '@/components/matching/match-parts';
-import { Avatar, Card, Loaded, Screen, Text } from '@/components/kit';
+import { Card, Loaded, Screen, Text } from '@/components/kit';
 import { isFinal } from '@/lib/api';
 import { useCandidate, useCandidateProfile, type CandidateLink, type Yardstick } from '@/lib/candidates';
-import { useShownPerson, useShownProfile } from '@/lib/hiring/hidden-names';
+import { useShownProfile } from '@/lib/hiring/hidden-names';
 
 function describeWants({ wants }: Candidate): string {
   if (!wants) return '';
@@ -22,20 +22,10 @@ function describeWants({ wants }: Candidate): string {
 }
 
 function Summary({ candidate, ...yardstick }: Yardstick & { candidate: Candidate }): ReactElement {
-  const { displayName, photoUrl, headline } = useShownPerson(candidate.member);
   const wants = describeWants(candidate);
   return (
     <Card stripe="accent">
-      <View className="flex-row items-center gap-3">
-        <Avatar name={displayName} url={photoUrl} size={56} />
-        <View className="flex-1">
-          <Text variant="title" level={1}>
-            {displayName}
-          </Text>
-          {headline ? <Text>{headline}</Text> : null}
-          <Text variant="caption">{describeCandidate(candidate)}</Text>
-        </View>
-      </View>
+      <PersonHeading person={candidate.member} level={1} detail={describeCandidate(candidate)} />
       <CandidateMarks candidate={candidate} vacancyId={yardstick.vacancyId} />
       {wants ? (
         <Text variant="caption" tone="body">

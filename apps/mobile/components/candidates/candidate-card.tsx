@@ -1,10 +1,10 @@
 import type { Candidate } from '@rung/shared/candidates';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { useShownPerson } from '@/lib/hiring/hidden-names';
+import { PersonHeading } from '../hiring/person-heading';
 import { ReasonChips, reasonsFrom } from '../hiring/reason-chips';
 import { SelectBox } from '../hiring/select-box';
-import { Avatar, Card, Text } from '../kit';
+import { Card } from '../kit';
 import { CRITERION_LOOKS } from '../matching/match-parts';
 import { CandidateMarks, describeCandidate } from './candidate-marks';
 
@@ -27,7 +27,7 @@ export function CandidateCard({
   onPress,
   onChoose,
 }: CandidateCardProps): ReactElement {
-  const { displayName, photoUrl, headline } = useShownPerson(candidate.member);
+  const { displayName } = useShownPerson(candidate.member);
   const { criteria } = candidate.match;
   const reasons = vacancyId
     ? reasonsFrom(criteria)
@@ -44,22 +44,7 @@ export function CandidateCard({
       selected={selected}
       corner={<SelectBox who={displayName} chosen={chosen} onToggle={onChoose} />}
     >
-      <View className="flex-row items-center gap-3 pr-8">
-        <Avatar name={displayName} url={photoUrl} />
-        <View className="flex-1">
-          <Text variant="heading" numberOfLines={1}>
-            {displayName}
-          </Text>
-          {headline ? (
-            <Text variant="caption" tone="body" numberOfLines={1}>
-              {headline}
-            </Text>
-          ) : null}
-          <Text variant="small" numberOfLines={1}>
-            {describeCandidate(candidate)}
-          </Text>
-        </View>
-      </View>
+      <PersonHeading person={candidate.member} detail={describeCandidate(candidate)} />
       <CandidateMarks candidate={candidate} vacancyId={vacancyId} />
       <ReasonChips reasons={reasons} most={REASONS_SHOWN} />
     </Card>

@@ -2,13 +2,13 @@ import type { ApplicationStatus, Decision } from '@rung/shared/applications';
 import { counted } from '@rung/shared/core';
 import { IN_PLAY, type ListedApplicant } from '@rung/shared/hiring';
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
-import { Avatar, Card, Chip, ChipRow, IconButton, STATUS_TONES, Text } from '@/components/kit';
+import { Card, Chip, ChipRow, IconButton, STATUS_TONES, Text } from '@/components/kit';
 import { MatchPill } from '@/components/matching/match-parts';
 import { useNameMask, useShownPerson } from '@/lib/hiring/hidden-names';
 import { useWide } from '@/lib/theme';
 import { formatAgo } from '@/lib/time';
 import { DecisionButtons } from './decision-buttons';
+import { PersonHeading } from './person-heading';
 import { SelectBox } from './select-box';
 import { Standing } from './standing';
 import { StepChip } from './step-chip';
@@ -31,26 +31,10 @@ const Facts = memo(function Facts({
   status,
 }: Pick<ApplicantCardProps, 'application' | 'status'>): ReactElement {
   const { fieldName, coverNote, rating, noteCount, step, createdAt } = application;
-  const { displayName: who, photoUrl, headline } = useShownPerson(application.applicant);
   const mask = useNameMask(application.applicant);
   return (
     <>
-      <View className="flex-row items-center gap-3 pr-8">
-        <Avatar name={who} url={photoUrl} size={40} />
-        <View className="flex-1">
-          <Text variant="heading" numberOfLines={1}>
-            {who}
-          </Text>
-          {headline ? (
-            <Text variant="caption" tone="body" numberOfLines={1}>
-              {headline}
-            </Text>
-          ) : null}
-          <Text variant="small" numberOfLines={1}>
-            {fieldName} · {formatAgo(createdAt)}
-          </Text>
-        </View>
-      </View>
+      <PersonHeading person={application.applicant} detail={`${fieldName} · ${formatAgo(createdAt)}`} />
       {coverNote ? (
         <Text variant="caption" numberOfLines={1}>
           {mask(coverNote).replace(/\s+/g, ' ')}

@@ -1,10 +1,8 @@
 import { type ApplicationDetail, type ApplicationStatus, formatAnswer } from '@rung/shared/applications';
 import { appLinks } from '@rung/shared/links';
 import { memo, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { SnapshotView } from '@/components/applications/snapshot-view';
 import {
-  Avatar,
   Banner,
   Card,
   ChipRow,
@@ -19,17 +17,12 @@ import { MatchPill } from '@/components/matching/match-parts';
 import { ShortlistPanel } from '@/components/tracker/shortlist-panel';
 import { saveFile } from '@/lib/files';
 import { useApplicationFit } from '@/lib/hiring';
-import {
-  openDespiteName,
-  useNameMask,
-  useNamesHidden,
-  useShownPerson,
-  useShownProfile,
-} from '@/lib/hiring/hidden-names';
+import { openDespiteName, useNameMask, useNamesHidden, useShownProfile } from '@/lib/hiring/hidden-names';
 import { openPath } from '@/lib/navigation';
 import { formatAgo } from '@/lib/time';
 import { CloseVacancySheet } from './close-vacancy-sheet';
 import { FitCard } from './fit-card';
+import { PersonHeading } from './person-heading';
 import { ReasonChips, reasonsFrom } from './reason-chips';
 import { Standing } from './standing';
 import { TeamCard } from './team-card';
@@ -61,7 +54,6 @@ export const ApplicationReview = memo(function ApplicationReview({
   status: ApplicationStatus;
 }): ReactElement {
   const { applicant, vacancy, snapshot, coverNote, answers, cvUrl, cvName, createdAt } = application;
-  const { displayName, photoUrl } = useShownPerson(applicant);
   const hidden = useNamesHidden();
   const mask = useNameMask(applicant);
   const profile = useShownProfile(applicant, snapshot);
@@ -81,18 +73,11 @@ export const ApplicationReview = memo(function ApplicationReview({
           )
         }
       >
-        <View className="flex-row items-center gap-3">
-          <Avatar name={displayName} url={photoUrl} size={52} />
-          <View className="flex-1">
-            <Text variant="title" level={2} className="pr-8">
-              {displayName}
-            </Text>
-            {profile.headline ? <Text>{profile.headline}</Text> : null}
-            <Text variant="caption">
-              {snapshot.fieldName} · Applied {formatAgo(createdAt)}
-            </Text>
-          </View>
-        </View>
+        <PersonHeading
+          person={applicant}
+          level={2}
+          detail={`${snapshot.fieldName} · Applied ${formatAgo(createdAt)}`}
+        />
         <ChipRow>
           {match && <MatchPill match={match} />}
           <Standing application={application} status={status} />

@@ -10,12 +10,12 @@ import {
   type VacancySummary,
   vacancyTitle,
 } from '@rung/shared/vacancies';
-import type { z } from 'zod';
+import { z } from 'zod';
 import type { SchemaForm } from '../forms';
 
 /** An ad as it is typed, with the pay range in one box. */
 export const adForm = vacancyContent.omit({ salaryMin: true, salaryMax: true }).extend({
-  title: vacancyTitle,
+  title: z.string().trim().min(1, 'Enter a job title.').pipe(vacancyTitle),
   pay: line(0, 100)
     .refine((typed) => typed === '' || parseTypedPay(typed), 'Enter an amount or a range, such as 55-70k.')
     .refine((typed) => {

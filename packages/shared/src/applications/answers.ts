@@ -3,7 +3,7 @@ import { line } from '../core';
 import { MAX_QUESTION_LENGTH, MAX_QUESTIONS, type Question, type QuestionKind } from '../vacancies';
 
 export const MAX_TEXT_ANSWER = 300;
-export const MAX_NUMBER_ANSWER = 1_000_000_000;
+const MAX_NUMBER_ANSWER = 1_000_000_000;
 
 /** An answer names its question by its words, so that it can never be taken for a reworded one's. */
 export const screeningAnswer = z.object({

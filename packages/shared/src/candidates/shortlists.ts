@@ -20,7 +20,6 @@ export const candidateNote = z.object({
   text: z.string(),
   createdAt: instant,
 });
-export type CandidateNote = z.output<typeof candidateNote>;
 
 export const candidateSearchInput = z.object({
   criteria: candidateCriteria.refine(

@@ -3,7 +3,7 @@ import { APPLICATION_STATUSES, DECISIONS } from '../applications';
 import { clearable, recordId } from '../core';
 import { messageTemplate } from './templates';
 
-export const MAX_DECISIONS = 100;
+const MAX_DECISIONS = 100;
 export const MAX_SELECTION = 5000;
 
 export const decisionsInput = z.object({

@@ -4,7 +4,7 @@ import { instant, prose } from '../core';
 import { memberSummary } from '../profiles';
 
 export const MAX_STARS = 5;
-export const MAX_TEAM_NOTE = 2000;
+const MAX_TEAM_NOTE = 2000;
 export const MAX_TEAM_NOTES = 200;
 
 export const teamNoteInput = z.object({ text: prose(1, MAX_TEAM_NOTE) });

@@ -77,4 +77,3 @@ export const teamTemplate = z.object({
   label: z.string(),
   text: z.string(),
 });
-export type TeamTemplate = z.output<typeof teamTemplate>;

@@ -34,7 +34,7 @@ export const invitationsReport = z.object({
 });
 export type InvitationsReport = z.output<typeof invitationsReport>;
 
-export const invitation = z.object({
+const invitation = z.object({
   id: z.string(),
   vacancyId: z.string(),
   userId: z.string(),

@@ -4,7 +4,7 @@ import { distinctNames, line, nameList } from '../core';
 export const MAX_QUESTIONS = 5;
 export const MAX_CHOICES = 10;
 export const MAX_QUESTION_LENGTH = 200;
-export const MAX_CHOICE_LENGTH = 80;
+const MAX_CHOICE_LENGTH = 80;
 
 export const QUESTION_KINDS = ['yesNo', 'choice', 'number', 'text'] as const;
 export type QuestionKind = (typeof QUESTION_KINDS)[number];
