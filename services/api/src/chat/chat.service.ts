@@ -14,7 +14,7 @@ import { MemberService } from '../profiles/members.service';
 import { ChatQueries, type MessagesQuery, type ThreadView } from './chat.queries';
 import { type MessageRow, messages } from './chat.tables';
 
-export type ThreadWithPresence = ThreadView & { online: boolean };
+type ThreadWithPresence = ThreadView & { online: boolean };
 
 interface Delivery {
   /** Leaves out the notification, for a message that goes with news which has its own. */

@@ -11,7 +11,7 @@ import { writePdf } from './write-pdf';
 
 const EXPORTS: RateLimit = { name: 'cv-exports', times: 120, perSeconds: 3600 };
 
-export interface ExportedCv {
+interface ExportedCv {
   name: string;
   content: Buffer;
 }

@@ -5,7 +5,7 @@ import { NotificationService } from '../notifications/notifications.service';
 import { Settings } from '../platform/settings';
 import { MailQueries } from './mail.queries';
 
-export interface Letter {
+interface Letter {
   /** Null for mail about the account itself, which cannot be turned off. */
   kind: MailKind | null;
   subject: string;

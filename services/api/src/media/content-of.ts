@@ -3,7 +3,7 @@ import { MEDIA_LIMITS } from '@rung/shared/media';
 import { fileTypeFromFile } from 'file-type';
 import type { ReceivedFile } from '../platform/http/endpoint';
 
-export interface FileContent {
+interface FileContent {
   ext: string;
   mime: string;
   locked?: true;

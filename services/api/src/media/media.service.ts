@@ -23,7 +23,7 @@ const TYPE_NAMES: Record<MediaType, string> = {
   document: 'a PDF or DOCX',
 };
 
-export interface FileUse {
+interface FileUse {
   url: string;
   ownerId: string;
   /** The input that the file was given in, for the refusal. */

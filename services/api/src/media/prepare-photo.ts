@@ -6,7 +6,7 @@ import { Refusal, tooLarge, wrongFile } from '../platform/http/refusals';
 // Each photo is seen once, so libvips's cache would only hold memory.
 sharp.cache(false);
 
-export interface PreparedPhoto {
+interface PreparedPhoto {
   path: string;
   thumbnailPath: string;
   contentType: string;

@@ -15,7 +15,7 @@ const ACCEPTED: { type: MediaType; extensions: string[]; maxBytes: number }[] = 
   { type: 'document', extensions: ['pdf', 'docx'], maxBytes: MEDIA_LIMITS.documentBytes },
 ];
 
-export interface PreparedUpload extends ReceivedFile {
+interface PreparedUpload extends ReceivedFile {
   type: MediaType;
   contentType: string;
   thumbnailPath?: string;

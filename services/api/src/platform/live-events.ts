@@ -8,7 +8,7 @@ interface Events extends ServerEvents {
   'session.ended': { sessionId: string };
 }
 
-export type LiveFrame = { [Event in keyof Events]: { event: Event; data: Events[Event] } }[keyof Events];
+type LiveFrame = { [Event in keyof Events]: { event: Event; data: Events[Event] } }[keyof Events];
 
 /** Carries events to members' open apps, once the change that they tell of has committed. */
 @Injectable()

@@ -1,6 +1,6 @@
 export { type ColumnRule, MAX_ROWS_ABOVE_HEADER } from './find-columns';
 export { delimitedText } from './read-sheets';
-export { readTable, type TableRules } from './read-table';
+export { readTable } from './read-table';
 export { type Reading, type Table, type TableRow, Unreadable } from './table';
 export { unzipChosen } from './unzip-chosen';
 export { sendCsv, writeCsv } from './write-csv';

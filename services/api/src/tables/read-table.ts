@@ -9,7 +9,7 @@ import { Table } from './table';
 /** A last row that only sums up the others. */
 const TOTALS = /^(grand )?totals?\P{L}*$/iu;
 
-export interface TableRules<Field extends string> {
+interface TableRules<Field extends string> {
   columns: ColumnRules<Field>;
   maxBytes: number;
   maxRows: number;

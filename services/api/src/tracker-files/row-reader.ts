@@ -27,7 +27,7 @@ export type FileJob = Omit<OutsideJobInput, keyof JobIdentity | 'appliedAt'> &
   };
 
 /** `unread` holds the cells that went to the job's notes, because they are not what their column says. */
-export type RowOutcome = { job: FileJob; unread: string[] } | { cause: string };
+type RowOutcome = { job: FileJob; unread: string[] } | { cause: string };
 
 type Pay = Pick<OutsideJobInput, 'salaryMin' | 'salaryMax' | 'currency' | 'salaryPeriod'>;
 

@@ -21,6 +21,7 @@ import {
 import { reminderFor } from '../opportunities/reminder-times';
 import { now } from '../platform/clock';
 import { Database } from '../platform/database/database';
+import { inBatches } from '../platform/in-batches';
 import { Settings } from '../platform/settings';
 import type { Stored } from './record-cells';
 import type { JobIdentity } from './same-job';
@@ -128,7 +129,6 @@ export class TrackerFileQueries {
   }
 
   private async insert<Table extends PgTable>(table: Table, rows: PgInsertValue<Table>[]): Promise<void> {
-    for (let from = 0; from < rows.length; from += ROWS_PER_INSERT)
-      await this.db.orm.insert(table).values(rows.slice(from, from + ROWS_PER_INSERT));
+    for (const batch of inBatches(rows, ROWS_PER_INSERT)) await this.db.orm.insert(table).values(batch);
   }
 }

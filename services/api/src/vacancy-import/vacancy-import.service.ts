@@ -10,18 +10,21 @@ import { OrganizationService } from '../organizations/organizations.service';
 import { now } from '../platform/clock';
 import { Database } from '../platform/database/database';
 import { tooLarge } from '../platform/http/refusals';
+import { inBatches } from '../platform/in-batches';
 import { readTable } from '../tables';
 import { VacancyService } from '../vacancies/vacancies.service';
+import type { NewVacancy } from '../vacancies/vacancies.tables';
 import { type ReadVacancy, readVacancies } from './read-vacancies';
 import { VACANCY_COLUMNS } from './vacancy-columns';
 import { VacancyImportQueries } from './vacancy-import.queries';
 
 /** Each batch is a transaction, short enough for other requests to get their turn on the embedded database. */
-const BATCH_ROWS = 100;
+const BATCH_ROWS = 200;
+const PART_ROWS = 25;
 const ANALYZE_FROM_ROWS = 500;
 const EXAMPLES = 3;
 
-export interface ImportOrder extends VacancyImportChoices {
+interface ImportOrder extends VacancyImportChoices {
   /** Takes the rows that do not go to an organization by name. Left out, it is the admin's only one. */
   orgId?: string;
   organizationsFromFile: boolean;
@@ -126,19 +129,26 @@ export class VacancyImportService {
     progress?: (done: number, total: number) => void,
   ): Promise<number> {
     let created = 0;
-    for (let from = 0; from < wanted.length; from += BATCH_ROWS) {
-      const batch = wanted.slice(from, from + BATCH_ROWS);
+    for (const [at, batch] of inBatches(wanted, BATCH_ROWS).entries()) {
       created += await this.db.transaction(async () => {
         const rows = [];
         for (const { ad, importKey, destination } of batch) {
           destination.id ??= (await this.organizations.create(adminId, { name: destination.name })).id;
           rows.push({ ...ad, importKey, orgId: destination.id });
         }
-        return this.vacancies.addImported(rows, publish);
+        return this.addSideBySide(rows, publish);
       });
-      progress?.(from + batch.length, wanted.length);
+      progress?.(at * BATCH_ROWS + batch.length, wanted.length);
     }
     if (created >= ANALYZE_FROM_ROWS) await this.queries.refreshStatistics();
     return created;
+  }
+
+  /** In parts, so that one is being indexed while the database stores another. */
+  private async addSideBySide(rows: NewVacancy[], publish: boolean): Promise<number> {
+    const parts = inBatches(rows, PART_ROWS).map((part) => this.vacancies.addImported(part, publish));
+    // If one fails, the others must not outlive the transaction.
+    await Promise.allSettled(parts);
+    return (await Promise.all(parts)).reduce((sum, count) => sum + count, 0);
   }
 }

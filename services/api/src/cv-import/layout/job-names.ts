@@ -1,7 +1,7 @@
 import { namesOrganization, namesRole, titleScore } from './cues';
 import { commaParts, DASH, phrasesOf, withoutTown } from './phrases';
 
-export interface JobNames {
+interface JobNames {
   title: string;
   organization?: string;
 }
