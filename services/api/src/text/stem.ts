@@ -1,4 +1,3 @@
-import { memoize } from './memoize';
 import { words } from './words';
 
 // Their stems would be other words: news and new, sales and sale, marketing and market.
@@ -15,13 +14,13 @@ function singular(word: string): string {
 }
 
 /** Light English stemming of a folded word, for plurals and -ing: nurse, nurses and nursing are all "nurs". */
-export const stem = memoize(30_000, (word): string => {
+export function stem(word: string): string {
   if (UNCHANGED.has(word) || !/^[a-z]{4,}$/.test(word)) return word;
   const one = singular(word);
   if (UNCHANGED.has(one) || one.length < 5) return one;
   if (/.{4}ing$/.test(one)) return one.slice(0, -3).replace(/([gmnpt])\1$/, '$1');
   return one.replace(/e$/, '');
-});
+}
 
 /** The stemmed words of a text, in order. Two texts with the same terms say the same thing. */
 export function terms(text: string): string[] {

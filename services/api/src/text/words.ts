@@ -50,7 +50,7 @@ function wordsIn(piece: string): string[] {
   return (spaced.match(WORD) ?? []).filter((word) => word.length <= MAX_WORD_LENGTH);
 }
 
-const wordsInShort = memoize(30_000, wordsIn);
+const wordsInShort = memoize(50_000, wordsIn);
 
 /** The folded words of a text, in order. C, C++, C#, .NET and R&D stay apart; Node.js and NodeJS agree. */
 export function words(text: string): string[] {

@@ -22,7 +22,7 @@ export interface Mention {
 
 const PIECE = /[,;:()•|!?\n]|\.(?=\s|$)|[^\s,;:()•|!?/]*[^\s,;:()•|!?/.]/g;
 /** One employer's ads repeat whole sentences. */
-const REMEMBERED_SENTENCES = 15_000;
+const REMEMBERED_SENTENCES = 4000;
 const BREAK = '';
 const ACRONYM = /^[A-Z][A-Z\d&]{1,4}s?$/;
 const CAPITALISED = /^\p{Lu}/u;
