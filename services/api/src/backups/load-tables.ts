@@ -5,6 +5,11 @@ import type { Database } from '../platform/database/database';
 import { knownMigrations } from '../platform/database/migrate';
 import { type Manifest, ROWS_AT_A_TIME, storedColumns } from './backup-format';
 
+/** The database's own words for a failed query, without the query and its rows. */
+export function reasonOf(error: Error): string {
+  return (error.cause instanceof Error ? error.cause : error).message;
+}
+
 async function runAll(db: Database, statements: string[]): Promise<void> {
   for (const statement of statements) await db.rows(sql.raw(statement));
 }
@@ -21,6 +26,7 @@ async function loadTable(db: Database, name: string, columns: SQL, path: string)
   const batch: string[] = [];
   let count = 0;
   for await (const line of (await open(path)).readLines()) {
+    if (line.trim() === '') continue;
     count++;
     if (batch.push(line) === ROWS_AT_A_TIME) await insert(batch.splice(0));
   }
@@ -52,8 +58,12 @@ export async function loadTables(db: Database, contents: Manifest, folder: strin
   );
 
   for (const [name, columns] of await storedColumns(db)) {
-    const count = await loadTable(db, name, columns, join(folder, 'tables', `${name}.jsonl`));
-    if (count !== contents.tables[name]) throw new Error(`The table ${name} is incomplete.`);
+    const count = await loadTable(db, name, columns, join(folder, 'tables', `${name}.jsonl`)).catch(
+      (error: Error) => {
+        throw new Error(`In the table ${name}: ${reasonOf(error)}`);
+      },
+    );
+    if (count !== contents.tables[name]) throw new Error(`The table ${name} is incomplete`);
   }
 
   const advanceCounters = await generated(

@@ -9,10 +9,14 @@ import { Settings } from '../platform/settings';
 import { FileStore } from '../platform/storage/file-store';
 import { members } from '../profiles/profiles.tables';
 import { MANIFEST, type Manifest, manifest, storedKeys } from './backup-format';
-import { loadTables } from './load-tables';
+import { loadTables, reasonOf } from './load-tables';
 
 function refuseDamaged(): never {
   throw new OperatorError('This file is damaged or is not a Rung backup. Nothing was changed.');
+}
+
+function refuseToLoad(reason: string): never {
+  throw new OperatorError(`This backup could not be loaded. ${reason}. Nothing was changed.`);
 }
 
 async function unpack(file: string, cwd: string): Promise<Manifest> {
@@ -36,9 +40,10 @@ function replaceEverything(
 ): Promise<void> {
   return db.transaction(async () => {
     const outdated = new Set(await storedKeys(db));
-    await loadTables(db, contents, folder).catch(refuseDamaged);
+    await loadTables(db, contents, folder).catch((error: Error) => refuseToLoad(reasonOf(error)));
     const paths = new Map((await storedKeys(db)).map((key) => [key, join(folder, 'files', key)]));
-    if (![...paths.values()].every((path) => existsSync(path))) refuseDamaged();
+    for (const [key, path] of paths)
+      if (!existsSync(path)) refuseToLoad(`The file ${key} is missing from it`);
     // A key always names the same bytes, so storing them harms nothing if the commit then fails.
     for (const [key, path] of paths) await store.put(key, path);
     db.afterCommit(async () => {
