@@ -89,9 +89,11 @@ test('at a desk, keys review one after another, and leaving the app sends the la
   const { admin, applicants, list } = await vacancyWith(world, ['Ann Reed', 'Bo Chen']);
   const [ann, bo] = applicants;
   const page = await openAs(admin, `${list}?status=submitted`, WIDE);
-  await page.getByRole('button', { name: 'Start reviewing' }).click();
+  await button(page, 'Review Bo Chen').press('Enter');
   await expect(page.getByRole('heading', { name: 'Bo Chen' })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Review Bo Chen' })).toBeHidden();
+  await page.keyboard.press('Tab');
+  await expect(button(page, 'Next applicant')).toBeFocused();
 
   await page.keyboard.press('s');
   await expect(page.getByRole('heading', { name: 'Ann Reed' })).toBeVisible();

@@ -102,7 +102,8 @@ export function CloseVacancySheet({
     await close.submit({ params: { id } });
     onClose();
     toast(`${title} is closed.`);
-    if (anyWaiting && picked !== 'later') onShowWaiting(undecided > 0 ? 'undecided' : 'shortlisted');
+    if (anyWaiting && picked !== 'later')
+      onShowWaiting(rejects || undecided > 0 ? 'undecided' : 'shortlisted');
     if (applicationIds.length === 0) return;
     decide({
       vacancyId: id,
