@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import type { ApplicationStatus } from '@rung/shared/applications';
+import type { ApplicationStatus, ProfileSnapshot } from '@rung/shared/applications';
 import { Hook } from '../platform/hook';
 import type { VacancyRecord } from '../vacancies/vacancies.queries';
 import type { ApplicationRow } from './applications.tables';
@@ -11,7 +11,7 @@ export interface ApplicationChange {
 
 @Injectable()
 export class ApplicationHooks {
-  readonly submitted = new Hook<ApplicationChange>();
+  readonly submitted = new Hook<ApplicationChange & { snapshot: ProfileSnapshot }>();
   /** `steps` are the statuses passed through, ending with the one that the application now has. */
   readonly moved = new Hook<ApplicationChange & { steps: ApplicationStatus[]; actorId: string }>();
 }

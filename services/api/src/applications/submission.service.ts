@@ -70,7 +70,7 @@ export class SubmissionService {
     }
 
     const counted = { ...vacancy, applicantCount: vacancy.applicantCount + 1 };
-    await this.hooks.submitted.run({ application, vacancy: counted });
+    await this.hooks.submitted.run({ application, vacancy: counted, snapshot: snapshots.snapshot });
     return { ...application, ...snapshots, vacancy: counted, applicant, history };
   }
 }

@@ -2,9 +2,9 @@ import { APPLICATION_STATUS_LABELS, formatAnswer } from '@rung/shared/applicatio
 import { maskName, withoutName } from '@rung/shared/hiring';
 import type { Question } from '@rung/shared/vacancies';
 import { writeCsv } from '../tables';
-import type { ApplicantRecord } from './applicants.queries';
+import type { ExportedApplicant } from './applicants.queries';
 
-type Cell = (row: ApplicantRecord) => string | number | Date | null;
+type Cell = (row: ExportedApplicant) => string | number | Date | null;
 
 const COLUMNS: [string, Cell][] = [
   ['Name', ({ applicant }) => applicant.displayName],
@@ -31,7 +31,7 @@ function answerColumn({ text }: Question, place: number): [string, Cell] {
 }
 
 /** A row without what would tell who the applicant is. */
-export function anonymous(row: ApplicantRecord): ApplicantRecord {
+export function anonymous(row: ExportedApplicant): ExportedApplicant {
   const { applicant, snapshot, coverNote, cvName, answers } = row;
   const mask = (text: string): string => maskName(text, applicant.displayName);
   return {
@@ -47,7 +47,7 @@ export function anonymous(row: ApplicantRecord): ApplicantRecord {
   };
 }
 
-export function applicantsCsv(questions: Question[], applicants: ApplicantRecord[]): string {
+export function applicantsCsv(questions: Question[], applicants: ExportedApplicant[]): string {
   const columns = [...COLUMNS, ...questions.map(answerColumn)];
   return writeCsv(
     columns.map(([heading]) => heading),

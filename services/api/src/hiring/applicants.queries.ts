@@ -9,6 +9,7 @@ import {
   type ShortlistStep,
   type StatusCounts,
 } from '@rung/shared/hiring';
+import type { Match } from '@rung/shared/matching';
 import type { MemberSummary } from '@rung/shared/profiles';
 import { and, count, desc, eq, getTableColumns, inArray, type SQL, sql } from 'drizzle-orm';
 import { z } from 'zod';
@@ -32,8 +33,10 @@ export type ApplicantRecord = NamedApplication & {
   rating: number | null;
   noteCount: number;
   step: ShortlistStep | null;
-  snapshot: ProfileSnapshot;
 };
+export type ExportedApplicant = ApplicantRecord & { snapshot: ProfileSnapshot };
+type StoredMatch = SQL<Match | null>;
+type ApplicantPage = Page<ApplicantRecord & { match: Match | null }>;
 
 const newestFirst = new TimeOrder(applications.createdAt, applications.id);
 const ofItsApplicant = eq(members.id, applications.userId);
@@ -48,7 +51,6 @@ const latestStep = sql<ShortlistStep | null>`case when ${applications.status} = 
 const namedColumns = { ...getTableColumns(applications), applicant: memberSummaryColumns };
 const applicantColumns = {
   ...namedColumns,
-  snapshot: sql<ProfileSnapshot>`(select snapshot from ${applicationSnapshots} where application_id = applications.id)`,
   rating: teamRating,
   step: latestStep,
   noteCount: sql<number>`(select count(*)::int from ${teamNotes} where application_id = applications.id)`,
@@ -65,8 +67,10 @@ const RANKS: Record<Exclude<ApplicantOrder, 'newest'>, SQL<number>> = {
 export class ApplicantQueries {
   constructor(private readonly db: Database) {}
 
-  page(scope: ApplicantScope, query: ApplicantQuery): Promise<Page<ApplicantRecord>> {
-    return query.sort === 'newest' ? this.newest(scope, query) : this.ranked(scope, query, RANKS[query.sort]);
+  page(scope: ApplicantScope, query: ApplicantQuery, match: StoredMatch): Promise<ApplicantPage> {
+    return query.sort === 'newest'
+      ? this.newest(scope, query, match)
+      : this.ranked(scope, query, match, RANKS[query.sort]);
   }
 
   async counts(scope: ApplicantScope, filters: ApplicantFilters): Promise<StatusCounts> {
@@ -89,10 +93,11 @@ export class ApplicantQueries {
     return rows.map(({ id }) => id);
   }
 
-  all(scope: ApplicantScope, filters: ApplicantFilters): Promise<ApplicantRecord[]> {
+  all(scope: ApplicantScope, filters: ApplicantFilters): Promise<ExportedApplicant[]> {
     return this.db.orm
-      .select(applicantColumns)
+      .select({ ...applicantColumns, snapshot: applicationSnapshots.snapshot })
       .from(applications)
+      .innerJoin(applicationSnapshots, eq(applicationSnapshots.applicationId, applications.id))
       .innerJoin(members, ofItsApplicant)
       .where(matching(scope, filters))
       .orderBy(...newestFirst.columns);
@@ -109,9 +114,13 @@ export class ApplicantQueries {
       .for('no key update', { of: applications });
   }
 
-  private async newest(scope: ApplicantScope, query: ApplicantQuery): Promise<Page<ApplicantRecord>> {
+  private async newest(
+    scope: ApplicantScope,
+    query: ApplicantQuery,
+    match: StoredMatch,
+  ): Promise<ApplicantPage> {
     const rows = await this.db.orm
-      .select(applicantColumns)
+      .select({ ...applicantColumns, match })
       .from(applications)
       .innerJoin(members, ofItsApplicant)
       .where(and(matching(scope, query), newestFirst.after(query)))
@@ -124,8 +133,9 @@ export class ApplicantQueries {
   private async ranked(
     scope: ApplicantScope,
     query: ApplicantQuery,
+    match: StoredMatch,
     rank: SQL<number>,
-  ): Promise<Page<ApplicantRecord>> {
+  ): Promise<ApplicantPage> {
     const last = query.cursor ? readCursor(query.cursor, rankPosition) : undefined;
     const after = last && sql`(${rank}, ${applications.id}) < (${last[0]}::float8, ${last[1]}::uuid)`;
     const top = this.db.orm
@@ -136,7 +146,7 @@ export class ApplicantQueries {
       .limit(query.limit + 1)
       .as('top');
     const rows = await this.db.orm
-      .select({ ...applicantColumns, rank: top.rank })
+      .select({ ...applicantColumns, match, rank: top.rank })
       .from(top)
       .innerJoin(applications, eq(applications.id, top.id))
       .innerJoin(members, ofItsApplicant)

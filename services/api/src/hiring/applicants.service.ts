@@ -27,14 +27,10 @@ export class ApplicantService {
   ): Promise<Page<ApplicantRecord & { match: Match }> & { counts: StatusCounts }> {
     const scope = await this.scopeOf(adminId, vacancyId, query);
     const [page, counts] = await Promise.all([
-      this.queries.page(scope, query),
+      this.queries.page(scope, query, this.fits.storedMatch(scope.vacancy)),
       this.queries.counts(scope, query),
     ]);
-    const items = page.items.map((row) => ({
-      ...row,
-      match: this.matcher.match(scope.vacancy, row.snapshot, row.createdAt),
-    }));
-    return { ...page, items, counts };
+    return { ...page, items: await this.fits.completed(scope.vacancy, page.items), counts };
   }
 
   async fit(userId: string, applicationId: string): Promise<Match> {

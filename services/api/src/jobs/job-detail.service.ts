@@ -17,12 +17,13 @@ export class JobDetailService {
   ) {}
 
   async read(userId: string, id: string): Promise<VacancyRecord & Standing & { match: FieldMatch | null }> {
-    const [vacancy, standing] = await Promise.all([
-      this.vacancies.visibleTo(userId, id),
-      this.queries.standing(userId, id),
-    ]);
+    const job = found(await this.queries.detail(userId, id), 'vacancy');
+    if (job.status === 'draft') await this.vacancies.visibleTo(userId, id);
     this.views.count(userId, id);
-    const [match = null] = await this.matcher.matchMember(vacancy, userId);
-    return { ...vacancy, ...found(standing, 'vacancy'), match };
+    const [match = null] = this.matcher.matchEach(
+      this.matcher.indexedDemand(job, job.indexed),
+      job.ownFields,
+    );
+    return { ...job, match };
   }
 }

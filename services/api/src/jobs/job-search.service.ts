@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import type { Page } from '@rung/shared/core';
+import type { Page, PageQuery } from '@rung/shared/core';
 import {
   activeFilters,
   type JobCriteria,
@@ -7,8 +7,10 @@ import {
   type JobQuery,
   type TypedFilter,
 } from '@rung/shared/jobs';
+import type { FoundIds, Search } from '../search-index/search-index';
 import { SearchIndexes } from '../search-index/search-indexes';
 import { keywords, stem, words } from '../text';
+import { VocabularyService } from '../vocabulary/vocabulary.service';
 import { completionSearch, jobSearch } from './job-facets';
 import { JobQueries, type ListedJobRecord } from './jobs.queries';
 
@@ -30,12 +32,13 @@ export class JobSearchService {
   constructor(
     private readonly indexes: SearchIndexes,
     private readonly queries: JobQueries,
+    private readonly vocabulary: VocabularyService,
   ) {}
 
   async search(userId: string, asked: JobQuery): Promise<FoundJobs> {
     const query = { ...asked, currency: await this.currencyOf(asked) };
     const search = { ...jobSearch(query), newestFirst: query.sort === 'newest', asTyped: query.asTyped };
-    const found = await this.indexes.job.page(search, query);
+    const found = await this.find(search, query);
     if (found.items.length > 0 || query.cursor) {
       return { ...found, items: await this.queries.listed(userId, found.items), filtersToDrop: [] };
     }
@@ -58,6 +61,16 @@ export class JobSearchService {
     const ids = await this.indexes.job.newest(completionSearch(filter, wanted), SAMPLED_VACANCIES);
     const values = await this.queries.commonestValues(filter, ids);
     return values.filter((value) => completes(value, wanted)).slice(0, MAX_FILTER_VALUES);
+  }
+
+  /** A title that no ad uses, such as RN, is searched for under its main name. */
+  private async find(search: Search, query: PageQuery): Promise<FoundIds> {
+    const found = await this.indexes.job.page(search, query);
+    const [mainName] = this.vocabulary.current.titleSynonyms.of(search.q ?? '');
+    if (found.items.length > 0 || search.asTyped || !mainName) return found;
+    if ((await this.indexes.job.newest({ q: search.q }, 1)).length > 0) return found;
+    const renamed = await this.indexes.job.page({ ...search, q: mainName, asTyped: true }, query);
+    return renamed.items.length > 0 ? { ...renamed, correctedQuery: mainName } : found;
   }
 
   private async filtersToDrop(query: JobQuery): Promise<JobFilter[]> {

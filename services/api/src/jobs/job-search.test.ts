@@ -118,6 +118,33 @@ describe('order', () => {
     expect(await titles()).toEqual(expected.toReversed());
   });
 
+  it('puts a title with all but one of the words above a newer one with fewer', async () => {
+    const description = 'For a junior data analyst.';
+    const { titles } = await board([
+      { title: 'Data Analyst', description },
+      { title: 'Junior Web Developer', description },
+    ]);
+    expect(await titles({ q: 'junior data analyst' })).toEqual(['Data Analyst', 'Junior Web Developer']);
+  });
+
+  it('finds what a whole word starts, after the word itself', async () => {
+    const { titles } = await board([
+      'Account Lead',
+      'Accountant',
+      { title: 'Clerk', description: 'Accountancy' },
+    ]);
+    expect(await titles({ q: 'account' })).toEqual(['Account Lead', 'Accountant', 'Clerk']);
+  });
+
+  it('searches for a title that no ad uses under its main name, and says so', async () => {
+    const { search } = await board(['Registered Nurse']);
+    expect(await search({ q: 'RN' })).toMatchObject({
+      correctedQuery: 'Registered Nurse',
+      items: [{ title: 'Registered Nurse' }],
+    });
+    expect((await search({ q: 'RN', asTyped: true })).items).toEqual([]);
+  });
+
   it('pages without repeats or gaps while vacancies come and go', async () => {
     const { admin, published, search } = await board([...bestFirst, ...bestFirst]);
     const query = { q: 'data anaylst', limit: 3 };

@@ -4,6 +4,7 @@ import { MatchingModule } from '../matching/matching.module';
 import { OrganizationsModule } from '../organizations/organizations.module';
 import { SearchIndexModule } from '../search-index/search-index.module';
 import { VacanciesModule } from '../vacancies/vacancies.module';
+import { VocabularyModule } from '../vocabulary/vocabulary.module';
 import { JobDetailService } from './job-detail.service';
 import { JobIndexer } from './job-indexer';
 import { JobSearchService } from './job-search.service';
@@ -11,7 +12,14 @@ import { JobsController } from './jobs.controller';
 import { JobQueries } from './jobs.queries';
 
 @Module({
-  imports: [HiringModule, OrganizationsModule, VacanciesModule, SearchIndexModule, MatchingModule],
+  imports: [
+    VocabularyModule,
+    HiringModule,
+    OrganizationsModule,
+    VacanciesModule,
+    SearchIndexModule,
+    MatchingModule,
+  ],
   controllers: [JobsController],
   providers: [JobQueries, JobIndexer, JobSearchService, JobDetailService],
   exports: [JobQueries, JobSearchService],

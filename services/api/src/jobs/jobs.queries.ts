@@ -3,12 +3,19 @@ import type { ApplicationStatus } from '@rung/shared/applications';
 import type { TypedFilter } from '@rung/shared/jobs';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import { applications } from '../applications/applications.tables';
+import { fieldsOfMember, type OwnedField } from '../matching/matching.queries';
+import { indexedVacancies } from '../matching/matching.tables';
 import { opportunities } from '../opportunities/opportunities.tables';
 import { organizations } from '../organizations/organizations.tables';
 import { Database } from '../platform/database/database';
 import { inOrderOf } from '../search-index/in-order';
-import type { VacancyBrief } from '../vacancies/vacancies.queries';
-import { vacancies, type VacancyRow, vacancySummaryColumns } from '../vacancies/vacancies.tables';
+import type { VacancyBrief, VacancyRecord } from '../vacancies/vacancies.queries';
+import {
+  vacancies,
+  vacancyColumns,
+  type VacancyRow,
+  vacancySummaryColumns,
+} from '../vacancies/vacancies.tables';
 
 /** Where one member stands with a vacancy. */
 export interface Standing {
@@ -21,6 +28,8 @@ export interface Standing {
   } | null;
 }
 export type ListedJobRecord = VacancyBrief & Standing;
+type JobDetailRecord = VacancyRecord &
+  Standing & { indexed: { edition: number; mentioned: string[] } | null; ownFields: OwnedField[] };
 
 const reader = sql.placeholder('userId');
 
@@ -46,7 +55,7 @@ const FILTER_VALUES = { field: sql`unnest(${vacancies.fieldTags})`, location: va
 @Injectable()
 export class JobQueries {
   private readonly listedByIds;
-  private readonly standingById;
+  private readonly detailById;
 
   constructor(private readonly db: Database) {
     // The ids pass through a sub-select so that one plan serves every call.
@@ -57,12 +66,19 @@ export class JobQueries {
       .leftJoin(applications, readersLiveApplication)
       .where(sql`${vacancies.id} = any(array(select unnest(${sql.placeholder('ids')}::uuid[])))`)
       .prepare('listed_jobs');
-    this.standingById = db.orm
-      .select(standingColumns)
+    this.detailById = db.orm
+      .select({
+        ...vacancyColumns,
+        ...standingColumns,
+        indexed: { edition: indexedVacancies.edition, mentioned: indexedVacancies.mentioned },
+        ownFields: fieldsOfMember(reader),
+      })
       .from(vacancies)
+      .innerJoin(organizations, eq(organizations.id, vacancies.orgId))
       .leftJoin(applications, readersLiveApplication)
+      .leftJoin(indexedVacancies, eq(indexedVacancies.vacancyId, vacancies.id))
       .where(eq(vacancies.id, sql.placeholder('id')))
-      .prepare('job_standing');
+      .prepare('job_detail');
   }
 
   /** The vacancies as a member's list shows them, in the order of `ids`. */
@@ -70,9 +86,10 @@ export class JobQueries {
     return inOrderOf(ids, await this.listedByIds.execute({ userId, ids }));
   }
 
-  async standing(userId: string, id: string): Promise<Standing | undefined> {
-    const [standing] = await this.standingById.execute({ userId, id });
-    return standing;
+  /** All that Job Detail needs, in one query. */
+  async detail(userId: string, id: string): Promise<JobDetailRecord | undefined> {
+    const [detail] = await this.detailById.execute({ userId, id });
+    return detail;
   }
 
   openOf(orgId: string): Promise<VacancyRow[]> {

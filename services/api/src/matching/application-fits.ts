@@ -1,5 +1,7 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq, inArray, isNull, ne, or, type SQL, sql } from 'drizzle-orm';
+import type { ProfileSnapshot } from '@rung/shared/applications';
+import type { Match } from '@rung/shared/matching';
+import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
 import { ApplicationHooks } from '../applications/application-hooks';
 import { applications, applicationSnapshots } from '../applications/applications.tables';
 import { Database } from '../platform/database/database';
@@ -7,60 +9,109 @@ import type { VacancyRow } from '../vacancies/vacancies.tables';
 import { Matcher } from './matcher';
 import { applicationFits } from './matching.tables';
 
-const BATCH = 500;
+/** Scoring holds up every other request, so it is done a few at a time. */
+const BATCH = 100;
 
-/** Keeps `applicationFits`, so that thousands of applicants can be ordered by fit in the database. */
+interface Sent {
+  id: string;
+  createdAt: Date;
+  snapshot: ProfileSnapshot;
+}
+
+/** Keeps `applicationFits`, so that thousands of applicants can be listed and ordered by fit in the database. */
 @Injectable()
 export class ApplicationFits {
+  private readonly refreshing = new Map<string, Promise<void>>();
+
   constructor(
     private readonly db: Database,
     private readonly matcher: Matcher,
     hooks: ApplicationHooks,
   ) {
-    hooks.submitted.listen(({ vacancy, application }) =>
-      this.score(vacancy, eq(applications.id, application.id)),
+    hooks.submitted.listen(({ vacancy, application, snapshot }) =>
+      this.score(vacancy, [{ ...application, snapshot }]),
     );
   }
 
-  /** Scores again those that were scored before the vacancy or the vocabulary last changed. */
-  async refresh(vacancy: VacancyRow): Promise<void> {
-    const stale = or(
-      isNull(applicationFits.demand),
-      ne(applicationFits.demand, this.matcher.demandKey(vacancy)),
+  /** For a query on `applications`: the stored match, unless the vacancy or the vocabulary has changed since. */
+  storedMatch(vacancy: VacancyRow): SQL<Match | null> {
+    return sql`(select match from ${applicationFits}
+      where application_id = applications.id and demand = ${this.matcher.demandKey(vacancy)})`;
+  }
+
+  /** Scores those rows that have no stored match. */
+  async completed<Row extends { id: string; match: Match | null }>(
+    vacancy: VacancyRow,
+    rows: Row[],
+  ): Promise<(Row & { match: Match })[]> {
+    const fresh = await this.rescore(
+      vacancy,
+      rows.flatMap(({ id, match }) => (match ? [] : id)),
     );
-    const rows = await this.db.orm
-      .select({ id: applications.id })
-      .from(applications)
-      .leftJoin(
-        applicationFits,
-        and(eq(applicationFits.vacancyId, vacancy.id), eq(applicationFits.applicationId, applications.id)),
-      )
-      .where(and(eq(applications.vacancyId, vacancy.id), stale));
+    return rows.flatMap((row) => {
+      const match = row.match ?? fresh.get(row.id);
+      return match ? [{ ...row, match }] : [];
+    });
+  }
+
+  /** Brings all of a vacancy's up to date. Requests that come meanwhile wait for the same work. */
+  refresh(vacancy: VacancyRow): Promise<void> {
+    const key = `${vacancy.id} ${this.matcher.demandKey(vacancy)}`;
+    const work =
+      this.refreshing.get(key) ?? this.rescoreStale(vacancy).finally(() => this.refreshing.delete(key));
+    this.refreshing.set(key, work);
+    return work;
+  }
+
+  private async rescoreStale(vacancy: VacancyRow): Promise<void> {
+    const applied = eq(applications.vacancyId, vacancy.id);
+    const current = and(
+      eq(applicationFits.vacancyId, vacancy.id),
+      eq(applicationFits.demand, this.matcher.demandKey(vacancy)),
+    );
+    const rows = await this.db.rows<{ id: string }>(sql`
+      select id from (
+        select id from ${applications} where ${applied}
+        except select application_id from ${applicationFits} where ${current}) stale
+      where ${this.db.orm.$count(applications, applied)} > ${this.db.orm.$count(applicationFits, current)}`);
     const ids = rows.map(({ id }) => id);
-    while (ids.length > 0) await this.score(vacancy, inArray(applications.id, ids.splice(0, BATCH)));
+    while (ids.length > 0) await this.rescore(vacancy, ids.splice(0, BATCH));
   }
 
-  private async score(vacancy: VacancyRow, which: SQL): Promise<void> {
+  private async rescore(vacancy: VacancyRow, ids: string[]): Promise<Map<string, Match>> {
+    if (ids.length === 0) return new Map();
     const sent = await this.db.orm
-      .select({ id: applications.id, at: applications.createdAt, snapshot: applicationSnapshots.snapshot })
+      .select({
+        id: applications.id,
+        createdAt: applications.createdAt,
+        snapshot: applicationSnapshots.snapshot,
+      })
       .from(applications)
       .innerJoin(applicationSnapshots, eq(applicationSnapshots.applicationId, applications.id))
-      .where(which)
+      .where(inArray(applications.id, ids))
       .orderBy(applications.id);
-    if (sent.length === 0) return;
-    const demand = this.matcher.demandKey(vacancy);
-    const fits = sent.map(({ id, at, snapshot }) => ({
-      applicationId: id,
-      vacancyId: vacancy.id,
-      score: this.matcher.match(vacancy, snapshot, at).score,
-      demand,
-    }));
+    return sent.length > 0 ? this.score(vacancy, sent) : new Map();
+  }
+
+  private async score(vacancy: VacancyRow, sent: Sent[]): Promise<Map<string, Match>> {
+    const matches = new Map(
+      sent.map(({ id, snapshot, createdAt }) => [id, this.matcher.match(vacancy, snapshot, createdAt)]),
+    );
+    const scoredFor = { vacancyId: vacancy.id, demand: this.matcher.demandKey(vacancy) };
     await this.db.orm
       .insert(applicationFits)
-      .values(fits)
+      .values(
+        Array.from(matches, ([applicationId, match]) => ({
+          ...scoredFor,
+          applicationId,
+          match,
+          score: match.score,
+        })),
+      )
       .onConflictDoUpdate({
         target: applicationFits.applicationId,
-        set: { score: sql`excluded.score`, demand },
+        set: { score: sql`excluded.score`, match: sql`excluded.match`, demand: scoredFor.demand },
       });
+    return matches;
   }
 }

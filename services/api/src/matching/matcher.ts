@@ -9,7 +9,7 @@ import { fingerprint } from '../vocabulary/vocabulary';
 import { VocabularyService } from '../vocabulary/vocabulary.service';
 import { compare, leastPoints } from './compare';
 import { type Demand, demandOf, topicOf } from './demand';
-import { MatchingQueries } from './matching.queries';
+import { MatchingQueries, type OwnedField } from './matching.queries';
 import { type Offer, offerOf, type ReadField } from './offer';
 import { Ranker } from './ranking/ranker';
 import { firstPassing, itemsOf } from './ranking/scores';
@@ -29,7 +29,7 @@ const NEAR_A_FIELD = { least: 0.35, vacancies: 500 };
 /** The one matcher. A `where` is a condition on `indexedFields`, and must hold the rules of discovery. */
 @Injectable()
 export class Matcher {
-  // Reading a long ad is the slow part of Job Detail.
+  // Reading a long ad is the slow part of matching it.
   private readonly demands = new LRUCache<number, Demand>({ max: 500 });
 
   constructor(
@@ -71,12 +71,28 @@ export class Matcher {
     return compare(this.demand(vacancy), this.offer(field, at), at);
   }
 
-  /** Each of a member's fields, the best first. */
   async matchMember(vacancy: AdDraft, userId: string): Promise<FieldMatch[]> {
-    const fields = await this.queries.fieldsOf([userId]);
+    return this.matchEach(this.demand(vacancy), await this.queries.fieldsOf([userId]));
+  }
+
+  /** Each of a member's fields, the best first. */
+  matchEach(demand: Demand, fields: OwnedField[]): FieldMatch[] {
+    const today = now();
     return fields
-      .map((field) => ({ ...this.match(vacancy, field), fieldId: field.fieldId, fieldName: field.fieldName }))
+      .map((field) => ({
+        ...compare(demand, this.offer(field, today), today),
+        fieldId: field.fieldId,
+        fieldName: field.fieldName,
+      }))
       .sort((a, b) => b.score - a.score);
+  }
+
+  /** Spares reading the ad, when `indexed` is its row of `indexedVacancies` and of today's vocabulary. */
+  indexedDemand(vacancy: AdDraft, indexed: { edition: number; mentioned: string[] } | null): Demand {
+    const vocabulary = this.vocabulary.current;
+    return indexed?.edition === vocabulary.edition
+      ? demandOf(vocabulary, vacancy, indexed.mentioned)
+      : this.demand(vacancy);
   }
 
   /** The named fields, in the order given. */

@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type { FitCounts } from '@rung/shared/matching';
-import { type AnyColumn, type SQL, sql } from 'drizzle-orm';
+import { type AnyColumn, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { Database } from '../platform/database/database';
 import { onlyRow } from '../platform/database/only-row';
 import { entries, fields } from '../profiles/profiles.tables';
@@ -12,6 +12,18 @@ import { itemsOf, type Scored } from './ranking/scores';
 export interface OwnedField extends ReadField {
   fieldId: string;
   userId: string;
+}
+
+const entriesOfField = sql<ReadField['entries']>`(
+  select coalesce(json_agg(json_build_object('kind', kind, 'title', title, 'description', description,
+    'startDate', start_date, 'endDate', end_date) order by own."order", own.id), '[]')
+  from ${entries} own where own.field_id = fields.id)`;
+
+/** As `fieldsOf`, for a query that reads other things too. */
+export function fieldsOfMember(userId: SQLWrapper): SQL<OwnedField[]> {
+  return sql`(select coalesce(json_agg(json_build_object('fieldId', fields.id, 'userId', fields.user_id,
+      'fieldName', fields.name, 'entries', ${entriesOfField}) order by fields."order"), '[]')
+    from ${fields} where fields.user_id = ${userId})`;
 }
 
 @Injectable()
@@ -29,11 +41,7 @@ export class MatchingQueries {
           fieldId: fields.id,
           userId: fields.userId,
           fieldName: fields.name,
-          entries: sql<
-            ReadField['entries']
-          >`(select coalesce(json_agg(json_build_object('kind', kind, 'title', title,
-              'description', description, 'startDate', start_date, 'endDate', end_date) order by own."order", own.id), '[]')
-            from ${entries} own where own.field_id = fields.id)`,
+          entries: entriesOfField,
         })
         .from(fields)
         .where(sql`${column} = any(array(select unnest(${sql.placeholder('ids')}::uuid[])))`)

@@ -1,3 +1,4 @@
+import type { Match } from '@rung/shared/matching';
 import { EMPLOYMENT_TYPES } from '@rung/shared/vacancies';
 import {
   bigint,
@@ -6,6 +7,7 @@ import {
   doublePrecision,
   index,
   integer,
+  json,
   type PgBigInt53BuilderInitial,
   pgTable,
   text,
@@ -89,7 +91,7 @@ export const indexedVacancies = pgTable(
   (table) => [index().on(table.writtenIn)],
 );
 
-/** The score of what each applicant sent. Call `ApplicationFits.refresh` before ordering by it. */
+/** The match of what each applicant sent. Call `ApplicationFits.refresh` before ordering by it. */
 export const applicationFits = pgTable(
   'application_fits',
   {
@@ -98,8 +100,9 @@ export const applicationFits = pgTable(
       .references(() => applications.id, { onDelete: 'cascade' }),
     vacancyId: uuid().notNull(),
     score: doublePrecision().notNull(),
+    match: json().$type<Match>(),
     /** Of what the vacancy asked for when this was scored. */
     demand: fingerprintColumn(),
   },
-  (table) => [index().on(table.vacancyId, table.score, table.applicationId)],
+  (table) => [index().on(table.vacancyId, table.demand)],
 );

@@ -45,7 +45,8 @@ export async function correctTypos(
     let readings = [wanted];
     for (const typo of unknown) readings = await replacing(readings, typo);
     const best =
-      (await commonest(readings, wholeInTitle, entries)) ?? (await commonest(readings, anywhere, entries));
+      (await commonest(readings, wholeInTitle, entries)) ??
+      (await commonest(readings, (reading) => anywhere(reading), entries));
     return best?.wanted.join(' ') ?? null;
   }
 

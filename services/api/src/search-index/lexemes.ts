@@ -52,14 +52,18 @@ export function allOf(queries: string[]): string {
 }
 
 export function anyOf(queries: string[]): string {
-  return `(${queries.join(' | ')})`;
+  return queries.length === 1 ? queries.join() : `(${queries.join(' | ')})`;
 }
 
-/** A query for each keyword in the part that `tag` names, the last as the start of a word. */
-export function asTypedIn(tag: string, wanted: string[]): string[] {
+/**
+ * A query for each keyword in the part that `tag` names, the last as the start of a word. Naming its
+ * `completions` is several times quicker, because the index reads every match of a start and can skip through the others.
+ */
+export function asTypedIn(tag: string, wanted: string[], completions?: string[]): string[] {
   return wanted.map((word, at) => {
     const whole = `'${tag}${stem(word)}'`;
     if (at < wanted.length - 1 || !mayBeUnfinished(word)) return whole;
+    if (completions) return anyOf([...new Set(completions.map((each) => `'${tag}${stem(each)}'`))]);
     const isTooShort = tag === ANYWHERE && word.length < MIN_START_IN_TEXT;
     return isTooShort ? anyOf([whole, startingWith(word, HEADING)]) : startingWith(word, tag);
   });
@@ -69,22 +73,26 @@ export function wholeInTitle(wanted: string[]): string {
   return allOf(wanted.map((word) => `'${TITLE}${stem(word)}'`));
 }
 
-export function anywhere(wanted: string[]): string {
-  return allOf(asTypedIn(ANYWHERE, wanted));
+export function anywhere(wanted: string[], completions?: string[]): string {
+  return allOf(asTypedIn(ANYWHERE, wanted, completions));
 }
 
 /** Queries that share out the matches of the keywords, best first. No entry is in two. */
-export function tiersOf(wanted: string[]): string[] {
-  const headings = allOf(asTypedIn(HEADING, wanted));
-  const partlyInTitle = allOf([anywhere(wanted), anyOf(asTypedIn(TITLE, wanted))]);
+export function tiersOf(wanted: string[], completions?: string[]): string[] {
+  const [inTitle, all] = [asTypedIn(TITLE, wanted, completions), anywhere(wanted, completions)];
+  const headings = allOf(asTypedIn(HEADING, wanted, completions));
+  const withTitleHolding = (parts: string[][]): string =>
+    anyOf([headings, allOf([all, anyOf(parts.map(allOf))])]);
+  const allButOne = inTitle.map((_, left) => inTitle.toSpliced(left, 1));
   // Each holds all of the one before it.
   const widening = new Set([
     allOf([wholeInTitle(wanted), `'${wholeTitle(wanted.map(stem))}'`]),
     wholeInTitle(wanted),
-    allOf(asTypedIn(TITLE, wanted)),
+    allOf(inTitle),
     headings,
-    wanted.length > 1 ? anyOf([headings, partlyInTitle]) : headings,
-    anywhere(wanted),
+    wanted.length > 2 ? withTitleHolding(allButOne) : headings,
+    wanted.length > 1 ? withTitleHolding(inTitle.map((query) => [query])) : headings,
+    all,
   ]);
-  return [...widening].map((query, at, all) => (at === 0 ? query : allOf([query, `!${all[at - 1]}`])));
+  return [...widening].map((query, at, tiers) => (at === 0 ? query : allOf([query, `!${tiers[at - 1]}`])));
 }

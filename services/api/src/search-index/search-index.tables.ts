@@ -35,4 +35,6 @@ export const organizationSearchEntries = entriesTable('organization_search_entri
 export const groupSearchEntries = entriesTable('group_search_entries', groups.id);
 
 /** What a typo may be corrected to. Words are never removed, so those of profiles are never added. */
-export const knownWords = pgTable('known_words', { word: text().primaryKey() });
+export const knownWords = pgTable('known_words', { word: text().primaryKey() }, (table) => [
+  index().using('btree', table.word.op('text_pattern_ops')),
+]);

@@ -40,14 +40,6 @@ function wantedIn(q = ''): string[] {
   return keywords(q).slice(0, MAX_KEYWORDS);
 }
 
-/** Null stands for every entry. Text without a word, such as `%`, matches nothing. */
-function queriesFor({ q, facets = [], newestFirst }: Search): (string | null)[] {
-  if (!q) return [facets.length > 0 ? allOf(facets) : null];
-  const wanted = wantedIn(q);
-  if (wanted.length === 0) return [];
-  return (newestFirst ? [anywhere(wanted)] : tiersOf(wanted)).map((tier) => allOf([tier, ...facets]));
-}
-
 /** Finds records of one kind: by how well they match, and then the newest first. */
 export class SearchIndex {
   constructor(
@@ -95,9 +87,21 @@ export class SearchIndex {
     return (await this.matches({ ...search, newestFirst: true }, limit)).map(({ id }) => id);
   }
 
+  /** Null stands for every entry. Text without a word, such as `%`, matches nothing. */
+  private async queriesFor({ q, facets = [], newestFirst }: Search): Promise<(string | null)[]> {
+    if (!q) return [facets.length > 0 ? allOf(facets) : null];
+    const wanted = wantedIn(q);
+    if (wanted.length === 0) return [];
+    const completions = this.options.teachesSpelling
+      ? await this.spelling.completions(wanted.at(-1) ?? '')
+      : undefined;
+    const tiers = newestFirst ? [anywhere(wanted, completions)] : tiersOf(wanted, completions);
+    return tiers.map((tier) => allOf([tier, ...facets]));
+  }
+
   private async matches(search: Search, limit: number, after?: Match): Promise<Match[]> {
     const found: Match[] = [];
-    for (const [tier, query] of queriesFor(search).entries()) {
+    for (const [tier, query] of (await this.queriesFor(search)).entries()) {
       if (found.length === limit) break;
       if (tier < (after?.tier ?? 0)) continue;
       const bounds = { ...search, after: tier === after?.tier ? after : undefined };

@@ -26,11 +26,13 @@ function oneSlipFrom(word: string): string[] {
   return [...new Set(slips.flat())].filter((slip) => slip !== word);
 }
 
+const MAX_COMPLETIONS = 10;
 const MAX_REMEMBERED = 30_000;
 
 @Injectable()
 export class Spelling {
   private readonly knownAmong;
+  private readonly startingWith;
   /** Words that are sure to be in the table, which never loses one. */
   private readonly stored = new Set<string>();
 
@@ -41,6 +43,14 @@ export class Spelling {
       .where(sql`${knownWords.word} = any(${sql.placeholder('words')})`)
       .orderBy(sql`length(${knownWords.word}) desc`, knownWords.word)
       .prepare('known_words_among');
+    const start = sql.placeholder('word');
+    this.startingWith = db.orm
+      .select()
+      .from(knownWords)
+      .where(sql`word ~>=~ ${start} and word ~<~ (${start} || chr(1114111))`)
+      .orderBy(sql`word using ~<~`)
+      .limit(MAX_COMPLETIONS + 1)
+      .prepare('known_words_starting');
   }
 
   async learn(words: Iterable<string>): Promise<void> {
@@ -56,6 +66,13 @@ export class Spelling {
       if (this.stored.size > MAX_REMEMBERED) this.stored.clear();
       for (const word of learnt) this.stored.add(word);
     });
+  }
+
+  /** A known word and those that start with it. Nothing when it is unknown or they are many. */
+  async completions(word: string): Promise<string[] | undefined> {
+    if (!CORRECTABLE.test(word)) return undefined;
+    const words = (await this.startingWith.execute({ word })).map((known) => known.word);
+    return words[0] === word && words.length <= MAX_COMPLETIONS ? words : undefined;
   }
 
   /** The known words that this one could be a slip for. Longer ones come first: most slips drop a letter. */

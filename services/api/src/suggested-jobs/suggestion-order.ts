@@ -32,10 +32,7 @@ export class SuggestionOrder {
   /** The items of the first `count` vacancies to suggest. */
   async first(userId: string, taste: Taste, count: number): Promise<number[]> {
     const { scores, nearestTopic } = await this.ranker.scoreVacancies(taste.topics, taste.skills);
-    const averse = await this.ranker.titlesNear(
-      [{ title: { vector: taste.aversion }, weight: 1 }],
-      AVERSION.leastNear,
-    );
+    const averse = await this.averseTitles(taste.aversion);
     const strands = taste.topics.map(({ strand }) => strand);
 
     const leaders = (depth: number): Stranded[] => {
@@ -55,7 +52,7 @@ export class SuggestionOrder {
         tried.slice(run * RUN, (run + 1) * RUN).flatMap(({ item, points, strand }) => {
           const vacancy = facts.get(item);
           if (!vacancy) return [];
-          const disliked = Math.min(AVERSION.most, AVERSION.each * (averse.get(vacancy.title)?.near ?? 0));
+          const disliked = Math.min(AVERSION.most, AVERSION.each * (averse.get(vacancy.title) ?? 0));
           return { item, strand, listing: vacancy.listing, points: points * vacancy.kept * (1 - disliked) };
         }),
       );
@@ -63,5 +60,11 @@ export class SuggestionOrder {
     };
 
     return firstPassing(count, leaders, refined, Math.ceil(count / RUN) * RUN);
+  }
+
+  private async averseTitles(vector: Vector): Promise<Vector<number>> {
+    if (vector.size === 0) return new Map();
+    const titles = await this.ranker.titlesNear([{ title: { vector }, weight: 1 }], AVERSION.leastNear);
+    return new Map(titles.map(({ key, near }) => [key, near]));
   }
 }

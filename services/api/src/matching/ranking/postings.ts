@@ -1,7 +1,8 @@
 import type { Vector } from '../../vocabulary/vectors';
 
-const NONE = -1;
 const PAIR_BYTES = 12;
+/** A block's cells: the feature's block before it or 0, where its postings end, then each posting's slot and weight. */
+const BLOCK = { earlier: 0, end: 1, postings: 2, cells: 32 };
 
 /** A vector as it is stored: each feature as a double, and its weight as a float. */
 export function packed(vector: Vector<number>): Buffer {
@@ -16,40 +17,24 @@ export interface Posted {
   postings: Buffer;
 }
 
-/** Grows in place, so that a large index is never held twice. */
-function growable(): ArrayBuffer {
-  return new ArrayBuffer(0, { maxByteLength: 2 ** 32 });
-}
-
-/**
- * An inverted index in memory, at 12 bytes a posting. Each record takes a new slot whenever it is put, and each
- * posting points to the one before it of the same feature.
- */
+/** An inverted index in memory, at about 10 bytes a posting. A record takes a new slot whenever it is put. */
 export class Postings {
   /** The key of the record in each slot, or 0 once it has been dropped. */
   readonly keys: number[] = [];
   dropped = 0;
-  private readonly latest = new Map<number, number>();
-  private readonly buffers = [growable(), growable(), growable()] as const;
-  private readonly slots = new Int32Array(this.buffers[0]);
-  private readonly earlier = new Int32Array(this.buffers[1]);
-  private readonly weights = new Float32Array(this.buffers[2]);
+  private readonly latestBlocks = new Map<number, number>();
+  private used = BLOCK.cells;
+  private cells = new Int32Array(0);
+  /** The same memory, read as floats. */
+  private weights = new Float32Array(0);
 
   put(records: Posted[]): void {
     const replaced = new Set(records.map(({ key }) => key));
     this.drop((key) => replaced.has(key));
-    let next = this.slots.length;
-    const added = records.reduce((sum, { postings }) => sum + postings.length / PAIR_BYTES, 0);
-    for (const buffer of this.buffers) buffer.resize((next + added) * Int32Array.BYTES_PER_ELEMENT);
     for (const { key, postings } of records) {
       const slot = this.keys.push(key) - 1;
-      for (let at = 0; at < postings.length; at += PAIR_BYTES, next++) {
-        const feature = postings.readDoubleLE(at);
-        this.slots[next] = slot;
-        this.weights[next] = postings.readFloatLE(at + 8);
-        this.earlier[next] = this.latest.get(feature) ?? NONE;
-        this.latest.set(feature, next);
-      }
+      for (let at = 0; at < postings.length; at += PAIR_BYTES)
+        this.append(postings.readDoubleLE(at), slot, postings.readFloatLE(at + 8));
     }
   }
 
@@ -62,10 +47,38 @@ export class Postings {
     }
   }
 
-  /** Visits dropped slots too, whose key is 0. */
+  /** Visits dropped slots too. */
   each(feature: number, visit: (slot: number, weight: number) => void): void {
-    const { slots, weights, earlier } = this;
-    for (let at = this.latest.get(feature) ?? NONE; at !== NONE; at = earlier[at] ?? NONE)
-      visit(slots[at] ?? 0, weights[at] ?? 0);
+    const { cells, weights } = this;
+    for (let block = this.latestBlocks.get(feature); block; block = cells[block + BLOCK.earlier]) {
+      const end = cells[block + BLOCK.end] ?? 0;
+      for (let cell = block + BLOCK.postings; cell < end; cell += 2)
+        visit(cells[cell] ?? 0, weights[cell + 1] ?? 0);
+    }
+  }
+
+  private append(feature: number, slot: number, weight: number): void {
+    let block = this.latestBlocks.get(feature) ?? 0;
+    if (!block || this.cells[block + BLOCK.end] === block + BLOCK.cells) {
+      block = this.newBlock(block);
+      this.latestBlocks.set(feature, block);
+    }
+    const cell = this.cells[block + BLOCK.end] ?? 0;
+    this.cells[cell] = slot;
+    this.weights[cell + 1] = weight;
+    this.cells[block + BLOCK.end] = cell + 2;
+  }
+
+  private newBlock(earlier: number): number {
+    const block = this.used;
+    this.used += BLOCK.cells;
+    if (this.used > this.cells.length) {
+      // The spare room costs no memory until it is written to.
+      const grown = new Int32Array(this.used * 4);
+      grown.set(this.cells);
+      [this.cells, this.weights] = [grown, new Float32Array(grown.buffer)];
+    }
+    this.cells.set([earlier, block + BLOCK.postings], block);
+    return block;
   }
 }

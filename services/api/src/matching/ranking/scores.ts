@@ -3,6 +3,9 @@ export interface Scored {
   points: number;
 }
 
+export const MOST_POINTS = 2 ** 15 - 1;
+const COUNTS = new Int32Array(MOST_POINTS + 1);
+
 /** The points of every record in an index, by slot. */
 export class Scores {
   constructor(
@@ -17,16 +20,22 @@ export class Scores {
     { least = 1, among }: { least?: number; among?: (slot: number) => boolean } = {},
   ): Scored[] {
     const { items, points } = this;
-    const slots: number[] = [];
-    for (let slot = 0; slot < points.length; slot++)
-      if ((points[slot] ?? 0) >= least && items[slot] && (among?.(slot) ?? true)) slots.push(slot);
-    // Sorting bare numbers is quick, so records are made only of those that pass the cut.
-    const cut = new Uint16Array(slots.map((slot) => points[slot] ?? 0)).sort().at(-count) ?? least;
-    return slots
-      .filter((slot) => (points[slot] ?? 0) >= cut)
-      .map((slot) => ({ item: items[slot] ?? 0, points: points[slot] ?? 0 }))
-      .sort(this.order)
-      .slice(0, count);
+    const takesPart = (slot: number): boolean => items[slot] !== 0 && (!among || among(slot));
+    // Counting how many have each score finds the cut without sorting.
+    COUNTS.fill(0);
+    for (let slot = 0; slot < points.length; slot++) {
+      const score = points[slot] ?? 0;
+      if (score >= least && takesPart(slot)) COUNTS[score] = (COUNTS[score] ?? 0) + 1;
+    }
+    let cut = COUNTS.length;
+    for (let passing = 0; cut > least && passing < count;) passing += COUNTS[--cut] ?? 0;
+
+    const found: Scored[] = [];
+    for (let slot = 0; slot < points.length; slot++) {
+      const score = points[slot] ?? 0;
+      if (score >= cut && takesPart(slot)) found.push({ item: items[slot] ?? 0, points: score });
+    }
+    return found.sort(this.order).slice(0, count);
   }
 }
 
