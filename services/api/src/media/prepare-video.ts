@@ -28,14 +28,10 @@ interface PreparedVideo {
   height: number;
 }
 
-/**
- * Copies the picture and the sound, as they were encoded, into a new file beside the source. That leaves behind
- * the tags and the data tracks in which a camera records where it was.
- */
+/** Rids a video of the metadata in which a camera records where it was. Nothing is encoded again. */
 export async function prepareVideo(source: string, extension: string): Promise<PreparedVideo> {
-  const path = `${source}.video`;
   const maxSeconds = MEDIA_LIMITS.videoSeconds + GRACE_SECONDS;
-  const reply = (await rewriters.run({ source, path, extension, maxSeconds }, WORKING_SECONDS)) ?? 'damaged';
+  const reply = (await rewriters.run({ source, extension, maxSeconds }, WORKING_SECONDS)) ?? 'damaged';
   if (typeof reply === 'string') throw REFUSALS[reply]();
-  return { ...reply, path, bytes: (await stat(path)).size };
+  return { ...reply, bytes: (await stat(reply.path)).size };
 }

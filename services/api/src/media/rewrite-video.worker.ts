@@ -11,11 +11,10 @@ import {
   MP4,
   Mp4OutputFormat,
   Output,
-  type OutputFormat,
   QTFF,
   WEBM,
-  WebMOutputFormat,
 } from 'mediabunny';
+import { blankWebm } from './blank-webm';
 
 // It would write its remarks on members' files among the server's log lines.
 Logging.level = LogLevel.Silent;
@@ -25,27 +24,19 @@ const BUFFER_BYTES = 2 ** 20;
 
 export interface VideoTask {
   source: string;
-  path: string;
   extension: string;
   maxSeconds: number;
 }
 export type VideoFault = 'noPicture' | 'tooLong' | 'unplayable' | 'damaged';
-export type VideoReply = { width: number; height: number } | VideoFault;
+export type VideoReply = { path: string; width: number; height: number } | VideoFault;
 
-function containerFor(extension: string): OutputFormat {
-  if (extension === 'webm') return new WebMOutputFormat();
+/** Copies the picture and the sound, as they were encoded, without the tags and the data tracks. */
+async function copyTracks(input: Input, path: string, extension: string): Promise<boolean> {
   // The index goes first, so that a player can start before the rest has arrived.
-  const options = { fastStart: 'reserve' } as const;
-  return extension === 'mov' ? new MovOutputFormat(options) : new Mp4OutputFormat(options);
-}
-
-async function rewrite(input: Input, { path, extension, maxSeconds }: VideoTask): Promise<VideoReply> {
-  const [picture, sound] = [await input.getPrimaryVideoTrack(), await input.getPrimaryAudioTrack()];
-  if (!picture) return 'noPicture';
-  if ((await input.computeDuration()) > maxSeconds) return 'tooLong';
-  const format = containerFor(extension);
-  for (const { codec } of sound ? [picture, sound] : [picture])
-    if (!codec || !format.getSupportedCodecs().includes(codec)) return 'unplayable';
+  const format = new (extension === 'mov' ? MovOutputFormat : Mp4OutputFormat)({ fastStart: 'reserve' });
+  const tracks = [await input.getPrimaryVideoTrack(), await input.getPrimaryAudioTrack()];
+  if (tracks.some((track) => track && !format.getSupportedCodecs().some((codec) => codec === track.codec)))
+    return false;
 
   const conversion = await Conversion.init({
     input,
@@ -55,7 +46,18 @@ async function rewrite(input: Input, { path, extension, maxSeconds }: VideoTask)
     tags: {},
   });
   await conversion.execute();
-  return { width: picture.displayWidth, height: picture.displayHeight };
+  return true;
+}
+
+async function rewrite(input: Input, { source, extension, maxSeconds }: VideoTask): Promise<VideoReply> {
+  const picture = await input.getPrimaryVideoTrack();
+  if (!picture) return 'noPicture';
+  if ((await input.computeDuration()) > maxSeconds) return 'tooLong';
+  // Copying a WebM would hold everything from one key frame to the next, several times over.
+  const isWebm = extension === 'webm';
+  const path = isWebm ? source : `${source}.video`;
+  const isClean = await (isWebm ? blankWebm(path) : copyTracks(input, path, extension));
+  return isClean ? { path, width: picture.displayWidth, height: picture.displayHeight } : 'unplayable';
 }
 
 parentPort?.on('message', (task: VideoTask) => {
