@@ -9,7 +9,9 @@ import { closedPort, launch, rung, scratchFolder } from '../../test/rung-process
 import { copyEmptyData } from '../../test/test-server';
 import { connectEmbedded } from '../platform/database/embedded/connect-embedded';
 
-vi.setConfig({ testTimeout: 240_000 });
+const KILLS = Number(process.env.KILLS ?? 2);
+
+vi.setConfig({ testTimeout: 240_000 + KILLS * 60_000 });
 
 function expectOneLine({ code, stderr }, message) {
   expect({ code, lines: stderr.trim().split('\n') }).toEqual({
@@ -105,7 +107,7 @@ test('killed during its first start and under writes, it reopens with every ackn
     }
   }
 
-  for (let kill = 0; kill < Number(process.env.KILLS ?? 2); kill++) {
+  for (let kill = 0; kill < KILLS; kill++) {
     const before = acknowledged.files.length;
     const writers = Promise.allSettled([writeUntilKilled(), writeUntilKilled()]);
     await vi.waitUntil(() => acknowledged.files.length > before, { timeout: 60_000 });

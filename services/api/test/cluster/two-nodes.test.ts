@@ -69,6 +69,7 @@ test(
     expect(await via(second, ada).get(url)).toBe(SMALL_PDF);
     const range = await via(second, ada).send('GET', url, undefined, { range: 'bytes=1-3' });
     expect(range).toMatchObject({ status: 206, body: 'PDF' });
+    expect(await via(second, ada).get('/me/data.zip')).toContain(SMALL_PDF);
 
     const bensSocket = await expectChatToCross(ada, ben, 'Across nodes');
     const bensSession = await second.visitor.ok('POST', '/auth/signin', ben.credentials);
