@@ -1,5 +1,5 @@
 import { useRoute } from '@react-navigation/native';
-import { Component, Suspense, type ReactElement, type ReactNode } from 'react';
+import { Component, Suspense, useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { ErrorCard, Glow, Screen, Skeleton } from '@/components/kit';
 import { reportCrash } from '@/lib/crash-reports';
@@ -33,22 +33,24 @@ class CrashBoundary extends Component<{ children: ReactNode }, { error?: Error }
   }
 }
 
+const LOADING = (
+  <Screen>
+    <Skeleton />
+  </Screen>
+);
+
 /** Loads a declared screen and gives it its link's parameters as props. */
 export function ScreenHost(): ReactElement {
   const { name, params } = useRoute();
   const declared = screenNamed(name);
+  // The tap is answered with a frame first. A Suspense fallback would also hold the screen back for 300 ms.
+  const entered = useDeferredValue(true, false);
   return (
     <View className="flex-1 bg-page">
       <Glow />
       <CrashBoundary>
-        <Suspense
-          fallback={
-            <Screen>
-              <Skeleton />
-            </Screen>
-          }
-        >
-          {declared && <declared.Component {...params} />}
+        <Suspense fallback={LOADING}>
+          {entered && declared ? <declared.Component {...params} /> : LOADING}
         </Suspense>
       </CrashBoundary>
     </View>

@@ -51,9 +51,9 @@ export function ScreenLink({
   return (
     <Pressable
       {...control}
-      className="min-h-14 flex-auto basis-14 items-center justify-center gap-0.5 py-1.5 active:opacity-70"
+      className="min-h-14 flex-auto items-center justify-center gap-0.5 px-0.5 py-1.5 active:opacity-70"
     >
-      <View className={`h-7 w-14 items-center justify-center rounded-full ${selected ? 'bg-accent/10' : ''}`}>
+      <View className={`h-7 w-12 items-center justify-center rounded-full ${selected ? 'bg-accent/10' : ''}`}>
         {glyph}
       </View>
       <Text

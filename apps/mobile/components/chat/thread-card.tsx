@@ -29,8 +29,8 @@ export function ThreadCard({ thread, selected, onPress }: ThreadCardProps): Reac
           )}
         </View>
         <View className="flex-1 gap-0.5">
-          <View className="flex-row items-center gap-2">
-            <Text variant="strong" numberOfLines={1} className="flex-1">
+          <View className="flex-row flex-wrap items-center gap-x-2">
+            <Text variant="strong" numberOfLines={1} className="max-w-full grow">
               {member.displayName}
             </Text>
             <Text variant="small">{formatAgo(updatedAt)}</Text>

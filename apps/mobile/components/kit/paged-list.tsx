@@ -1,13 +1,19 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { isValidElement, useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from 'react';
+import {
+  isValidElement,
+  useDeferredValue,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { View } from 'react-native';
 import { isFinal, type PagedRead } from '@/lib/api';
+import { ListRow } from './list-row';
 import { CONTENT_WIDTHS, type ContentWidth } from './screen';
 import { EmptyCard, ErrorCard, OfflineCard, Skeleton, type EmptyCardProps } from './states';
 import { usePullToRefresh } from './use-pull-to-refresh';
-
-/** Recycled rows lie out of order in a page. The mark lets the Tab key put them back. */
-const ROW_MARK = { dataSet: { row: '' } };
 
 interface PagedListProps<Row> {
   /** To mix in headings or other rows, pass `{ ...list, items: rows }` and give `kindOf`. */
@@ -46,6 +52,9 @@ export function PagedList<Row>({
   const rows = isFinal(list.error) || (list.isPrevious && list.isPaused) ? [] : list.items;
   const complete = list.firstPage !== undefined && !list.hasMore && !list.isPrevious && !isFinal(list.error);
 
+  // A like or a save shows first, and the rows that it left alone are drawn again in the background.
+  const round = useDeferredValue(renderItem);
+
   const scroller = useRef<FlashListRef<Row>>(null);
   const follow = useEffectEvent((key: string) => {
     const index = rows.findIndex((row) => keyOf(row) === key);
@@ -73,9 +82,13 @@ export function PagedList<Row>({
       keyExtractor={keyOf}
       getItemType={kindOf}
       renderItem={({ item, index }) => (
-        <View {...column} {...ROW_MARK}>
-          {renderItem(item, index)}
-        </View>
+        <ListRow
+          item={item}
+          index={index}
+          round={round}
+          frame={column}
+          draw={() => renderItem(item, index)}
+        />
       )}
       ListHeaderComponent={
         <View {...column} className={`${column.className} gap-3 ${header ? 'pt-4' : ''}`}>

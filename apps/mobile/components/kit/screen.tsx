@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { usePalette } from '@/lib/theme';
+import { useLargeText, usePalette } from '@/lib/theme';
 import { useFooterClearance } from './toast-host';
 import { Text } from './text';
 import { usePullToRefresh } from './use-pull-to-refresh';
@@ -18,10 +18,11 @@ interface ScreenHeadingProps {
 }
 
 export function ScreenHeading({ title, eyebrow, subtitle, action }: ScreenHeadingProps): ReactElement {
+  const large = useLargeText();
   return (
     <View className="gap-1">
-      <View className="flex-row items-center justify-between gap-3">
-        <View className="flex-1 gap-1">
+      <View className={`flex-row items-center justify-between gap-x-3 ${large ? 'flex-wrap' : ''}`}>
+        <View className={`gap-1 ${large ? 'max-w-full grow' : 'flex-1'}`}>
           {eyebrow ? <Text variant="eyebrow">{eyebrow}</Text> : null}
           <Text variant="title" level={1}>
             {title}

@@ -1,4 +1,4 @@
-import type { Route, RouteInput, RouteOutput } from '@rung/shared/core';
+import type { Route, RouteOutput } from '@rung/shared/core';
 import { QueryClient, type InfiniteData } from '@tanstack/react-query';
 import { Refusal } from './errors';
 import { filledPath, queryText, type LooseInput } from './urls';
@@ -29,10 +29,6 @@ export function invalidate(paths: readonly string[]): Promise<void> {
     predicate: ({ queryKey }) =>
       paths.some((path) => `${String(queryKey[0])}/`.startsWith(`${path.replace(/\/$/, '')}/`)),
   });
-}
-
-export function readCached<R extends Route>(route: R, input: RouteInput<R>): RouteOutput<R> | undefined {
-  return queryClient.getQueryData(readKey(route, input as LooseInput, 'one'));
 }
 
 /** Changes every cached answer of a route, whatever its parameters. For a list, `change` gets each page. */

@@ -1,5 +1,5 @@
 export { call, fetchFile, type CallArguments, type CallOptions } from './client';
-export { invalidate, queryClient, readCached, updateCached } from './cache';
+export { invalidate, queryClient, updateCached } from './cache';
 export { useOnline } from './connection';
 export * from './errors';
 export * from './hooks';

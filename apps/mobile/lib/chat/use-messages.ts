@@ -6,7 +6,7 @@ import { onLive } from '../live';
 const PAGE_SIZE = 50;
 
 /** Newest first, and once each. */
-export function mergeMessages(...lists: ChatMessage[][]): ChatMessage[] {
+function mergeMessages(...lists: ChatMessage[][]): ChatMessage[] {
   const bySeq = new Map(lists.flat().map((message) => [message.seq, message]));
   return [...bySeq.values()].sort((one, other) => other.seq - one.seq);
 }

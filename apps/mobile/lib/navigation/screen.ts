@@ -1,5 +1,5 @@
 import type Ionicons from '@expo/vector-icons/Ionicons';
-import { lazy, type ComponentType } from 'react';
+import { lazy, memo, type ComponentType } from 'react';
 
 type Glyph = keyof typeof Ionicons.glyphMap;
 /** An icon that has both a filled and an outline form. */
@@ -29,5 +29,7 @@ export function screen<Props extends object = object>({
   load,
   ...details
 }: ScreenDetails & { load: () => Promise<{ default: ComponentType<Props> }> }): ScreenDeclaration<Props> {
-  return { ...details, Component: lazy(load) };
+  // Every move between screens draws their hosts again, and need not draw the screens.
+  const Component = lazy(async () => ({ default: memo((await load()).default) as ComponentType<Props> }));
+  return { ...details, Component };
 }

@@ -6,7 +6,7 @@ import { deliverMessage } from '../live/deliver-message';
 import { deviceStore, exclusively, tellOtherTabs } from '../storage';
 import { filesIn, withUploadedUrls, type OutboxItem } from './item';
 
-export const PARK_AFTER_SERVER_ERRORS = 5;
+const PARK_AFTER_SERVER_ERRORS = 5;
 const FIRST_BACKOFF_MS = 1000;
 const LONGEST_BACKOFF_MS = 60_000;
 
