@@ -31,7 +31,9 @@ export default function JobsScreen(link: JobsLink): ReactElement {
   const [shownId, setShownId] = useState<string>();
   const { correctedQuery, filtersToDrop = [] } = jobs.firstPage ?? {};
   const isSearching = describeCriteria(choices) !== '';
-  const open = (vacancyId: string): void => (wide ? setShownId(vacancyId) : go('JobDetail', { vacancyId }));
+  // A second press opens the job's own page, which also takes a keyboard past the endless list.
+  const open = (vacancyId: string): void =>
+    wide && vacancyId !== shownId ? setShownId(vacancyId) : go('JobDetail', { vacancyId });
 
   const controls = (
     <View className="gap-1.5 px-4 pt-3">

@@ -46,6 +46,8 @@ export function OpportunityActions({ job }: { job: OpportunityDetail }): ReactEl
       {job.group === 'shortlisted' && (
         <Button
           label="No longer interested"
+          size="small"
+          className="self-stretch"
           variant="secondary"
           loading={stepBack.isPending}
           onPress={() => confirmSteppingBack(applicationId)}

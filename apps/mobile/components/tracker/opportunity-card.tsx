@@ -33,9 +33,8 @@ function quickAction(job: Opportunity): { label: string; onPress: () => unknown 
 }
 
 function latestDate({ status, appliedAt, createdAt, invitedAt, saved }: Opportunity): string {
-  if (status === 'saved')
-    return invitedAt && !saved ? `Invited ${formatDay(invitedAt)}` : `Saved ${formatDay(createdAt)}`;
-  return appliedAt ? `Applied ${formatDay(appliedAt)}` : 'Applied';
+  if (status === 'saved') return formatDay(invitedAt && !saved ? invitedAt : createdAt);
+  return appliedAt ? `Applied ${formatDay(appliedAt)}` : 'No date';
 }
 
 /** `narrow` is for a column of the board, where there is no room for a logo. */
@@ -62,6 +61,7 @@ export function OpportunityCard({
   return (
     <Card
       flush
+      className="grow"
       stripe={tone}
       label={[title, organization, standing, step?.text].filter(Boolean).join(', ')}
       onPress={() => go('Opportunity', { opportunityId: id })}
