@@ -1,6 +1,7 @@
 import { appLinks } from '@rung/shared/links';
 import type { ReactElement } from 'react';
 import { SuggestedJobCard } from '@/components/jobs/suggested-job-card';
+import { SuggestionFieldChoice } from '@/components/jobs/suggestion-field-choice';
 import { IconButton, PagedList, Screen, ScreenHeading } from '@/components/kit';
 import { useSuggestedJobs } from '@/lib/jobs';
 import { go, openPath } from '@/lib/navigation';
@@ -19,7 +20,12 @@ export default function SuggestedJobsScreen(): ReactElement {
       <PagedList
         list={useSuggestedJobs()}
         keyOf={(job) => job.id}
-        header={<ScreenHeading eyebrow="Jobs" title="Suggested for you" action={tune} />}
+        header={
+          <>
+            <ScreenHeading eyebrow="Jobs" title="Suggested for you" action={tune} />
+            <SuggestionFieldChoice />
+          </>
+        }
         renderItem={(job) => <SuggestedJobCard job={job} />}
         empty={{
           icon: 'sparkles-outline',

@@ -1,7 +1,7 @@
 import { appLinks } from '@rung/shared/links';
 import type { ReactElement } from 'react';
 import { Banner, Button, SectionHeading, Skeleton } from '@/components/kit';
-import { useSuggestedJobs } from '@/lib/jobs';
+import { useSuggestedJobs, useSuggestionField } from '@/lib/jobs';
 import { go, openPath } from '@/lib/navigation';
 import { SuggestedJobCard } from './suggested-job-card';
 
@@ -15,8 +15,9 @@ interface SuggestedSectionProps {
 /** The best few suggestions, at the top of Jobs. If they cannot be read, the list below says why. */
 export function SuggestedSection({ selectedId, onOpen }: SuggestedSectionProps): ReactElement | null {
   const { items, firstPage, isFetching } = useSuggestedJobs();
+  const [field] = useSuggestionField();
   if (!firstPage && !isFetching) return null;
-  const seeAll = items.length > MOST_SHOWN && (
+  const seeAll = (items.length > MOST_SHOWN || field !== undefined) && (
     <Button
       label="See all"
       spokenLabel="See all suggested jobs"
@@ -28,7 +29,7 @@ export function SuggestedSection({ selectedId, onOpen }: SuggestedSectionProps):
   );
   return (
     <>
-      <SectionHeading title="Suggested for you" action={seeAll} />
+      <SectionHeading title={field ? `Suggested in ${field.name}` : 'Suggested for you'} action={seeAll} />
       {!firstPage && <Skeleton rows={MOST_SHOWN} />}
       {items.slice(0, MOST_SHOWN).map((job) => (
         <SuggestedJobCard

@@ -8,7 +8,7 @@ export type JobChoices = Omit<JobQuery, 'cursor' | 'limit' | 'orgId'>;
 export type JobsLink = Partial<Record<keyof JobChoices, string>>;
 
 /** What a link asks for, without any part that makes no sense. */
-export function readJobsLink(link: JobsLink): JobChoices {
+function readJobsLink(link: JobsLink): JobChoices {
   const parts = Object.entries(link).map(
     ([name, text]) => linkedSearch.safeParse({ [name]: text || undefined }).data,
   );

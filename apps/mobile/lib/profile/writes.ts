@@ -2,7 +2,7 @@ import type { Route } from '@rung/shared/core';
 import { useWrite, type Write } from '../api';
 
 /** Matches follow from the profile, so jobs are read again with it. */
-export const PROFILE_PATHS = ['/me', '/users', '/vacancies'];
+const PROFILE_PATHS = ['/me', '/users', '/vacancies'];
 
 export function useProfileWrite<R extends Route>(route: R): Write<R> {
   return useWrite(route, { invalidates: PROFILE_PATHS });

@@ -67,7 +67,6 @@ export const application = z.object({
 export type Application = z.output<typeof application>;
 
 export const ownApplication = application.extend({ vacancy: vacancySummary });
-export type OwnApplication = z.output<typeof ownApplication>;
 
 export const applicationDetail = ownApplication.extend({
   applicant: memberSummary,

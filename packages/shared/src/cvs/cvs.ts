@@ -4,7 +4,7 @@ import { mediaUrl } from '../media';
 import { MAX_FIELDS } from '../profiles';
 
 export const MAX_CVS = 20;
-export const MAX_CV_NAME = 200;
+const MAX_CV_NAME = 200;
 
 const cvName = line(1, MAX_CV_NAME);
 

@@ -23,8 +23,7 @@ export type JobCriteria = z.output<typeof jobCriteria>;
 export const JOB_FILTERS = ['field', 'location', 'remote', 'type', 'postedWithinDays', 'minPay'] as const;
 export type JobFilter = (typeof JOB_FILTERS)[number];
 
-export const JOB_ORDERS = ['relevance', 'newest'] as const;
-export type JobOrder = (typeof JOB_ORDERS)[number];
+const JOB_ORDERS = ['relevance', 'newest'] as const;
 
 export const jobQuery = pageQuery.extend({
   ...jobCriteria.shape,
@@ -41,7 +40,6 @@ export const jobResults = pageOf(listedJob).extend({
   /** When nothing matches: each filter whose removal alone would bring results. */
   filtersToDrop: z.array(z.enum(JOB_FILTERS)),
 });
-export type JobResults = z.output<typeof jobResults>;
 
 export const POSTED_WITHIN_LABELS: Record<number, string> & Record<1 | 7 | 30, string> = {
   1: 'Past 24 hours',

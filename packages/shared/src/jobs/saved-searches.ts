@@ -4,7 +4,7 @@ import { describeCriteria, jobCriteria } from './job-search';
 
 export const MAX_SAVED_SEARCHES = 20;
 
-export const savedSearchInput = z.object({
+const savedSearchInput = z.object({
   criteria: jobCriteria.refine(
     (criteria) => describeCriteria(criteria) !== '',
     'Type some words or choose a filter first.',

@@ -1,9 +1,15 @@
 import { z } from 'zod';
-import { pageOf, pageQuery, route } from '../core';
+import { pageOf, pageQuery, recordId, route } from '../core';
 import { listedJob } from './jobs';
 
 export const suggestedJob = listedJob.extend({ reason: z.string() });
 export type SuggestedJob = z.output<typeof suggestedJob>;
+
+export const suggestionQuery = pageQuery.extend({
+  /** Suggests for this one of your fields, without your other fields and interests. */
+  fieldId: recordId.optional(),
+});
+export type SuggestionQuery = z.output<typeof suggestionQuery>;
 
 export const suggestedJobRoutes = {
   list: route({
@@ -11,7 +17,7 @@ export const suggestedJobRoutes = {
     path: '/vacancies/suggested',
     summary: 'Open vacancies near your fields and interests, best first, without those you applied to',
     access: 'member',
-    query: pageQuery,
+    query: suggestionQuery,
     response: pageOf(suggestedJob),
   }),
   similar: route({

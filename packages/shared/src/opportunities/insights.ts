@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 export const INSIGHT_WEEKS = 12;
 export const DEFAULT_WEEKLY_GOAL = 5;
-export const MAX_WEEKLY_GOAL = 100;
+const MAX_WEEKLY_GOAL = 100;
 
 function isTimeZone(timeZone: string): boolean {
   try {

@@ -5,7 +5,7 @@ import { MAX_FIELDS } from '../profiles';
 import { currencyCode, EMPLOYMENT_TYPES, payAmount } from '../vacancies';
 
 export const MAX_PLACES = 10;
-export const MAX_HIDDEN_FROM = 50;
+const MAX_HIDDEN_FROM = 50;
 
 const distinct = <Value>(values: Value[]): Value[] => [...new Set(values)];
 

@@ -244,6 +244,22 @@ describe('suggested jobs', () => {
     expect((await member.get(`/vacancies/${leeds.id}/similar`)).items[0].id).toBe(applied.id);
   });
 
+  it('keep to one field when asked', async () => {
+    const employer = await server.employer();
+    const publish = (tag: string) => employer.publish({ title: 'Team Member', fieldTags: [tag] });
+    const [falconry, thatching, juggling] = [
+      await publish('Falconry'),
+      await publish('Thatching'),
+      await publish('Juggling'),
+    ];
+    const member = await memberWith('Falconry', [], { interests: ['Juggling'] });
+    const { id } = await member.ok('POST', '/me/fields', { name: 'Thatching' });
+    expect(await idsFor(member)).toEqual(expect.arrayContaining([falconry.id, thatching.id, juggling.id]));
+    expect((await member.get(`/vacancies/suggested?fieldId=${id}`)).items).toMatchObject([
+      { id: thatching.id },
+    ]);
+  });
+
   it('hold a minimum pay only against pay in its own currency', async () => {
     const employer = await server.employer();
     const publish = (currency: string) =>

@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type { Page, PageQuery } from '@rung/shared/core';
+import type { SuggestionQuery } from '@rung/shared/jobs';
 import { JobSearchService } from '../jobs/job-search.service';
 import { JobQueries, type ListedJobRecord } from '../jobs/jobs.queries';
 import { SCORE_PARTS } from '../matching/compare';
@@ -41,8 +42,8 @@ export class SuggestedJobService {
     private readonly preferences: PreferenceService,
   ) {}
 
-  async list(userId: string, query: PageQuery): Promise<Page<ListedJobRecord & { reason: string }>> {
-    const taste = await this.tasteOf(userId);
+  async list(userId: string, query: SuggestionQuery): Promise<Page<ListedJobRecord & { reason: string }>> {
+    const taste = await this.tasteOf(userId, query.fieldId);
     if (taste.topics.length === 0) return { items: [], nextCursor: null };
     const page = await pageByRank(query, async (offset, limit) =>
       this.matching.openVacancies((await this.order.first(userId, taste, offset + limit)).slice(offset)),
@@ -83,13 +84,18 @@ export class SuggestedJobService {
     return this.queries.restore(userId, id);
   }
 
-  private async tasteOf(userId: string): Promise<Taste & { topics: OwnTopic[]; skillNames: Set<string> }> {
-    const [fields, { interests }, preferences, dismissed] = await Promise.all([
+  private async tasteOf(
+    userId: string,
+    onlyFieldId?: string,
+  ): Promise<Taste & { topics: OwnTopic[]; skillNames: Set<string> }> {
+    const [allFields, member, preferences, dismissed] = await Promise.all([
       this.matching.fieldsOf([userId]),
       this.members.get(userId),
       this.preferences.of(userId),
       this.queries.lastDismissedTitles(userId),
     ]);
+    const fields = allFields.filter(({ fieldId }) => !onlyFieldId || fieldId === onlyFieldId);
+    const interests = onlyFieldId ? [] : member.interests;
     const vocabulary = this.vocabulary.current;
     const own = (text: string, source: string, weight: number, strand: number): OwnTopic => ({
       ...topicOf(vocabulary, text, weight),
