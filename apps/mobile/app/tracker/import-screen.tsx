@@ -69,8 +69,8 @@ function Review({
     const rows = unknown.reduce((sum, stage) => sum + stage.rows, 0);
     const question = {
       title: `Leave out ${counted(rows, 'row')}?`,
-      message: `To bring them too, say under Stages what these mean: ${unknown.map(({ name }) => name).join(', ')}.`,
-      confirmLabel: 'Leave them out',
+      message: `To bring every row, first choose a stage for ${unknown.map(({ name }) => `“${name}”`).join(', ')}.`,
+      confirmLabel: 'Leave out',
     };
     if (rows === 0 || (await askToConfirm(question))) run.send({ query, file });
   }
