@@ -1,3 +1,4 @@
+import DataLoader from 'dataloader';
 import { Injectable } from '@nestjs/common';
 import { and, eq, gt, lte, ne, type SQL, sql } from 'drizzle-orm';
 import { now } from '../platform/clock';
@@ -8,19 +9,27 @@ import type { RefreshClaim } from './tokens';
 
 @Injectable()
 export class SessionQueries {
-  // Prepared, because every signed-in request runs it.
-  private readonly byId;
+  private readonly existence;
 
   constructor(private readonly db: Database) {
-    this.byId = db.orm
+    const among = db.orm
       .select({ id: sessions.id })
       .from(sessions)
-      .where(eq(sessions.id, sql.placeholder('id')))
-      .prepare('session_by_id');
+      .where(sql`${sessions.id} = any(array(select unnest(${sql.placeholder('ids')}::uuid[])))`)
+      .prepare('sessions_among');
+    // Every signed-in request asks, so those that arrive together share a query. Nothing is remembered.
+    this.existence = new DataLoader<string, boolean>(
+      async (ids) => {
+        const live = new Set((await among.execute({ ids })).map(({ id }) => id));
+        return ids.map((id) => live.has(id));
+      },
+      { cache: false, batchScheduleFn: setImmediate },
+    );
   }
 
-  async exists(id: string): Promise<boolean> {
-    return (await this.byId.execute({ id })).length > 0;
+  /** Never call it inside a transaction. */
+  exists(id: string): Promise<boolean> {
+    return this.existence.load(id);
   }
 
   async insert(userId: string, expiresAt: Date): Promise<SessionRow> {

@@ -6,6 +6,7 @@ import { and, eq, getTableColumns, inArray, isNull, ne, sql } from 'drizzle-orm'
 import { administeredBy } from '../organizations/organizations.tables';
 import { now } from '../platform/clock';
 import { Database } from '../platform/database/database';
+import { Inserter } from '../platform/database/inserter';
 import { onlyRow } from '../platform/database/only-row';
 import { creationOf, cutPage, TimeOrder } from '../platform/database/paging';
 import { members, memberSummaryColumns } from '../profiles/profiles.tables';
@@ -25,15 +26,19 @@ const newestFirst = new TimeOrder(applications.createdAt, applications.id);
 
 @Injectable()
 export class ApplicationQueries {
-  constructor(private readonly db: Database) {}
+  private readonly newApplications;
+  private readonly newSnapshots;
+  private readonly newMoves;
+
+  constructor(private readonly db: Database) {
+    this.newApplications = new Inserter(db, applications, 'skip');
+    this.newSnapshots = new Inserter(db, applicationSnapshots);
+    this.newMoves = new Inserter(db, applicationMoves);
+  }
 
   /** Gives nothing when the member already has a live application for the vacancy. */
   async insert(application: typeof applications.$inferInsert): Promise<ApplicationRow | undefined> {
-    const [row] = await this.db.orm
-      .insert(applications)
-      .values(application)
-      .onConflictDoNothing()
-      .returning();
+    const [row] = await this.newApplications.addAndRead([application]);
     return row;
   }
 
@@ -42,7 +47,7 @@ export class ApplicationQueries {
     snapshots: Snapshots & { searchText: string },
     fileUrls: string[],
   ): Promise<void> {
-    await this.db.orm.insert(applicationSnapshots).values({ applicationId, ...snapshots });
+    await this.newSnapshots.add([{ applicationId, ...snapshots }]);
     if (fileUrls.length === 0) return;
     await this.db.orm
       .insert(applicationFiles)
@@ -93,10 +98,7 @@ export class ApplicationQueries {
     steps: ApplicationStatus[],
     actorId: string,
   ): Promise<ApplicationMoveRow[]> {
-    return this.db.orm
-      .insert(applicationMoves)
-      .values(steps.map((status) => ({ applicationId, status, actorId })))
-      .returning();
+    return this.newMoves.addAndRead(steps.map((status) => ({ applicationId, status, actorId })));
   }
 
   async setStatus(id: string, status: ApplicationStatus): Promise<ApplicationRow> {

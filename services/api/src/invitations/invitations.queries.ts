@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import type { Page, PageQuery } from '@rung/shared/core';
 import type { MemberSummary } from '@rung/shared/profiles';
-import { and, eq, getTableColumns, gt, ne, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt, ne, type SQL, sql } from 'drizzle-orm';
 import { applications } from '../applications/applications.tables';
 import { now } from '../platform/clock';
 import { Database } from '../platform/database/database';
@@ -20,7 +20,23 @@ const unanswered = (userId: string): SQL | undefined =>
 
 @Injectable()
 export class InvitationQueries {
-  constructor(private readonly db: Database) {}
+  private readonly accepting;
+
+  constructor(private readonly db: Database) {
+    // Prepared, because every application runs it.
+    this.accepting = db.orm
+      .update(invitations)
+      .set({ status: 'accepted', answeredAt: sql`${sql.placeholder('time')}` })
+      .where(
+        and(
+          eq(invitations.userId, sql.placeholder('userId')),
+          eq(invitations.vacancyId, sql.placeholder('vacancyId')),
+          ne(invitations.status, 'accepted'),
+        ),
+      )
+      .returning()
+      .prepare('accept_invitations');
+  }
 
   /** Gives nothing when the member has been invited to the vacancy before. */
   async insert(invitation: typeof invitations.$inferInsert): Promise<InvitationRow | undefined> {
@@ -97,16 +113,6 @@ export class InvitationQueries {
   }
 
   accept(userId: string, vacancyId: string): Promise<InvitationRow[]> {
-    return this.db.orm
-      .update(invitations)
-      .set({ status: 'accepted', answeredAt: now() })
-      .where(
-        and(
-          eq(invitations.userId, userId),
-          eq(invitations.vacancyId, vacancyId),
-          ne(invitations.status, 'accepted'),
-        ),
-      )
-      .returning();
+    return this.accepting.execute({ userId, vacancyId, time: now() });
   }
 }

@@ -5,6 +5,7 @@ import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
 import { ApplicationHooks } from '../applications/application-hooks';
 import { applications, applicationSnapshots } from '../applications/applications.tables';
 import { Database } from '../platform/database/database';
+import { Inserter } from '../platform/database/inserter';
 import type { VacancyRow } from '../vacancies/vacancies.tables';
 import { Matcher } from './matcher';
 import { applicationFits } from './matching.tables';
@@ -22,12 +23,17 @@ interface Sent {
 @Injectable()
 export class ApplicationFits {
   private readonly refreshing = new Map<string, Promise<void>>();
+  private readonly inserter;
 
   constructor(
     private readonly db: Database,
     private readonly matcher: Matcher,
     hooks: ApplicationHooks,
   ) {
+    this.inserter = new Inserter(db, applicationFits, {
+      target: applicationFits.applicationId,
+      set: { score: sql`excluded.score`, match: sql`excluded.match`, demand: sql`excluded.demand` },
+    });
     hooks.submitted.listen(({ vacancy, application, snapshot }) =>
       this.score(vacancy, [{ ...application, snapshot }]),
     );
@@ -98,20 +104,14 @@ export class ApplicationFits {
       sent.map(({ id, snapshot, createdAt }) => [id, this.matcher.match(vacancy, snapshot, createdAt)]),
     );
     const scoredFor = { vacancyId: vacancy.id, demand: this.matcher.demandKey(vacancy) };
-    await this.db.orm
-      .insert(applicationFits)
-      .values(
-        Array.from(matches, ([applicationId, match]) => ({
-          ...scoredFor,
-          applicationId,
-          match,
-          score: match.score,
-        })),
-      )
-      .onConflictDoUpdate({
-        target: applicationFits.applicationId,
-        set: { score: sql`excluded.score`, match: sql`excluded.match`, demand: scoredFor.demand },
-      });
+    await this.inserter.add(
+      Array.from(matches, ([applicationId, match]) => ({
+        ...scoredFor,
+        applicationId,
+        match,
+        score: match.score,
+      })),
+    );
     return matches;
   }
 }

@@ -31,6 +31,8 @@ const NEAR_A_FIELD = { least: 0.35, vacancies: 500 };
 export class Matcher {
   // Reading a long ad is the slow part of matching it.
   private readonly demands = new LRUCache<number, Demand>({ max: 500 });
+  // A member opens one job after another, and an employer pages back and forth.
+  private readonly offers = new LRUCache<number, Offer>({ max: 500 });
 
   constructor(
     private readonly vocabulary: VocabularyService,
@@ -149,7 +151,11 @@ export class Matcher {
     return { vacancyCount: lists.length, skills };
   }
 
-  private offer(field: ReadField, at: Date): Offer {
-    return offerOf(this.vocabulary.current, field, at);
+  private offer({ fieldName, entries }: ReadField, at: Date): Offer {
+    const vocabulary = this.vocabulary.current;
+    const key = fingerprint(JSON.stringify([vocabulary.edition, at.toDateString(), fieldName, entries]));
+    const offer = this.offers.get(key) ?? offerOf(vocabulary, { fieldName, entries }, at);
+    this.offers.set(key, offer);
+    return offer;
   }
 }

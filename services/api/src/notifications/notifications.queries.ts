@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import type { Page, PageQuery } from '@rung/shared/core';
 import { and, eq, inArray, not, type SQL } from 'drizzle-orm';
 import { Database } from '../platform/database/database';
+import { Inserter } from '../platform/database/inserter';
 import { creationOf, cutPage, TimeOrder } from '../platform/database/paging';
 import {
   type DeviceTokenRow,
@@ -23,10 +24,14 @@ function unreadOf(userId: string, targetPath?: string): SQL | undefined {
 
 @Injectable()
 export class NotificationQueries {
-  constructor(private readonly db: Database) {}
+  private readonly inserter;
+
+  constructor(private readonly db: Database) {
+    this.inserter = new Inserter(db, notifications);
+  }
 
   insert(rows: (typeof notifications.$inferInsert)[]): Promise<NotificationRow[]> {
-    return this.db.orm.insert(notifications).values(rows).returning();
+    return this.inserter.addAndRead(rows);
   }
 
   async page(userId: string, query: PageQuery): Promise<Page<NotificationRow>> {

@@ -5,6 +5,7 @@ import { applications } from '../applications/applications.tables';
 import { administeredBy } from '../organizations/organizations.tables';
 import { now } from '../platform/clock';
 import { Database } from '../platform/database/database';
+import { Inserter } from '../platform/database/inserter';
 import { onlyRow } from '../platform/database/only-row';
 import {
   type NewOpportunity,
@@ -24,16 +25,26 @@ const holdsOwnWork = sql`(${opportunities.notes} is not null or ${opportunities.
 
 @Injectable()
 export class TrackingQueries {
-  constructor(private readonly db: Database) {}
+  private readonly newOpportunities;
+  private readonly newMoves;
+
+  constructor(private readonly db: Database) {
+    this.newOpportunities = new Inserter(db, opportunities, 'skip');
+    this.newMoves = new Inserter(db, opportunityMoves);
+  }
 
   /** A member has one opportunity for a vacancy, however it came to them. */
   async upsert(fresh: NewOpportunity, changes: Partial<NewOpportunity>): Promise<OpportunityRow> {
-    return onlyRow(
-      await this.db.orm
-        .insert(opportunities)
-        .values({ ...fresh, ...changes })
-        .onConflictDoUpdate({ target: [opportunities.userId, opportunities.vacancyId], set: changes })
-        .returning(),
+    const [added] = await this.newOpportunities.addAndRead([{ ...fresh, ...changes }]);
+    return (
+      added ??
+      onlyRow(
+        await this.db.orm
+          .insert(opportunities)
+          .values({ ...fresh, ...changes })
+          .onConflictDoUpdate({ target: [opportunities.userId, opportunities.vacancyId], set: changes })
+          .returning(),
+      )
     );
   }
 
@@ -51,7 +62,7 @@ export class TrackingQueries {
   }
 
   async recordMoves(moves: (typeof opportunityMoves.$inferInsert)[]): Promise<void> {
-    await this.db.orm.insert(opportunityMoves).values(moves);
+    await this.newMoves.add(moves);
   }
 
   /** Takes a vacancy off the list once nothing holds it there, archiving it if the member wrote on it. */

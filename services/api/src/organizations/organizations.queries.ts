@@ -23,7 +23,15 @@ const oldestFirst = new TimeOrder(organizations.createdAt, organizations.id, 'ol
 
 @Injectable()
 export class OrganizationQueries {
-  constructor(private readonly db: Database) {}
+  private readonly oneById;
+
+  constructor(private readonly db: Database) {
+    this.oneById = db.orm
+      .select(withAdmins)
+      .from(organizations)
+      .where(eq(organizations.id, sql.placeholder('id')))
+      .prepare('organization_by_id');
+  }
 
   async insert(organization: typeof organizations.$inferInsert): Promise<OrganizationRow> {
     return onlyRow(await this.db.orm.insert(organizations).values(organization).returning());
@@ -34,10 +42,7 @@ export class OrganizationQueries {
   }
 
   async byId(id: string): Promise<OrganizationWithAdmins | undefined> {
-    const [organization] = await this.db.orm
-      .select(withAdmins)
-      .from(organizations)
-      .where(eq(organizations.id, id));
+    const [organization] = await this.oneById.execute({ id });
     return organization;
   }
 

@@ -1,19 +1,28 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { Database } from '../platform/database/database';
 import { entries, type EntryRow } from './profiles.tables';
 import { placeAmong } from './reordering';
 
 @Injectable()
 export class EntryQueries {
-  constructor(private readonly db: Database) {}
+  private readonly byField;
+
+  constructor(private readonly db: Database) {
+    this.byField = db.orm
+      .select()
+      .from(entries)
+      .where(eq(entries.fieldId, sql.placeholder('fieldId')))
+      .orderBy(entries.order)
+      .prepare('entries_of_field');
+  }
 
   ofMember(userId: string): Promise<EntryRow[]> {
     return this.db.orm.select().from(entries).where(eq(entries.userId, userId)).orderBy(entries.order);
   }
 
   ofField(fieldId: string): Promise<EntryRow[]> {
-    return this.db.orm.select().from(entries).where(eq(entries.fieldId, fieldId)).orderBy(entries.order);
+    return this.byField.execute({ fieldId });
   }
 
   async showsFile(url: string): Promise<boolean> {

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { Database } from '../platform/database/database';
 import { onlyRow } from '../platform/database/only-row';
 import { type FieldRow, fields } from './profiles.tables';
@@ -7,10 +7,19 @@ import { placeAmong } from './reordering';
 
 @Injectable()
 export class FieldQueries {
-  constructor(private readonly db: Database) {}
+  private readonly byMember;
+
+  constructor(private readonly db: Database) {
+    this.byMember = db.orm
+      .select()
+      .from(fields)
+      .where(eq(fields.userId, sql.placeholder('userId')))
+      .orderBy(fields.order)
+      .prepare('fields_of_member');
+  }
 
   of(userId: string): Promise<FieldRow[]> {
-    return this.db.orm.select().from(fields).where(eq(fields.userId, userId)).orderBy(fields.order);
+    return this.byMember.execute({ userId });
   }
 
   async insert(field: Omit<FieldRow, 'id'>): Promise<FieldRow> {

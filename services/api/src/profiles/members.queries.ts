@@ -1,11 +1,19 @@
 import { Injectable } from '@nestjs/common';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { Database } from '../platform/database/database';
 import { type MemberRow, members } from './profiles.tables';
 
 @Injectable()
 export class MemberQueries {
-  constructor(private readonly db: Database) {}
+  private readonly oneById;
+
+  constructor(private readonly db: Database) {
+    this.oneById = db.orm
+      .select()
+      .from(members)
+      .where(eq(members.id, sql.placeholder('id')))
+      .prepare('member_by_id');
+  }
 
   /** Gives nothing when the address already has an account. */
   async insert(email: string): Promise<MemberRow | undefined> {
@@ -14,7 +22,7 @@ export class MemberQueries {
   }
 
   async byId(id: string): Promise<MemberRow | undefined> {
-    const [member] = await this.db.orm.select().from(members).where(eq(members.id, id));
+    const [member] = await this.oneById.execute({ id });
     return member;
   }
 

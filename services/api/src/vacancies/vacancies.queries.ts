@@ -26,8 +26,8 @@ const newestFirst = new TimeOrder(vacancies.createdAt, vacancies.id);
 
 @Injectable()
 export class VacancyQueries {
-  // Prepared, because Job Detail and Apply both start here.
   private readonly oneById;
+  private readonly admitting;
 
   constructor(private readonly db: Database) {
     this.oneById = db.orm
@@ -36,6 +36,13 @@ export class VacancyQueries {
       .innerJoin(organizations, ofItsOrganization)
       .where(eq(vacancies.id, sql.placeholder('id')))
       .prepare('vacancy_by_id');
+    const inTime = or(isNull(vacancies.closesAt), gt(vacancies.closesAt, sql`${sql.placeholder('time')}`));
+    this.admitting = db.orm
+      .update(vacancies)
+      .set({ applicantCount: sql`${vacancies.applicantCount} + 1`, questionsLocked: true })
+      .where(and(eq(vacancies.id, sql.placeholder('id')), eq(vacancies.status, 'open'), inTime))
+      .returning({ questions: vacancies.questions })
+      .prepare('admit_applicant');
   }
 
   /** Leaves out a row that has been imported before. */
@@ -110,12 +117,7 @@ export class VacancyQueries {
 
   /** Counts one more applicant if the vacancy is open; the row's lock orders this against a close or an edit. */
   async admitApplicant(id: string): Promise<{ questions: Question[] } | undefined> {
-    const inTime = or(isNull(vacancies.closesAt), gt(vacancies.closesAt, now()));
-    const [admitted] = await this.db.orm
-      .update(vacancies)
-      .set({ applicantCount: sql`${vacancies.applicantCount} + 1`, questionsLocked: true })
-      .where(and(eq(vacancies.id, id), eq(vacancies.status, 'open'), inTime))
-      .returning({ questions: vacancies.questions });
+    const [admitted] = await this.admitting.execute({ id, time: now() });
     return admitted;
   }
 

@@ -52,7 +52,9 @@ export function largest(values: Float64Array, count: number): { at: number; valu
   for (let at = 0; at < values.length; at++) {
     const value = values[at] ?? 0;
     if (value <= least) continue;
-    kept.splice(kept.findLastIndex((other) => other.value >= value) + 1, 0, { at, value });
+    let place = kept.length;
+    for (let last = kept.at(-1); last && last.value < value; last = kept[--place - 1]) kept[place] = last;
+    kept[place] = { at, value };
     if (kept.length > count) least = kept.pop()?.value ?? 0;
   }
   return kept;

@@ -1,11 +1,9 @@
-import { terms } from '../text';
+import { memoize, terms } from '../text';
 import { NearSpelling } from './near-spelling';
 import type { Skill } from './release';
 
 /** Names that differ only in case, spaces, punctuation or a plural have one key. */
-export function skillKey(name: string): string {
-  return terms(name).join('') || name;
-}
+export const skillKey = memoize(5000, (name): string => terms(name).join('') || name);
 
 /** Looks skills up by any of their names. Where two share a name, the earlier keeps it. */
 export class SkillBook {

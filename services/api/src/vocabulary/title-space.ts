@@ -1,7 +1,7 @@
 import { largest, Nearest } from './nearest';
 import type { Occupation } from './release';
 import { titleTerms, TitleWords } from './title-words';
-import { addTo, heaviest, scaledTo, type Vector } from './vectors';
+import { addTo, scaledTo, type Vector } from './vectors';
 
 /** A title is linked to this many occupations, by its nearest name in each and, for this share, by all their names. */
 const LINKS = { count: 20, allNames: 0.3, sharpness: 5 };
@@ -18,8 +18,11 @@ interface Place {
   names: string;
   nameCount: number;
   related: Vector;
-  surroundings?: Vector;
+  surroundings?: Surroundings;
 }
+
+/** Weights by a feature's place among all the features. */
+type Surroundings = { at: number; weight: number }[];
 
 function placesOf(occupations: Occupation[]): Place[] {
   const places = occupations.map(({ id, name, otherNames, fieldNames = [], family, skills }): Place => {
@@ -59,6 +62,9 @@ export class TitleSpace {
   private readonly words: TitleWords;
   private readonly byName: Nearest;
   private readonly byAllNames: Nearest;
+  /** Every occupation and family, and room for a weight for each. */
+  private readonly features: string[];
+  private readonly spread: Float64Array;
 
   constructor(occupations: Occupation[]) {
     const places = placesOf(occupations);
@@ -68,21 +74,23 @@ export class TitleSpace {
     );
     this.byAllNames = new Nearest(() => lazily(places, (place) => [words.vectorOf(allWords(place))]));
     [this.places, this.words] = [places, words];
+    this.features = [...new Set(places.flatMap(({ id, family }) => [`#${id}`, `#family ${family}`]))];
+    this.spread = new Float64Array(this.features.length);
   }
 
   /** Where a title lies, and the usual skills of the occupation that it names, if it names one. */
   locate(terms: string[]): { vector: Vector; typicalSkills: string[] } {
     const own = this.words.vectorOf(this.words.corrected(terms));
     const links = this.linksOf(own);
-    const spread: Vector = new Map();
+    const spread = this.spread.fill(0);
     for (const { place, nearness } of links) {
       const pull = nearness ** LINKS.sharpness;
-      for (const [feature, weight] of this.surroundings(place)) addTo(spread, feature, weight * pull);
+      for (const { at, weight } of this.surroundings(place)) spread[at] = (spread[at] ?? 0) + weight * pull;
     }
     const kept = new Map(
-      Array.from(heaviest(spread, SPREAD.kept), ([feature, weight]) => [
-        `#${feature}`,
-        weight ** SPREAD.flattening,
+      largest(spread, SPREAD.kept).map(({ at, value }) => [
+        this.features[at] ?? '',
+        value ** SPREAD.flattening,
       ]),
     );
     const share =
@@ -108,13 +116,16 @@ export class TitleSpace {
   }
 
   /** Like names are also what ties an occupation to its counterparts in the other releases. */
-  private surroundings(place: Place): Vector {
+  private surroundings(place: Place): Surroundings {
     if (place.surroundings) return place.surroundings;
     const around = scaledTo(place.related, 1).set(`family ${place.family}`, SPREAD.family);
     const alike = this.byAllNames.productsWith(this.words.vectorOf(allWords(place)));
     for (const { place: other, nearness } of this.placesWithMost(alike, SPREAD.alike + 1))
       addTo(around, other.id, nearness);
-    place.surroundings = scaledTo(around, 1);
+    place.surroundings = Array.from(scaledTo(around, 1), ([name, weight]) => ({
+      at: this.features.indexOf(`#${name}`),
+      weight,
+    }));
     return place.surroundings;
   }
 

@@ -45,7 +45,13 @@ export class Vocabulary {
   readonly mentions: MentionFinder;
   private readonly space: TitleSpace;
   private readonly completions: Record<VocabularyKind, Completions>;
-  private readonly titles = new LRUCache<number, Title>({ max: 1000 });
+  private readonly titles = new LRUCache<string, Title>({
+    max: 3000,
+    memoMethod: (text) => {
+      const terms = titleTerms(text).sort();
+      return { key: fingerprint([this.edition, ...terms].join(' ')), ...this.space.locate(terms) };
+    },
+  });
 
   constructor(builtIn: BuiltIn, imported: Release[]) {
     const releases = [builtIn, ...imported];
@@ -73,11 +79,7 @@ export class Vocabulary {
   }
 
   title(text: string): Title {
-    const terms = titleTerms(text).sort();
-    const key = fingerprint([this.edition, ...terms].join(' '));
-    const title = this.titles.get(key) ?? { key, ...this.space.locate(terms) };
-    this.titles.set(key, title);
-    return title;
+    return this.titles.memo(text);
   }
 
   complete(kind: VocabularyKind, typed: string): string[] {

@@ -1,15 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import type { NestExpressApplication } from '@nestjs/platform-express';
-import { API_PREFIX, recordId, type Route } from '@rung/shared/core';
+import { API_PREFIX } from '@rung/shared/core';
 import compression from 'compression';
 import cookieParser from 'cookie-parser';
-import type { Express, Request, RequestHandler, Response } from 'express';
+import type { Request, RequestHandler, Response } from 'express';
 import helmet from 'helmet';
 import { pinoHttp } from 'pino-http';
 import { Log } from '../log';
 import { Settings } from '../settings';
 import { serveApiDocs } from './api-docs';
-import { paramNames, RouteCatalog } from './route-catalog';
+import { RouteCatalog } from './route-catalog';
 import { serveWebApp } from './web-app';
 
 function securityHeaders({ env }: Settings): RequestHandler {
@@ -34,15 +34,15 @@ function securityHeaders({ env }: Settings): RequestHandler {
   });
 }
 
+const identifyRequest: RequestHandler = (request, response, next) => {
+  request.id = randomUUID();
+  response.setHeader('X-Request-Id', request.id);
+  next();
+};
+
 function requestLog({ logger }: Log): RequestHandler {
   return pinoHttp<Request, Response>({
     logger,
-    genReqId: (_request, response) => {
-      const id = randomUUID();
-      response.setHeader('X-Request-Id', id);
-      return id;
-    },
-    autoLogging: logger.isLevelEnabled('info'),
     // The route's pattern stands in for the address, which can hold a search or a signed link.
     customSuccessObject: (request, _response, entry: object) => ({
       ...entry,
@@ -55,30 +55,14 @@ function requestLog({ logger }: Log): RequestHandler {
   });
 }
 
-/** Lets an id match only a UUID, so `/vacancies/:id` never shadows `/vacancies/mine` and a bad id is a 404. */
-function matchIdsStrictly(express: Express, routes: Route[]): void {
-  for (const name of new Set(routes.flatMap(paramNames).filter((param) => /^id$|Id$/.test(param)))) {
-    express.param(name, (request, _response, next, value: string) => {
-      const id = recordId.safeParse(value);
-      if (!id.success) return next('route');
-      request.params[name] = id.data;
-      next();
-    });
-  }
-}
-
 export function configureHttp(app: NestExpressApplication): void {
   const routes = app.get(RouteCatalog).all();
   app.set('trust proxy', app.get(Settings).env.TRUSTED_PROXIES);
   app.set('etag', false);
-  app.use(
-    requestLog(app.get(Log)),
-    securityHeaders(app.get(Settings)),
-    serveWebApp(),
-    compression({ threshold: '4kb' }),
-  );
+  app.use(identifyRequest);
+  if (app.get(Log).logger.isLevelEnabled('info')) app.use(requestLog(app.get(Log)));
+  app.use(securityHeaders(app.get(Settings)), serveWebApp(), compression({ threshold: '4kb' }));
   app.use(`${API_PREFIX}/auth`, cookieParser());
   app.useBodyParser('json', { limit: '1mb' });
-  matchIdsStrictly(app.getHttpAdapter().getInstance(), routes);
   app.use(serveApiDocs(routes));
 }

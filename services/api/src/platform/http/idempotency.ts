@@ -3,6 +3,7 @@ import { subDays } from 'date-fns';
 import { and, eq, lt, or, sql } from 'drizzle-orm';
 import { now } from '../clock';
 import { Database } from '../database/database';
+import { Inserter } from '../database/inserter';
 import { Scheduler } from '../scheduler';
 import type { EndpointRequest } from './endpoint';
 import { idempotencyKeys } from './idempotency.tables';
@@ -22,10 +23,26 @@ type Work = () => Promise<unknown>;
 
 @Injectable()
 export class Idempotency {
+  private readonly inserter;
+  private readonly byKey;
+
   constructor(
     private readonly db: Database,
     scheduler: Scheduler,
   ) {
+    const { userId, key, target, answer } = idempotencyKeys;
+    this.inserter = new Inserter(db, idempotencyKeys);
+    this.byKey = db.orm
+      .select({ answer })
+      .from(idempotencyKeys)
+      .where(
+        and(
+          eq(userId, sql.placeholder('userId')),
+          eq(key, sql.placeholder('key')),
+          eq(target, sql.placeholder('target')),
+        ),
+      )
+      .prepare('idempotency_key');
     scheduler.every(3600, 'Clearing old idempotency keys', async () => {
       await db.orm.delete(idempotencyKeys).where(lt(idempotencyKeys.createdAt, subDays(now(), KEPT_DAYS)));
     });
@@ -46,7 +63,7 @@ export class Idempotency {
     try {
       return await write(async () => {
         const first = await answer();
-        await this.db.orm.insert(idempotencyKeys).values({ ...key, answer: first });
+        await this.inserter.add([{ ...key, answer: first }]);
         return first;
       });
     } catch (error) {
@@ -63,17 +80,8 @@ export class Idempotency {
     await this.db.orm.delete(idempotencyKeys).where(or(eq(idempotencyKeys.userId, userId), mentions));
   }
 
-  private async stored({ userId, key, target }: WriteKey): Promise<{ answer: unknown } | undefined> {
-    const [row] = await this.db.orm
-      .select({ answer: idempotencyKeys.answer })
-      .from(idempotencyKeys)
-      .where(
-        and(
-          eq(idempotencyKeys.userId, userId),
-          eq(idempotencyKeys.key, key),
-          eq(idempotencyKeys.target, target),
-        ),
-      );
+  private async stored(key: WriteKey): Promise<{ answer: unknown } | undefined> {
+    const [row] = await this.byKey.execute({ ...key });
     return row;
   }
 }
