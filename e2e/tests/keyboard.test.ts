@@ -1,7 +1,7 @@
 import { applicationRoutes } from '@rung/shared/applications';
 import { groupRoutes } from '@rung/shared/groups';
 import { postRoutes } from '@rung/shared/posts';
-import { box, button, expect, shown, test, uniqueWord } from '../support';
+import { box, button, expect, shown, test, uniqueWord, WIDE } from '../support';
 
 const holdsFocus = (locator) => locator.evaluate((element) => element.contains(document.activeElement));
 
@@ -103,4 +103,18 @@ test('the focus keeps its order down a long list, and outlives a sheet and a cha
   expect(reached.filter((text) => text.startsWith('Note'))).toEqual(notes);
   await page.keyboard.press('Enter');
   await expect(page).toHaveTitle('Post · Rung');
+});
+
+test('at a desk, the focus crosses from a job to its detail and back', async ({ world, openAs }) => {
+  const [admin, member] = await Promise.all([world.member(), world.member()]);
+  const word = uniqueWord();
+  await world.vacancy(admin, { title: `Surveyor ${word}` });
+  const page = await openAs(member, `/jobs?q=${word}`, WIDE);
+  const job = button(page, new RegExp(`^Surveyor ${word},`));
+
+  await use(page, job);
+  await expect(page.getByRole('region', { name: 'Details' })).toBeFocused();
+  await tabTo(page, button(page, 'Apply'));
+  await page.keyboard.press('Escape');
+  await expect(job).toBeFocused();
 });

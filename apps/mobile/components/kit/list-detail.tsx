@@ -14,11 +14,15 @@ export function ListDetail({ list, detail, placeholder }: ListDetailProps): Reac
   const wide = useWide();
   return (
     <View className="flex-1 flex-row">
-      <View className={wide ? 'w-2/5 min-w-[340px] max-w-[460px] border-r border-line' : 'flex-1'}>
+      <View
+        role="region"
+        aria-label="List"
+        className={wide ? 'w-2/5 min-w-[340px] max-w-[460px] border-r border-line' : 'flex-1'}
+      >
         {list}
       </View>
       {wide && (
-        <View className="flex-1">
+        <View role="region" aria-label="Details" tabIndex={-1} className="flex-1">
           {detail || (
             <View className="w-full max-w-md flex-1 justify-center self-center p-6">
               <EmptyCard {...placeholder} />

@@ -1,11 +1,13 @@
 import './focus-ring.css';
 import { navigationRef } from '../navigation';
 import { answerKey } from './control-keys';
+import { crossPanes } from './panes';
 import { catchDroppedFocus, followScreen, noteFocus } from './screen-focus';
 
 export function enableKeyboard(): void {
   // React Native's own handlers stop some keys from bubbling.
   document.addEventListener('keydown', answerKey, true);
+  document.addEventListener('keyup', crossPanes, true);
   document.addEventListener('focusin', noteFocus);
   navigationRef.addListener('state', followScreen);
   // Sheets come and go as children of the body.

@@ -9,7 +9,7 @@ export type ColorToken = keyof Palette;
 export type Scheme = 'light' | 'dark';
 export type SchemeChoice = Scheme | 'system';
 
-export const WIDE_FROM = 900;
+const WIDE_FROM = 900;
 export const CARD_SHADOW = { boxShadow: '0 2px 10px rgba(26, 39, 68, 0.06)' };
 export const FLOATING_SHADOW = { boxShadow: '0 12px 40px rgba(8, 13, 24, 0.24)' };
 

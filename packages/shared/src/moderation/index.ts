@@ -22,7 +22,7 @@ export const reportInput = z.object({
 });
 export type ReportInput = z.output<typeof reportInput>;
 
-export const report = z.object({
+const report = z.object({
   id: z.string(),
   targetType: z.enum(REPORT_TARGETS),
   targetId: z.string(),
