@@ -12,9 +12,9 @@ const source = (module: string) =>
   readFileSync(new URL(`../../apps/mobile/app/${module}.ts`, import.meta.url), 'utf8');
 
 function declared(declaration: string): DeclaredScreen {
-  const [, name] = /^(\w+)/.exec(declaration)!;
-  const [, path, link] = /path: (?:'(.+?)'|appLinks\.(\w+))/.exec(declaration)!;
-  const [, , title] = /title: (['"])(.+?)\1/.exec(declaration)!;
+  const [, name] = /^(\w+)/.exec(declaration) ?? [];
+  const [, path, link] = /path: (?:'(.+?)'|appLinks\.(\w+))/.exec(declaration) ?? [];
+  const [, , title] = /title: (['"])(.+?)\1/.exec(declaration) ?? [];
   const access = /access: '(\w+)'/.exec(declaration)?.[1] as DeclaredScreen['access'];
   return { name, path: path ?? appLinks[link], title, access };
 }

@@ -25,6 +25,12 @@ export function visitorOf({ path, access }: DeclaredScreen): Visitor {
   return OWNERS.find(([paths]) => paths.test(path))?.[1] ?? 'seeker';
 }
 
+function oneOf<Item>(items: Item[], suits: (item: Item) => boolean) {
+  const item = items.find(suits);
+  if (!item) throw new Error(`The sample data has nothing for which ${suits}.`);
+  return item;
+}
+
 const most = <Item>(items: Item[], count: (item: Item) => number) =>
   items.reduce((best, item) => (count(item) > count(best) ? item : best));
 
@@ -32,7 +38,7 @@ const most = <Item>(items: Item[], count: (item: Item) => number) =>
 export async function readSampleWorld(request: APIRequestContext) {
   const { accounts } = await clientFor(request)(sampleRoutes.accounts);
   async function signedIn(audience: Audience) {
-    const { email, password } = accounts.find((account) => account.audience === audience)!;
+    const { email, password } = oneOf(accounts, (account) => account.audience === audience);
     const { accessToken, user } = await clientFor(request)(accountRoutes.signIn, {
       body: { email, password },
     });
@@ -48,8 +54,9 @@ export async function readSampleWorld(request: APIRequestContext) {
 
   const tracked = (await seeker.call(opportunityRoutes.list, all)).items;
   const jobs = (await seeker.call(jobRoutes.search, all)).items;
-  const job = { vacancyId: jobs.find(({ id }) => !tracked.some(({ vacancyId }) => vacancyId === id))!.id };
-  const outsideJob = { opportunityId: tracked.find(({ vacancyId }) => !vacancyId)!.id };
+  const job = { vacancyId: oneOf(jobs, ({ id }) => !tracked.some(({ vacancyId }) => vacancyId === id)).id };
+  const outsideJob = { opportunityId: oneOf(tracked, ({ vacancyId }) => !vacancyId).id };
+  const shortlisted = oneOf(tracked, ({ status, vacancyId }) => status === 'shortlisted' && !!vacancyId);
   const posts = (await professional.call(postRoutes.feed, all)).items;
   const post = most(posts, ({ commentCount }) => commentCount);
   const photos = most(posts, ({ media }) => media.length).media;
@@ -71,7 +78,7 @@ export async function readSampleWorld(request: APIRequestContext) {
     Apply: job,
     Search: { q: 'data' },
     SavedSearch: { searchId: (await seeker.call(savedSearchRoutes.list)).items[0].id },
-    Application: { applicationId: tracked.find(({ status }) => status === 'shortlisted')!.applicationId! },
+    Application: { applicationId: shortlisted.applicationId ?? '' },
     Opportunity: outsideJob,
     EditOutsideJob: outsideJob,
     Organization: { orgId },
