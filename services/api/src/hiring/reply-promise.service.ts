@@ -11,9 +11,6 @@ import { VacancyService } from '../vacancies/vacancies.service';
 import type { VacancyRow } from '../vacancies/vacancies.tables';
 import { ReplyPromiseQueries } from './reply-promise.queries';
 
-/** One insert holds only so many parameters. */
-const NOTICES_AT_ONCE = 2000;
-
 /** Sees that every applicant hears back: reminds the admins, keeps their record, and tells of a closing. */
 @Injectable()
 export class ReplyPromiseService {
@@ -62,13 +59,11 @@ export class ReplyPromiseService {
     const waiting = await this.queries.claimUntold(id);
     if (waiting.length === 0) return;
     const { name, adminIds } = await this.organizations.get(orgId);
-    for (let from = 0; from < waiting.length; from += NOTICES_AT_ONCE) {
-      await this.notifications.notify(waiting.slice(from, from + NOTICES_AT_ONCE), {
-        type: 'application.closed',
-        text: `${title} at ${name} has closed to new applicants. Your application still stands.`,
-        targetPath: appLinks.applications,
-      });
-    }
+    await this.notifications.notify(waiting, {
+      type: 'application.closed',
+      text: `${title} at ${name} has closed to new applicants. You will still get an answer.`,
+      targetPath: appLinks.applications,
+    });
     this.live.publish(waiting, 'stale', { paths: ['/applications', '/opportunities', `/vacancies/${id}`] });
     if (closedBy) return;
     await this.notifications.notify(adminIds, {
