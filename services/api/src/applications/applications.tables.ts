@@ -53,8 +53,8 @@ export const applications = pgTable(
     // It holds all that the hiring overview reads.
     index('applications_workload_index').on(
       table.orgId,
-      table.vacancyId,
       table.status,
+      table.vacancyId,
       table.userId,
       table.replyDueAt,
       table.repliedAt,

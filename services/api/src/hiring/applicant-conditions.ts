@@ -30,7 +30,7 @@ export const replyOwed = sql`(${isUndecided} and ${isNull(applications.repliedAt
 export const teamRating = sql<number | null>`(
   select avg(stars)::float8 from ${teamRatings} where application_id = applications.id)`;
 
-export const fitScore = sql<number>`coalesce((select score from ${applicationFits} where application_id = applications.id), 0)`;
+const fitScore = sql<number>`coalesce((select score from ${applicationFits} where application_id = applications.id), 0)`;
 
 /** An admin who has applied is only an applicant as far as that application goes. */
 export function notOwnApplication(adminId: string): SQL {

@@ -14,18 +14,12 @@ import type { MemberSummary } from '@rung/shared/profiles';
 import { and, count, desc, eq, getTableColumns, inArray, type SQL, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { type ApplicationRow, applications, applicationSnapshots } from '../applications/applications.tables';
+import { applicationFits } from '../matching/matching.tables';
 import { interviews, offers } from '../opportunities/opportunities.tables';
 import { Database } from '../platform/database/database';
 import { creationOf, cutPage, readCursor, TimeOrder } from '../platform/database/paging';
 import { members, memberSummaryColumns } from '../profiles/profiles.tables';
-import {
-  type ApplicantScope,
-  countsFrom,
-  fitScore,
-  matching,
-  replyOwed,
-  teamRating,
-} from './applicant-conditions';
+import { type ApplicantScope, countsFrom, matching, replyOwed, teamRating } from './applicant-conditions';
 import { teamNotes } from './hiring.tables';
 
 export type NamedApplication = ApplicationRow & { applicant: MemberSummary };
@@ -58,7 +52,7 @@ const applicantColumns = {
 
 /** Highest first. */
 const RANKS: Record<Exclude<ApplicantOrder, 'newest'>, SQL<number>> = {
-  fit: fitScore,
+  fit: sql`coalesce(${applicationFits.score}, 0)`,
   rating: sql`coalesce(${teamRating}, 0)`,
   due: sql`(case when ${replyOwed} then -extract(epoch from ${applications.replyDueAt}) else -1e12 end)::float8`,
 };
@@ -141,6 +135,13 @@ export class ApplicantQueries {
     const top = this.db.orm
       .select({ id: applications.id, rank: rank.as('rank') })
       .from(applications)
+      .leftJoin(
+        applicationFits,
+        and(
+          eq(applicationFits.applicationId, applications.id),
+          eq(applicationFits.vacancyId, scope.vacancy.id),
+        ),
+      )
       .where(and(matching(scope, query), after))
       .orderBy(sql`rank desc`, desc(applications.id))
       .limit(query.limit + 1)

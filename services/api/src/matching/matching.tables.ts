@@ -104,5 +104,12 @@ export const applicationFits = pgTable(
     /** Of what the vacancy asked for when this was scored. */
     demand: fingerprintColumn(),
   },
-  (table) => [index().on(table.vacancyId, table.demand)],
+  (table) => [
+    index('application_fits_scores_index').on(
+      table.vacancyId,
+      table.demand,
+      table.applicationId,
+      table.score,
+    ),
+  ],
 );

@@ -7,7 +7,7 @@ Electrical trades:
   Elevator Mechanic: { names: [Lift Engineer, Elevator Technician, Elevator Installer, Escalator Technician, Lift Installer], related: [Industrial Electrician, Industrial Mechanic, Electrician], skills: [Electrical Troubleshooting, Hydraulics, Mechanical Repair, Preventive Maintenance, Control Systems] }
 
 Pipe and heating trades:
-  Plumber: { names: [Journeyman Plumber, Master Plumber, Service Plumber, Plumbing Technician, Plumbing Engineer, Drainage Engineer, Bathroom Fitter], related: [Pipefitter, Gas Engineer, HVAC Technician], skills: [Plumbing, Pipefitting, Drainage, Brazing, Building Codes] }
+  Plumber: { names: [Journeyman Plumber, Master Plumber, Service Plumber, Plumbing Technician, Plumbing Engineer, Bathroom Fitter], related: [Pipefitter, Gas Engineer, HVAC Technician], skills: [Plumbing, Pipefitting, Drainage, Brazing, Building Codes] }
   Pipefitter: { names: [Pipe Fitter, Steamfitter, Sprinkler Fitter, Industrial Pipefitter, Pipework Installer], related: [Plumber, Welder, Boilermaker], skills: [Pipefitting, Blueprint Reading, Welding, Fire Sprinkler Systems, Rigging] }
   Gas Engineer: { names: [Heating Engineer, Gas Fitter, Boiler Engineer, Gas Service Technician, Plumbing and Heating Engineer], related: [Plumber, HVAC Technician, Pipefitter], skills: [Gas Fitting, Boiler Maintenance, Gas Safe, Plumbing, Heat Pumps] }
   HVAC Technician: { names: [HVAC Installer, HVAC Mechanic, Air Conditioning Engineer, Refrigeration Technician, Refrigeration Engineer, AC Technician, HVAC Service Technician], related: [Gas Engineer, Plumber, Maintenance Technician], skills: [HVAC, Refrigeration, EPA 608, Electrical Troubleshooting, Ductwork] }

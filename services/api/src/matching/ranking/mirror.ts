@@ -25,20 +25,17 @@ export class Mirror {
     private readonly table: MirroredTable,
     private readonly key: PgColumn,
   ) {
-    this.news = db.orm
-      .select({
-        snapshot: sql<string>`pg_current_snapshot()::text`,
-        found: sql<boolean>`(select true from ${table} where ${this.writtenSince(sql`${sql.placeholder('seen')}`)}
-          order by written_in desc limit 1) is not null`,
-      })
-      .from(sql`(select) one`)
-      .prepare(`${getTableName(table)}_news`);
+    this.news = db.prepare<{ snapshot: string; found: true | null }>(
+      `${getTableName(table)}_news`,
+      sql`select pg_current_snapshot()::text as snapshot, (select true from ${table}
+        where ${this.writtenSince(sql`${sql.placeholder('seen')}`)} order by written_in desc limit 1) as found`,
+    );
   }
 
   /** Never call it inside a transaction, whose own writes it would take for committed. */
   current(): Promise<Postings> {
     return this.inTurn(async () => {
-      const { snapshot, found } = onlyRow(await this.news.execute({ seen: this.seen ?? null }));
+      const { snapshot, found } = onlyRow(await this.news({ seen: this.seen ?? null }));
       if (!this.seen || found) await this.read(this.seen ? this.writtenSince(sql`${this.seen}`) : undefined);
       this.seen = snapshot;
       return this.postings;

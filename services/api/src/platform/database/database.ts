@@ -1,9 +1,13 @@
 import { AsyncLocalStorage } from 'node:async_hooks';
 import { type SQL, sql } from 'drizzle-orm';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import { PgDialect } from 'drizzle-orm/pg-core';
 import type pg from 'pg';
 import type { Log } from '../log';
 import { UnitOfWork } from './unit-of-work';
+
+const CASING = { casing: 'snake_case' } as const;
+const dialect = new PgDialect(CASING);
 
 export interface Connections {
   pool: pg.Pool;
@@ -21,12 +25,18 @@ export class Database {
   ) {
     const query = (config: pg.QueryConfig, values?: unknown[]): Promise<pg.QueryResult> =>
       this.current?.query(config, values) ?? connections.pool.query(config, values);
-    this.orm = drizzle({ query } as pg.Client, { casing: 'snake_case' });
+    this.orm = drizzle({ query } as pg.Client, CASING);
   }
 
   /** Raw SQL. Cast counts to int; instants come back as text. */
   async rows<Row>(statement: SQL): Promise<Row[]> {
     return (await this.orm.execute(statement)).rows as Row[];
+  }
+
+  /** As `rows`, for a statement with placeholders that is built once and planned once on each connection. */
+  prepare<Row>(name: string, statement: SQL): (values: Record<string, unknown>) => Promise<Row[]> {
+    const query = this.orm._.session.prepareQuery(dialect.sqlToQuery(statement), undefined, name, false);
+    return async (values) => ((await query.execute(values)) as pg.QueryResult).rows as Row[];
   }
 
   /** Runs `work` in one transaction, or as part of the one that is already open. */
