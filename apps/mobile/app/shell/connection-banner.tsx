@@ -26,13 +26,13 @@ export function ConnectionBanner(): ReactElement | null {
   return (
     <View
       role="status"
-      className="min-h-9 flex-row items-center gap-2 border-b border-line bg-warning/10 pl-4 pr-1"
+      className="min-h-9 flex-row flex-wrap items-center gap-x-2 border-b border-line bg-warning/10 pl-4 pr-1"
     >
       <Icon name={connected ? 'alert-circle-outline' : 'cloud-offline-outline'} size={16} tone="warning" />
       <Text variant="label" tone="warning">
         {headline}
       </Text>
-      <Text variant="caption" tone="body" numberOfLines={1} className="flex-1">
+      <Text variant="caption" tone="body" className="grow">
         {items.length > 0 ? `${counted(items.length, 'item')} waiting` : 'Showing saved data'}
       </Text>
       {items.length > 0 && (

@@ -10,7 +10,7 @@ import { go } from '@/lib/navigation';
 import { useMember } from '@/lib/session';
 import { usePalette, type Palette } from '@/lib/theme';
 import { formatDayAndTime } from '@/lib/time';
-import { Icon, Photo, QueuedNote, Text } from '../kit';
+import { Photo, QueuedNote, Text } from '../kit';
 
 interface Content extends MessageContent {
   queued?: UnsentMessage;
@@ -24,7 +24,6 @@ function themeFrom(palette: Palette): Theme {
       ...defaultTheme.fonts,
       dateDividerTextStyle: { color: palette.muted, fontFamily: 'PlusJakartaSans_600SemiBold', fontSize: 12 },
     },
-    icons: { sendingIcon: () => <Icon name="time-outline" size={16} /> },
   };
 }
 
@@ -37,12 +36,12 @@ function Bubble({
   own: boolean;
 }): ReactElement {
   const connected = useSocketStatus() === 'ready';
-  // Text that is on its way is there in a moment, and has only its clock.
+  // Text that is on its way is there in a moment, and is only dimmed.
   const held = queued && (!connected || queued.parked || queued.serverErrors > 0 || imageUrl);
   return (
     <View className={`gap-1 ${own ? 'items-end' : 'items-start'}`}>
       <View
-        className={`max-w-full overflow-hidden rounded-lg ${own ? 'bg-accent' : 'border border-line bg-card'}`}
+        className={`max-w-full overflow-hidden rounded-lg ${own ? 'bg-accent' : 'border border-line bg-card'} ${queued && !held ? 'opacity-70' : ''}`}
       >
         {imageUrl ? (
           <Photo source={imageUrl} isPrivate thumbnail label="Photo" className="h-48 w-56" />
@@ -78,7 +77,6 @@ export function MessageList({ threadId, list, box }: MessageListProps): ReactEle
         id: queued.id,
         author: { id: ownId },
         createdAt: Date.parse(queued.queuedAt),
-        status: 'sending',
         metadata: { ...queued.input.body, queued },
       })),
       ...list.items.map((message): MessageType.Custom => ({

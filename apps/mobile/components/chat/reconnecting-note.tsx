@@ -1,15 +1,16 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { useSocketStatus } from '@/lib/live';
-import { Banner } from '../kit';
+import { Icon, Text } from '../kit';
 
 export function ReconnectingNote(): ReactElement | null {
   if (useSocketStatus() !== 'reconnecting') return null;
   return (
-    <Banner
-      icon="sync"
-      tone="warning"
-      title="Reconnecting"
-      message="What you send will go once you are back."
-    />
+    <View role="status" className="flex-row items-center justify-center gap-1.5">
+      <Icon name="sync" size={14} tone="warning" />
+      <Text variant="label" tone="warning">
+        Reconnecting
+      </Text>
+    </View>
   );
 }

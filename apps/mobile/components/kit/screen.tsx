@@ -21,7 +21,7 @@ export function ScreenHeading({ title, eyebrow, subtitle, action }: ScreenHeadin
   const large = useLargeText();
   return (
     <View className="gap-1">
-      <View className={`flex-row items-center justify-between gap-x-3 ${large ? 'flex-wrap' : ''}`}>
+      <View className={`flex-row items-center justify-between gap-x-3 gap-y-2 ${large ? 'flex-wrap' : ''}`}>
         <View className={`gap-1 ${large ? 'max-w-full grow' : 'flex-1'}`}>
           {eyebrow ? <Text variant="eyebrow">{eyebrow}</Text> : null}
           <Text variant="title" level={1}>
