@@ -12,7 +12,7 @@ export const instanceRoutes = {
   about: route({
     method: 'GET',
     path: '/instance',
-    summary: "Whether this server sends e-mail, and its operator's own pages",
+    summary: "Whether this server sends email, and its operator's own pages",
     access: 'anyone',
     response: z.object({
       sendsMail: z.boolean(),

@@ -1,4 +1,4 @@
-/** The app's path for each screen that the server links to, in a notification, an e-mail or a public page. */
+/** The app's path for each screen that the server links to, in a notification, an email or a public page. */
 export const appLinks = {
   feed: '/feed',
   jobs: '/jobs',

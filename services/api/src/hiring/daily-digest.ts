@@ -21,7 +21,7 @@ function digestText({ pressing, interviews, openOffers }: HiringOverview): strin
   ].join('\n');
 }
 
-/** E-mails each admin what is waiting for them, once a day (in UTC), and nothing on a day when nothing is. */
+/** Emails each admin what is waiting for them, once a day (in UTC), and nothing on a day when nothing is. */
 @Injectable()
 export class DailyDigest {
   constructor(
