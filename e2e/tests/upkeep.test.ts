@@ -3,10 +3,7 @@ import { jobRoutes } from '@rung/shared/jobs';
 import { organizationRoutes } from '@rung/shared/organizations';
 import { entryRoutes, memberRoutes } from '@rung/shared/profiles';
 import { vacancyRoutes } from '@rung/shared/vacancies';
-import { chooseFiles, expect, shown, test, uniqueWord } from '../support';
-
-const button = (page, name) => page.getByRole('button', { name, exact: true }).filter({ visible: true });
-const box = (page, name) => page.getByRole('textbox', { name, exact: true });
+import { box, button, chooseFiles, expect, shown, test, uniqueWord } from '../support';
 
 async function press(page, ...names) {
   for (const name of names) await button(page, name).last().click();

@@ -214,6 +214,15 @@ CREATE TABLE "hiring_digests" (
 	"compiled_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "message_templates" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"decision" text NOT NULL,
+	"label" text NOT NULL,
+	"text" text NOT NULL,
+	"saved_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "reply_records" (
 	"org_id" uuid PRIMARY KEY NOT NULL,
 	"due" integer NOT NULL,
@@ -280,31 +289,26 @@ CREATE TABLE "application_fits" (
 	"application_id" uuid PRIMARY KEY NOT NULL,
 	"vacancy_id" uuid NOT NULL,
 	"score" double precision NOT NULL,
+	"match" json,
 	"demand" bigint NOT NULL
-);
---> statement-breakpoint
-CREATE TABLE "field_postings" (
-	"feature" bigint NOT NULL,
-	"item" integer NOT NULL,
-	"weight" double precision NOT NULL,
-	"tenure" integer NOT NULL,
-	CONSTRAINT "field_postings_feature_item_weight_tenure_pk" PRIMARY KEY("feature","item","weight","tenure")
 );
 --> statement-breakpoint
 CREATE TABLE "indexed_fields" (
 	"item" integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "indexed_fields_item_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
 	"field_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
-	"skills" text[] NOT NULL,
-	"tenure" integer NOT NULL,
 	"content" bigint NOT NULL,
 	"edition" bigint NOT NULL,
+	"postings" "bytea" DEFAULT '' NOT NULL,
+	"written_in" "xid8" DEFAULT pg_current_xact_id() NOT NULL,
 	CONSTRAINT "indexed_fields_fieldId_unique" UNIQUE("field_id")
 );
 --> statement-breakpoint
 CREATE TABLE "indexed_titles" (
 	"title" bigint PRIMARY KEY NOT NULL,
-	"edition" bigint NOT NULL
+	"edition" bigint NOT NULL,
+	"postings" "bytea" DEFAULT '' NOT NULL,
+	"written_in" "xid8" DEFAULT pg_current_xact_id() NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "indexed_vacancies" (
@@ -315,23 +319,14 @@ CREATE TABLE "indexed_vacancies" (
 	"remote" boolean NOT NULL,
 	"type" text NOT NULL,
 	"yearly_pay" double precision,
+	"currency" text,
 	"skills" text[] NOT NULL,
+	"mentioned" text[] DEFAULT '{}' NOT NULL,
+	"listing" bigint DEFAULT 0 NOT NULL,
 	"edition" bigint NOT NULL,
+	"postings" "bytea" DEFAULT '' NOT NULL,
+	"written_in" "xid8" DEFAULT pg_current_xact_id() NOT NULL,
 	CONSTRAINT "indexed_vacancies_vacancyId_unique" UNIQUE("vacancy_id")
-);
---> statement-breakpoint
-CREATE TABLE "title_postings" (
-	"feature" bigint NOT NULL,
-	"title" bigint NOT NULL,
-	"weight" double precision NOT NULL,
-	CONSTRAINT "title_postings_feature_title_weight_pk" PRIMARY KEY("feature","title","weight")
-);
---> statement-breakpoint
-CREATE TABLE "vacancy_postings" (
-	"feature" bigint NOT NULL,
-	"item" integer NOT NULL,
-	"weight" double precision NOT NULL,
-	CONSTRAINT "vacancy_postings_feature_item_weight_pk" PRIMARY KEY("feature","item","weight")
 );
 --> statement-breakpoint
 CREATE TABLE "files" (
@@ -569,6 +564,7 @@ CREATE TABLE "preferences" (
 	"remote" boolean DEFAULT false NOT NULL,
 	"types" text[] DEFAULT '{}' NOT NULL,
 	"min_pay" double precision,
+	"currency" text,
 	"hidden_from_org_ids" uuid[] DEFAULT '{}' NOT NULL,
 	"hidden_field_ids" uuid[] DEFAULT '{}' NOT NULL,
 	"workplaces" text[] DEFAULT '{}' NOT NULL
@@ -807,6 +803,7 @@ ALTER TABLE "group_members" ADD CONSTRAINT "group_members_group_id_groups_id_fk"
 ALTER TABLE "group_members" ADD CONSTRAINT "group_members_user_id_members_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "groups" ADD CONSTRAINT "groups_owner_id_members_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."members"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "hiring_digests" ADD CONSTRAINT "hiring_digests_user_id_members_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "message_templates" ADD CONSTRAINT "message_templates_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reply_records" ADD CONSTRAINT "reply_records_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "team_notes" ADD CONSTRAINT "team_notes_application_id_applications_id_fk" FOREIGN KEY ("application_id") REFERENCES "public"."applications"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "team_notes" ADD CONSTRAINT "team_notes_author_id_members_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -821,10 +818,8 @@ ALTER TABLE "invitations" ADD CONSTRAINT "invitations_sender_id_members_id_fk" F
 ALTER TABLE "mail_choices" ADD CONSTRAINT "mail_choices_user_id_members_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "waiting_mail" ADD CONSTRAINT "waiting_mail_user_id_members_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "application_fits" ADD CONSTRAINT "application_fits_application_id_applications_id_fk" FOREIGN KEY ("application_id") REFERENCES "public"."applications"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "field_postings" ADD CONSTRAINT "field_postings_item_indexed_fields_item_fk" FOREIGN KEY ("item") REFERENCES "public"."indexed_fields"("item") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "indexed_fields" ADD CONSTRAINT "indexed_fields_field_id_fields_id_fk" FOREIGN KEY ("field_id") REFERENCES "public"."fields"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "indexed_vacancies" ADD CONSTRAINT "indexed_vacancies_vacancy_id_vacancies_id_fk" FOREIGN KEY ("vacancy_id") REFERENCES "public"."vacancies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "vacancy_postings" ADD CONSTRAINT "vacancy_postings_item_indexed_vacancies_item_fk" FOREIGN KEY ("item") REFERENCES "public"."indexed_vacancies"("item") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "moderators" ADD CONSTRAINT "moderators_user_id_members_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_members_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."members"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_user_id_members_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -903,7 +898,8 @@ CREATE UNIQUE INDEX "applications_one_live_index" ON "applications" USING btree 
 CREATE INDEX "applications_user_id_created_at_id_index" ON "applications" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "applications_vacancy_id_created_at_id_index" ON "applications" USING btree ("vacancy_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "applications_vacancy_id_status_user_id_index" ON "applications" USING btree ("vacancy_id","status","user_id");--> statement-breakpoint
-CREATE INDEX "applications_org_id_status_user_id_index" ON "applications" USING btree ("org_id","status","user_id");--> statement-breakpoint
+CREATE INDEX "applications_workload_index" ON "applications" USING btree ("org_id","status","vacancy_id","user_id","reply_due_at","replied_at");--> statement-breakpoint
+CREATE INDEX "applications_cv_id_index" ON "applications" USING btree ("cv_id") WHERE "applications"."cv_id" is not null;--> statement-breakpoint
 CREATE INDEX "applications_field_id_index" ON "applications" USING btree ("field_id");--> statement-breakpoint
 CREATE INDEX "applications_remind_at_index" ON "applications" USING btree ("remind_at") WHERE "applications"."remind_at" is not null;--> statement-breakpoint
 CREATE INDEX "applications_reply_due_at_index" ON "applications" USING btree ("reply_due_at") WHERE not "applications"."reply_tallied";--> statement-breakpoint
@@ -930,6 +926,7 @@ CREATE INDEX "default_cvs_cv_id_index" ON "default_cvs" USING btree ("cv_id");--
 CREATE INDEX "follows_target_id_created_at_index" ON "follows" USING btree ("target_id","created_at");--> statement-breakpoint
 CREATE INDEX "group_members_group_id_joined_at_user_id_index" ON "group_members" USING btree ("group_id","joined_at","user_id");--> statement-breakpoint
 CREATE INDEX "groups_owner_id_index" ON "groups" USING btree ("owner_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "message_templates_org_id_decision_label_index" ON "message_templates" USING btree ("org_id","decision","label");--> statement-breakpoint
 CREATE INDEX "team_notes_application_id_created_at_index" ON "team_notes" USING btree ("application_id","created_at");--> statement-breakpoint
 CREATE INDEX "team_notes_author_id_index" ON "team_notes" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "team_ratings_author_id_index" ON "team_ratings" USING btree ("author_id");--> statement-breakpoint
@@ -939,14 +936,15 @@ CREATE INDEX "invitations_org_id_created_at_index" ON "invitations" USING btree 
 CREATE INDEX "invitations_sender_id_index" ON "invitations" USING btree ("sender_id");--> statement-breakpoint
 CREATE INDEX "waiting_mail_due_at_index" ON "waiting_mail" USING btree ("due_at");--> statement-breakpoint
 CREATE INDEX "waiting_mail_user_id_index" ON "waiting_mail" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "application_fits_vacancy_id_score_application_id_index" ON "application_fits" USING btree ("vacancy_id","score","application_id");--> statement-breakpoint
-CREATE INDEX "field_postings_item_index" ON "field_postings" USING btree ("item");--> statement-breakpoint
+CREATE INDEX "application_fits_scores_index" ON "application_fits" USING btree ("vacancy_id","demand","application_id","score");--> statement-breakpoint
 CREATE INDEX "indexed_fields_user_id_index" ON "indexed_fields" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "indexed_fields_skills_index" ON "indexed_fields" USING gin ("skills");--> statement-breakpoint
-CREATE INDEX "vacancy_postings_item_index" ON "vacancy_postings" USING btree ("item");--> statement-breakpoint
+CREATE INDEX "indexed_fields_written_in_index" ON "indexed_fields" USING btree ("written_in");--> statement-breakpoint
+CREATE INDEX "indexed_titles_written_in_index" ON "indexed_titles" USING btree ("written_in");--> statement-breakpoint
+CREATE INDEX "indexed_vacancies_written_in_index" ON "indexed_vacancies" USING btree ("written_in");--> statement-breakpoint
 CREATE INDEX "files_owner_id_index" ON "files" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "reports_created_at_id_index" ON "reports" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "reports_user_id_index" ON "reports" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "reports_reporter_id_index" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
 CREATE INDEX "device_tokens_user_id_index" ON "device_tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "device_tokens_session_id_index" ON "device_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
@@ -971,6 +969,7 @@ CREATE INDEX "opportunity_moves_offer_id_index" ON "opportunity_moves" USING btr
 CREATE INDEX "opportunity_tasks_opportunity_id_index" ON "opportunity_tasks" USING btree ("opportunity_id");--> statement-breakpoint
 CREATE INDEX "opportunity_tasks_remind_at_index" ON "opportunity_tasks" USING btree ("remind_at") WHERE "opportunity_tasks"."remind_at" is not null;--> statement-breakpoint
 CREATE INDEX "organization_admins_user_id_org_id_index" ON "organization_admins" USING btree ("user_id","org_id");--> statement-breakpoint
+CREATE INDEX "organizations_logo_id_index" ON "organizations" USING btree ("logo_id");--> statement-breakpoint
 CREATE INDEX "verification_requests_created_at_org_id_index" ON "verification_requests" USING btree ("created_at","org_id");--> statement-breakpoint
 CREATE INDEX "verification_requests_requester_id_index" ON "verification_requests" USING btree ("requester_id");--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
@@ -993,6 +992,7 @@ CREATE INDEX "entries_user_id_index" ON "entries" USING btree ("user_id");--> st
 CREATE INDEX "entries_file_id_index" ON "entries" USING btree ("file_id") WHERE "entries"."file_id" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "fields_user_id_name_index" ON "fields" USING btree ("user_id",lower("name"));--> statement-breakpoint
 CREATE INDEX "fields_name_index" ON "fields" USING btree (lower("name"),"user_id");--> statement-breakpoint
+CREATE INDEX "members_photo_id_index" ON "members" USING btree ("photo_id") WHERE "members"."photo_id" is not null;--> statement-breakpoint
 CREATE INDEX "recommendation_requests_to_user_id_created_at_id_index" ON "recommendation_requests" USING btree ("to_user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "recommendation_requests_from_user_id_to_user_id_index" ON "recommendation_requests" USING btree ("from_user_id","to_user_id");--> statement-breakpoint
 CREATE INDEX "recommendation_requests_field_id_index" ON "recommendation_requests" USING btree ("field_id");--> statement-breakpoint
@@ -1000,10 +1000,12 @@ CREATE INDEX "recommendations_subject_id_created_at_id_index" ON "recommendation
 CREATE INDEX "recommendations_author_id_index" ON "recommendations" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "recommendations_field_id_index" ON "recommendations" USING btree ("field_id");--> statement-breakpoint
 CREATE INDEX "alerted_vacancies_created_at_index" ON "alerted_vacancies" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "alerted_vacancies_vacancy_id_index" ON "alerted_vacancies" USING btree ("vacancy_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "saved_searches_distinct_index" ON "saved_searches" USING btree ("user_id","criteria");--> statement-breakpoint
 CREATE INDEX "saved_searches_due_index" ON "saved_searches" USING btree ("next_check_at") WHERE "saved_searches"."alerts";--> statement-breakpoint
 CREATE INDEX "group_search_entries_listed_at_id_index" ON "group_search_entries" USING btree ("listed_at","id");--> statement-breakpoint
 CREATE INDEX "group_search_entries_lexemes_index" ON "group_search_entries" USING gin ("lexemes") WITH (gin_pending_list_limit=256);--> statement-breakpoint
+CREATE INDEX "known_words_word_index" ON "known_words" USING btree ("word" text_pattern_ops);--> statement-breakpoint
 CREATE INDEX "member_search_entries_listed_at_id_index" ON "member_search_entries" USING btree ("listed_at","id");--> statement-breakpoint
 CREATE INDEX "member_search_entries_lexemes_index" ON "member_search_entries" USING gin ("lexemes") WITH (gin_pending_list_limit=256);--> statement-breakpoint
 CREATE INDEX "organization_search_entries_listed_at_id_index" ON "organization_search_entries" USING btree ("listed_at","id");--> statement-breakpoint

@@ -67,6 +67,14 @@ test.each([
   expect(table.text(table.rows[0], 'title')).toBe(title);
 });
 
+test.each([
+  ['Windows-1251', 'cfeee2e0f0'],
+  ['Shift JIS', '8347839383578369834a'],
+])('a table in %s is refused with its cause, not garbled', async (_, title) => {
+  const file = Buffer.concat([Buffer.from('Title;Pay\n'), Buffer.from(title, 'hex'), Buffer.from(';1\n')]);
+  await expect(readTable(file, rules)).rejects.toThrow('Save it as CSV UTF-8');
+});
+
 test('what the file cannot settle is named, and a choice settles it', async () => {
   const file = 'Title;Pay;Date\n\nCook;1.234;03/04/2026\n';
   await expect(contents(file)).rejects.toThrow('"1.234" under Pay, in row 3, could be 1.234 or 1234.');
