@@ -1,5 +1,6 @@
 import { signInInput, signUpInput } from '@rung/shared/accounts';
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
+import type { TextInput } from 'react-native';
 import { useSchemaForm } from '@/lib/forms';
 import { signIn, signUp } from '@/lib/session';
 import { Button } from '../kit';
@@ -24,9 +25,11 @@ const PURPOSES = {
 
 export function CredentialsForm({ purpose }: { purpose: keyof typeof PURPOSES }): ReactElement {
   const { schema, send, label, autoComplete, hint } = PURPOSES[purpose];
-  const { control, submit, setFocus, formState } = useSchemaForm(schema, {
+  const { control, submit, formState } = useSchemaForm(schema, {
     defaultValues: { email: '', password: '' },
   });
+  // The form's own setFocus waits a moment, in which a password manager types the password's start into Email.
+  const passwordBox = useRef<TextInput>(null);
   const enter = submit(send);
   return (
     <>
@@ -39,12 +42,13 @@ export function CredentialsForm({ purpose }: { purpose: keyof typeof PURPOSES })
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="next"
-        onSubmitEditing={() => setFocus('password')}
+        onSubmitEditing={() => passwordBox.current?.focus()}
         blurOnSubmit={false}
       />
       <SecretField
         control={control}
         name="password"
+        inputRef={(box) => (passwordBox.current = box)}
         label="Password"
         hint={hint}
         autoComplete={autoComplete}

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
+import type { TextInput } from 'react-native';
 import { IconButton } from '../button';
 import { InputBox, type InputBoxProps } from '../input-box';
 import { FieldFrame, useBoundField, type FieldProps } from './field-frame';
@@ -8,7 +9,7 @@ import { Suggestions, type SuggestionSource } from './suggestions';
 type InputOptions = Omit<
   InputBoxProps,
   'value' | 'onChangeText' | 'label' | 'className' | 'ref' | 'multiline'
->;
+> & { inputRef?: (input: TextInput | null) => void };
 
 interface TextOptions extends InputOptions {
   /** Shows a counter. It never cuts off a paste: the schema refuses what is too long. */
@@ -30,6 +31,7 @@ export function TextField<Values extends FieldValues, Output>({
   limit,
   lines = 1,
   suggest,
+  inputRef,
   ...input
 }: FieldProps<Values, Output> & TextOptions): ReactElement {
   const { value, onChange, onBlur, focusRef, error } = useBoundField<string, Values, Output>({
@@ -48,7 +50,10 @@ export function TextField<Values extends FieldValues, Output>({
   return (
     <FieldFrame {...{ label, hint, optional, className, error, counter }}>
       <InputBox
-        ref={focusRef}
+        ref={(box) => {
+          focusRef(box);
+          inputRef?.(box);
+        }}
         label={label}
         value={text}
         onChangeText={(next) => write(next, true)}
@@ -103,7 +108,7 @@ export function NumberField<Values extends FieldValues, Output>({
   optional,
   className,
   ...input
-}: FieldProps<Values, Output> & InputOptions): ReactElement {
+}: FieldProps<Values, Output> & Omit<InputOptions, 'inputRef'>): ReactElement {
   const {
     value = null,
     onChange,
