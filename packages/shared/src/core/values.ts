@@ -68,7 +68,7 @@ export const instantInput = z.iso
 /** An instant in a response: a Date on the server, ISO 8601 in UTC on the wire. */
 export const instant = z
   .union([z.date(), z.string()])
-  .transform((value) => new Date(value).toISOString())
+  .transform((value) => (typeof value === 'string' ? new Date(value) : value).toISOString())
   .pipe(z.string().meta({ format: 'date-time' }));
 
 /** A yes or no in a query string. */

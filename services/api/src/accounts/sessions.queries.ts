@@ -1,9 +1,10 @@
-import DataLoader from 'dataloader';
 import { Injectable } from '@nestjs/common';
 import { and, eq, gt, lte, ne, type SQL, sql } from 'drizzle-orm';
 import { now } from '../platform/clock';
 import { Database } from '../platform/database/database';
+import { givenIds } from '../platform/database/given-ids';
 import { onlyRow } from '../platform/database/only-row';
+import { together } from '../platform/database/together';
 import { type SessionRow, sessions } from './accounts.tables';
 import type { RefreshClaim } from './tokens';
 
@@ -15,21 +16,17 @@ export class SessionQueries {
     const among = db.orm
       .select({ id: sessions.id })
       .from(sessions)
-      .where(sql`${sessions.id} = any(array(select unnest(${sql.placeholder('ids')}::uuid[])))`)
+      .where(sql`${sessions.id} = any(${givenIds()})`)
       .prepare('sessions_among');
-    // Every signed-in request asks, so those that arrive together share a query. Nothing is remembered.
-    this.existence = new DataLoader<string, boolean>(
-      async (ids) => {
-        const live = new Set((await among.execute({ ids })).map(({ id }) => id));
-        return ids.map((id) => live.has(id));
-      },
-      { cache: false, batchScheduleFn: setImmediate },
-    );
+    this.existence = together(async (ids: readonly string[]) => {
+      const live = new Set((await among.execute({ ids })).map(({ id }) => id));
+      return ids.map((id) => live.has(id));
+    });
   }
 
   /** Never call it inside a transaction. */
   exists(id: string): Promise<boolean> {
-    return this.existence.load(id);
+    return this.existence(id);
   }
 
   async insert(userId: string, expiresAt: Date): Promise<SessionRow> {

@@ -11,7 +11,7 @@ export interface ApplicationChange {
 
 @Injectable()
 export class ApplicationHooks {
-  readonly submitted = new Hook<ApplicationChange & { snapshot: ProfileSnapshot }>();
+  readonly submitted = new Hook<ApplicationChange & { snapshot: ProfileSnapshot; applicantName: string }>();
   /** `steps` are the statuses passed through, ending with the one that the application now has. */
   readonly moved = new Hook<ApplicationChange & { steps: ApplicationStatus[]; actorId: string }>();
 }

@@ -36,11 +36,11 @@ export class ApplicationNotices {
     private readonly organizations: OrganizationService,
     hooks: ApplicationHooks,
   ) {
-    hooks.submitted.listen((change) => this.announce(change));
+    hooks.submitted.listen((change) => this.announce(change, change.applicantName));
     hooks.moved.listen((change) => this.announce(change));
   }
 
-  private async announce({ application, vacancy }: ApplicationChange): Promise<void> {
+  private async announce({ application, vacancy }: ApplicationChange, applicantName?: string): Promise<void> {
     const { id, status, userId } = application;
     const { adminIds, name } = await this.organizations.get(vacancy.orgId);
 
@@ -57,7 +57,7 @@ export class ApplicationNotices {
     if (toAdmins) {
       await this.notifications.notify(adminIds, {
         type: `applicant.${status}`,
-        text: toAdmins((await this.members.get(userId)).displayName, vacancy.title),
+        text: toAdmins(applicantName ?? (await this.members.get(userId)).displayName, vacancy.title),
         targetPath: appLinks.review(vacancy.id, id),
         actorId: userId,
       });

@@ -70,7 +70,12 @@ export class SubmissionService {
     }
 
     const counted = { ...vacancy, applicantCount: vacancy.applicantCount + 1 };
-    await this.hooks.submitted.run({ application, vacancy: counted, snapshot: snapshots.snapshot });
+    await this.hooks.submitted.run({
+      application,
+      vacancy: counted,
+      snapshot: snapshots.snapshot,
+      applicantName: applicant.displayName,
+    });
     return { ...application, ...snapshots, vacancy: counted, applicant, history };
   }
 }

@@ -1,4 +1,4 @@
-import { type AnyColumn, type SQL, sql } from 'drizzle-orm';
+import { type AnyColumn, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { index, pgTable, primaryKey } from 'drizzle-orm/pg-core';
 import { stampColumn } from '../platform/database/columns';
 import { memberColumn } from '../profiles/profiles.tables';
@@ -20,7 +20,7 @@ export const suspensions = pgTable('suspensions', {
 });
 
 /** The condition that the member in `otherId` is not suspended, and that neither has blocked the other. */
-export function notBlocked(userId: string | SQL, otherId: AnyColumn | SQL): SQL<boolean> {
+export function notBlocked(userId: string | SQLWrapper, otherId: AnyColumn | SQL): SQL<boolean> {
   return sql`${otherId} not in (
     select blocked_id from ${blocks} where blocker_id = ${userId}
     union all select blocker_id from ${blocks} where blocked_id = ${userId}

@@ -7,7 +7,7 @@ import {
   UNDECIDED,
 } from '@rung/shared/hiring';
 import type { Question } from '@rung/shared/vacancies';
-import { and, eq, inArray, isNotNull, isNull, lte, ne, type SQL, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, isNull, lte, ne, type Placeholder, type SQL, sql } from 'drizzle-orm';
 import { applications, applicationSnapshots } from '../applications/applications.tables';
 import { applicationFits } from '../matching/matching.tables';
 import { now } from '../platform/clock';
@@ -33,7 +33,7 @@ export const teamRating = sql<number | null>`(
 const fitScore = sql<number>`coalesce((select score from ${applicationFits} where application_id = applications.id), 0)`;
 
 /** An admin who has applied is only an applicant as far as that application goes. */
-export function notOwnApplication(adminId: string): SQL {
+export function notOwnApplication(adminId: string | Placeholder): SQL {
   return ne(applications.userId, adminId);
 }
 
@@ -73,16 +73,22 @@ function scoresWithin([least, under]: [number, number]): SQL {
   return sql`(${fitScore} >= ${least}::float8 and ${fitScore} < ${under}::float8)`;
 }
 
-export function matching({ adminId, vacancy }: ApplicantScope, filters: ApplicantFilters): SQL | undefined {
-  const { q, status, fit, reply, minRating, hasCv } = filters;
+export function appliedTo(vacancyId: string | Placeholder, adminId: string | Placeholder): SQL | undefined {
+  return and(eq(applications.vacancyId, vacancyId), notOwnApplication(adminId));
+}
+
+export function hasStatus(status: ApplicantFilters['status']): SQL | undefined {
+  return status && (status === 'undecided' ? isUndecided : eq(applications.status, status));
+}
+
+/** Every filter but the status. */
+export function narrowedBy({ vacancy }: ApplicantScope, filters: ApplicantFilters): SQL | undefined {
+  const { q, fit, reply, minRating, hasCv } = filters;
   const answers = ANSWER_FILTERS.map((name, place) => {
     const [asked, wanted] = [vacancy.questions[place], filters[name]];
     return asked && wanted ? answered(asked, place, wanted) : undefined;
   });
   return and(
-    eq(applications.vacancyId, vacancy.id),
-    notOwnApplication(adminId),
-    status && (status === 'undecided' ? isUndecided : eq(applications.status, status)),
     fit && scoresWithin(FIT_BAND_SCORES[fit]),
     reply && replyOwed,
     reply === 'overdue' ? lte(applications.replyDueAt, now()) : undefined,
@@ -90,5 +96,13 @@ export function matching({ adminId, vacancy }: ApplicantScope, filters: Applican
     hasCv === undefined ? undefined : (hasCv ? isNotNull : isNull)(applications.cvUrl),
     q ? holdsWords(q) : undefined,
     ...answers,
+  );
+}
+
+export function matching(scope: ApplicantScope, filters: ApplicantFilters): SQL | undefined {
+  return and(
+    appliedTo(scope.vacancy.id, scope.adminId),
+    hasStatus(filters.status),
+    narrowedBy(scope, filters),
   );
 }

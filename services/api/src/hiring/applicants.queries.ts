@@ -18,8 +18,18 @@ import { applicationFits } from '../matching/matching.tables';
 import { interviews, offers } from '../opportunities/opportunities.tables';
 import { Database } from '../platform/database/database';
 import { creationOf, cutPage, readCursor, TimeOrder } from '../platform/database/paging';
+import { QueryVariants } from '../platform/database/query-variants';
 import { members, memberSummaryColumns } from '../profiles/profiles.tables';
-import { type ApplicantScope, countsFrom, matching, replyOwed, teamRating } from './applicant-conditions';
+import {
+  type ApplicantScope,
+  appliedTo,
+  countsFrom,
+  hasStatus,
+  matching,
+  narrowedBy,
+  replyOwed,
+  teamRating,
+} from './applicant-conditions';
 import { teamNotes } from './hiring.tables';
 
 export type NamedApplication = ApplicationRow & { applicant: MemberSummary };
@@ -29,7 +39,8 @@ export type ApplicantRecord = NamedApplication & {
   step: ShortlistStep | null;
 };
 export type ExportedApplicant = ApplicantRecord & { snapshot: ProfileSnapshot };
-type StoredMatch = SQL<Match | null>;
+type Listing = Pick<ApplicantQuery, 'status' | 'limit'>;
+type RankedListing = Listing & { sort: keyof typeof RANKS };
 type ApplicantPage = Page<ApplicantRecord & { match: Match | null }>;
 
 const newestFirst = new TimeOrder(applications.createdAt, applications.id);
@@ -57,24 +68,83 @@ const RANKS: Record<Exclude<ApplicantOrder, 'newest'>, SQL<number>> = {
   due: sql`(case when ${replyOwed} then -extract(epoch from ${applications.replyDueAt}) else -1e12 end)::float8`,
 };
 
+const vacancyId = sql.placeholder('vacancyId');
+const inScope = appliedTo(vacancyId, sql.placeholder('adminId'));
+const listedColumns = {
+  ...applicantColumns,
+  match: sql<Match | null>`(select match from ${applicationFits}
+    where application_id = applications.id and demand = ${sql.placeholder('demandKey')})`,
+};
+
+function valuesOf({ adminId, vacancy }: ApplicantScope): { adminId: string; vacancyId: string } {
+  return { adminId, vacancyId: vacancy.id };
+}
+
 @Injectable()
 export class ApplicantQueries {
-  constructor(private readonly db: Database) {}
+  private readonly newest;
+  private readonly ranked;
+  private readonly statusSizes;
 
-  page(scope: ApplicantScope, query: ApplicantQuery, match: StoredMatch): Promise<ApplicantPage> {
-    return query.sort === 'newest'
-      ? this.newest(scope, query, match)
-      : this.ranked(scope, query, match, RANKS[query.sort]);
+  constructor(private readonly db: Database) {
+    this.newest = new QueryVariants('newest_applicants', ({ status, limit }: Listing, narrowing) =>
+      db.orm
+        .select(listedColumns)
+        .from(applications)
+        .innerJoin(members, ofItsApplicant)
+        .where(and(inScope, hasStatus(status), narrowing))
+        .orderBy(...newestFirst.columns)
+        .limit(limit + 1),
+    );
+    this.ranked = new QueryVariants(
+      'ranked_applicants',
+      ({ status, limit, sort }: RankedListing, narrowing) => {
+        const top = db.orm
+          .select({ id: applications.id, rank: RANKS[sort].as('rank') })
+          .from(applications)
+          .leftJoin(
+            applicationFits,
+            and(eq(applicationFits.applicationId, applications.id), eq(applicationFits.vacancyId, vacancyId)),
+          )
+          .where(and(inScope, hasStatus(status), narrowing))
+          .orderBy(sql`rank desc`, desc(applications.id))
+          .limit(limit + 1)
+          .as('top');
+        return db.orm
+          .select({ ...listedColumns, rank: top.rank })
+          .from(top)
+          .innerJoin(applications, eq(applications.id, top.id))
+          .innerJoin(members, ofItsApplicant)
+          .orderBy(desc(top.rank), desc(top.id));
+      },
+    );
+    this.statusSizes = new QueryVariants('applicant_counts', (_: null, narrowing) =>
+      db.orm
+        .select({ status: applications.status, count: count() })
+        .from(applications)
+        .where(and(inScope, narrowing))
+        .groupBy(applications.status),
+    );
+  }
+
+  /** A row's `match` is the stored one, unless that was scored for another `demandKey`. */
+  async page(scope: ApplicantScope, query: ApplicantQuery, demandKey: number): Promise<ApplicantPage> {
+    const { status, limit, sort, cursor } = query;
+    const values = { ...valuesOf(scope), demandKey };
+    const narrowing = narrowedBy(scope, query);
+    if (sort === 'newest') {
+      const rows = await this.newest.run({ status, limit }, values, and(narrowing, newestFirst.after(query)));
+      return cutPage(rows, query, creationOf);
+    }
+    // Pages by rank and id, not by position, because deciding on one page takes rows out of the list.
+    const last = cursor ? readCursor(cursor, rankPosition) : undefined;
+    const after = last && sql`(${RANKS[sort]}, ${applications.id}) < (${last[0]}::float8, ${last[1]}::uuid)`;
+    const rows = await this.ranked.run({ status, limit, sort }, values, and(narrowing, after));
+    return cutPage(rows, query, (row) => [row.rank, row.id]);
   }
 
   async counts(scope: ApplicantScope, filters: ApplicantFilters): Promise<StatusCounts> {
-    return countsFrom(
-      await this.db.orm
-        .select({ status: applications.status, count: count() })
-        .from(applications)
-        .where(matching(scope, { ...filters, status: undefined }))
-        .groupBy(applications.status),
-    );
+    return countsFrom(await this.statusSizes.run(null, valuesOf(scope), narrowedBy(scope, filters)));
   }
 
   async ids(scope: ApplicantScope, filters: ApplicantFilters): Promise<string[]> {
@@ -106,52 +176,5 @@ export class ApplicantQueries {
       .where(and(matching(scope, {}), inArray(applications.id, ids)))
       .orderBy(applications.id)
       .for('no key update', { of: applications });
-  }
-
-  private async newest(
-    scope: ApplicantScope,
-    query: ApplicantQuery,
-    match: StoredMatch,
-  ): Promise<ApplicantPage> {
-    const rows = await this.db.orm
-      .select({ ...applicantColumns, match })
-      .from(applications)
-      .innerJoin(members, ofItsApplicant)
-      .where(and(matching(scope, query), newestFirst.after(query)))
-      .orderBy(...newestFirst.columns)
-      .limit(query.limit + 1);
-    return cutPage(rows, query, creationOf);
-  }
-
-  /** Pages by rank and id, not by position, because deciding on one page takes rows out of the list. */
-  private async ranked(
-    scope: ApplicantScope,
-    query: ApplicantQuery,
-    match: StoredMatch,
-    rank: SQL<number>,
-  ): Promise<ApplicantPage> {
-    const last = query.cursor ? readCursor(query.cursor, rankPosition) : undefined;
-    const after = last && sql`(${rank}, ${applications.id}) < (${last[0]}::float8, ${last[1]}::uuid)`;
-    const top = this.db.orm
-      .select({ id: applications.id, rank: rank.as('rank') })
-      .from(applications)
-      .leftJoin(
-        applicationFits,
-        and(
-          eq(applicationFits.applicationId, applications.id),
-          eq(applicationFits.vacancyId, scope.vacancy.id),
-        ),
-      )
-      .where(and(matching(scope, query), after))
-      .orderBy(sql`rank desc`, desc(applications.id))
-      .limit(query.limit + 1)
-      .as('top');
-    const rows = await this.db.orm
-      .select({ ...applicantColumns, match, rank: top.rank })
-      .from(top)
-      .innerJoin(applications, eq(applications.id, top.id))
-      .innerJoin(members, ofItsApplicant)
-      .orderBy(desc(top.rank), desc(top.id));
-    return cutPage(rows, query, (row) => [row.rank, row.id]);
   }
 }

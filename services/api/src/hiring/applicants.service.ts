@@ -27,7 +27,7 @@ export class ApplicantService {
   ): Promise<Page<ApplicantRecord & { match: Match }> & { counts: StatusCounts }> {
     const scope = await this.scopeOf(adminId, vacancyId, query);
     const [page, counts] = await Promise.all([
-      this.queries.page(scope, query, this.fits.storedMatch(scope.vacancy)),
+      this.queries.page(scope, query, this.matcher.demandKey(scope.vacancy)),
       this.queries.counts(scope, query),
     ]);
     return { ...page, items: await this.fits.completed(scope.vacancy, page.items), counts };

@@ -31,6 +31,17 @@ describe('Job Detail', () => {
     expect((await seeker.get(path)).saved).toBe(false);
   });
 
+  it('answers each of many who ask at once about themselves', async () => {
+    const [admin, ...seekers] = await Promise.all([server.employer(), server.member(), server.member()]);
+    const jobs = await Promise.all(seekers.map(() => admin.publish()));
+    const sent = await Promise.all(seekers.map((seeker, place) => seeker.apply(jobs[place])));
+    const askAll = () => seekers.flatMap((seeker) => jobs.map(({ id }) => seeker.get(`/vacancies/${id}`)));
+    const answers = await Promise.all([...askAll(), ...askAll()]);
+    const expected = [sent[0].id, undefined, undefined, sent[1].id];
+    expect(answers.map(({ myApplication }) => myApplication?.id)).toEqual([...expected, ...expected]);
+    expect(answers.map(({ match }) => match.fieldId).slice(1, 3)).toEqual(sent.map(({ fieldId }) => fieldId));
+  });
+
   it('shows a draft only to its admins, and nothing to a visitor', async () => {
     const [admin, seeker] = await Promise.all([server.employer(), server.member()]);
     const path = `/vacancies/${(await admin.draft()).id}`;

@@ -1,13 +1,15 @@
 import { Injectable } from '@nestjs/common';
 import type { ApplicationStatus } from '@rung/shared/applications';
 import type { TypedFilter } from '@rung/shared/jobs';
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, inArray, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { applications } from '../applications/applications.tables';
 import { fieldsOfMember, type OwnedField } from '../matching/matching.queries';
 import { indexedVacancies } from '../matching/matching.tables';
 import { opportunities } from '../opportunities/opportunities.tables';
 import { organizations } from '../organizations/organizations.tables';
 import { Database } from '../platform/database/database';
+import { givenIds } from '../platform/database/given-ids';
+import { together } from '../platform/database/together';
 import { inOrderOf } from '../search-index/in-order';
 import type { VacancyBrief, VacancyRecord } from '../vacancies/vacancies.queries';
 import {
@@ -31,23 +33,24 @@ export type ListedJobRecord = VacancyBrief & Standing;
 type JobDetailRecord = VacancyRecord &
   Standing & { indexed: { edition: number; mentioned: string[] } | null; ownFields: OwnedField[] };
 
-const reader = sql.placeholder('userId');
+function liveApplicationOf(reader: SQLWrapper): SQL | undefined {
+  return and(
+    eq(applications.userId, reader),
+    eq(applications.vacancyId, vacancies.id),
+    sql`${applications.status} <> 'withdrawn'`,
+  );
+}
 
-const readersLiveApplication = and(
-  eq(applications.userId, reader),
-  eq(applications.vacancyId, vacancies.id),
-  sql`${applications.status} <> 'withdrawn'`,
-);
+function savedBy(reader: SQLWrapper): SQL<boolean> {
+  return sql`exists (select from ${opportunities} own
+    where own.user_id = ${reader} and own.vacancy_id = ${vacancies.id} and own.saved)`;
+}
 
-const standingColumns = {
-  saved: sql<boolean>`exists (select from ${opportunities} own
-    where own.user_id = ${reader} and own.vacancy_id = ${vacancies.id} and own.saved)`,
-  myApplication: {
-    id: applications.id,
-    status: applications.status,
-    steppedBackAt: applications.steppedBackAt,
-    createdAt: applications.createdAt,
-  },
+const myApplication = {
+  id: applications.id,
+  status: applications.status,
+  steppedBackAt: applications.steppedBackAt,
+  createdAt: applications.createdAt,
 };
 
 const FILTER_VALUES = { field: sql`unnest(${vacancies.fieldTags})`, location: vacancies.location };
@@ -55,30 +58,44 @@ const FILTER_VALUES = { field: sql`unnest(${vacancies.fieldTags})`, location: va
 @Injectable()
 export class JobQueries {
   private readonly listedByIds;
-  private readonly detailById;
+  private readonly detailFor;
 
   constructor(private readonly db: Database) {
-    // The ids pass through a sub-select so that one plan serves every call.
+    const lister = sql.placeholder('userId');
     this.listedByIds = db.orm
-      .select({ ...vacancySummaryColumns, ...standingColumns })
+      .select({ ...vacancySummaryColumns, saved: savedBy(lister), myApplication })
       .from(vacancies)
       .innerJoin(organizations, eq(organizations.id, vacancies.orgId))
-      .leftJoin(applications, readersLiveApplication)
-      .where(sql`${vacancies.id} = any(array(select unnest(${sql.placeholder('ids')}::uuid[])))`)
+      .leftJoin(applications, liveApplicationOf(lister))
+      .where(sql`${vacancies.id} = any(${givenIds()})`)
       .prepare('listed_jobs');
-    this.detailById = db.orm
+
+    const reader = sql`asked.user_id`;
+    const details = db.orm
       .select({
         ...vacancyColumns,
-        ...standingColumns,
+        saved: savedBy(reader),
+        myApplication,
         indexed: { edition: indexedVacancies.edition, mentioned: indexedVacancies.mentioned },
         ownFields: fieldsOfMember(reader),
+        readerId: sql<string>`${reader}`,
       })
       .from(vacancies)
+      .innerJoin(
+        sql`unnest(${givenIds('userIds')}, ${givenIds()}) asked (user_id, vacancy_id)`,
+        sql`asked.vacancy_id = ${vacancies.id}`,
+      )
       .innerJoin(organizations, eq(organizations.id, vacancies.orgId))
-      .leftJoin(applications, readersLiveApplication)
+      .leftJoin(applications, liveApplicationOf(reader))
       .leftJoin(indexedVacancies, eq(indexedVacancies.vacancyId, vacancies.id))
-      .where(eq(vacancies.id, sql.placeholder('id')))
-      .prepare('job_detail');
+      .prepare('job_details');
+    this.detailFor = together(async (asked: readonly { userId: string; id: string }[]) => {
+      const rows = await details.execute({
+        userIds: asked.map(({ userId }) => userId),
+        ids: asked.map(({ id }) => id),
+      });
+      return asked.map(({ userId, id }) => rows.find((row) => row.id === id && row.readerId === userId));
+    });
   }
 
   /** The vacancies as a member's list shows them, in the order of `ids`. */
@@ -87,9 +104,8 @@ export class JobQueries {
   }
 
   /** All that Job Detail needs, in one query. */
-  async detail(userId: string, id: string): Promise<JobDetailRecord | undefined> {
-    const [detail] = await this.detailById.execute({ userId, id });
-    return detail;
+  detail(userId: string, id: string): Promise<JobDetailRecord | undefined> {
+    return this.detailFor({ userId, id });
   }
 
   openOf(orgId: string): Promise<VacancyRow[]> {

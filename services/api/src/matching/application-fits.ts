@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import type { ProfileSnapshot } from '@rung/shared/applications';
 import type { Match } from '@rung/shared/matching';
-import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import { ApplicationHooks } from '../applications/application-hooks';
 import { applications, applicationSnapshots } from '../applications/applications.tables';
 import { Database } from '../platform/database/database';
@@ -37,12 +37,6 @@ export class ApplicationFits {
     hooks.submitted.listen(({ vacancy, application, snapshot }) =>
       this.score(vacancy, [{ ...application, snapshot }]),
     );
-  }
-
-  /** For a query on `applications`: the stored match, unless the vacancy or the vocabulary has changed since. */
-  storedMatch(vacancy: VacancyRow): SQL<Match | null> {
-    return sql`(select match from ${applicationFits}
-      where application_id = applications.id and demand = ${this.matcher.demandKey(vacancy)})`;
   }
 
   /** Scores those rows that have no stored match. */

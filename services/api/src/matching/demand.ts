@@ -89,10 +89,10 @@ export function demandOf(
     roleShare: WEIGHTS.role / total,
     skills: lists.flatMap(([kind, labels]) =>
       labels.map((label) => ({
-        ...featuresOfName(vocabulary, label),
         kind,
         label,
         share: WEIGHTS[kind] / total / labels.length,
+        ...featuresOfName(vocabulary, label),
       })),
     ),
     minYears: ad.minYears ?? 0,

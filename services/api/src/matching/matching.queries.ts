@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import type { FitCounts } from '@rung/shared/matching';
 import { type AnyColumn, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { Database } from '../platform/database/database';
+import { givenIds } from '../platform/database/given-ids';
 import { onlyRow } from '../platform/database/only-row';
 import { entries, fields } from '../profiles/profiles.tables';
 import { leastPoints } from './compare';
@@ -44,7 +45,7 @@ export class MatchingQueries {
           entries: entriesOfField,
         })
         .from(fields)
-        .where(sql`${column} = any(array(select unnest(${sql.placeholder('ids')}::uuid[])))`)
+        .where(sql`${column} = any(${givenIds()})`)
         .orderBy(fields.userId, fields.order)
         .prepare(name);
     this.byOwners = fieldsBy(fields.userId, 'read_fields_by_owner');

@@ -8,6 +8,7 @@ import {
 import { type SQL, sql } from 'drizzle-orm';
 import { now } from '../platform/clock';
 import { Database } from '../platform/database/database';
+import { givenIds } from '../platform/database/given-ids';
 
 export interface Step {
   kind: StepKind;
@@ -107,7 +108,7 @@ export class NextUpQueries {
   private readonly byAdmin;
 
   constructor(db: Database) {
-    const listed = sql`o.id = any(array(select unnest(${sql.placeholder('ids')}::uuid[])))`;
+    const listed = sql`o.id = any(${givenIds()})`;
     this.byOpportunities = db.prepare<OwnStep>(
       'steps_of_opportunities',
       sql`select * from (${stepsOf(listed)}) steps ${mostPressingFirst}`,

@@ -8,6 +8,7 @@ import { organizationAdmins, organizations } from '../organizations/organization
 import { Database } from '../platform/database/database';
 import { onlyRow } from '../platform/database/only-row';
 import { cutPage, TimeOrder } from '../platform/database/paging';
+import { QueryVariants } from '../platform/database/query-variants';
 import { vacancies } from '../vacancies/vacancies.tables';
 import { type NewOpportunity, offers, opportunities, type OpportunityRow } from './opportunities.tables';
 
@@ -20,6 +21,8 @@ export type ListedOpportunity = Omit<OpportunityRow, 'description'> & {
 
 export type WholeOpportunity = ListedOpportunity &
   Pick<OpportunityRow, 'description'> & { steppedBackAt: Date | null; employerContactId: string | null };
+
+type Listing = Pick<OpportunityQuery, 'starred' | 'archived' | 'group' | 'limit'>;
 
 const itsApplication = eq(applications.id, opportunities.applicationId);
 const itsVacancy = eq(vacancies.id, opportunities.vacancyId);
@@ -53,32 +56,44 @@ function holdsEveryWord(q: string): SQL {
   return sql`${folded(text)} like all (array[${sql.join(patterns, sql`, `)}])`;
 }
 
-function matching(userId: string, { q, tag, starred, archived }: OpportunityFilter): SQL | undefined {
+function marked({ starred, archived }: OpportunityFilter): SQL | undefined {
   return and(
-    eq(opportunities.userId, userId),
     archived === undefined ? undefined : eq(opportunities.archived, archived),
     starred === undefined ? undefined : eq(opportunities.starred, starred),
-    tag ? sql`${tag} = any(${opportunities.tags})` : undefined,
-    q ? holdsEveryWord(q) : undefined,
   );
+}
+
+function narrowedBy({ q, tag }: OpportunityFilter): SQL | undefined {
+  return and(tag ? sql`${tag} = any(${opportunities.tags})` : undefined, q ? holdsEveryWord(q) : undefined);
 }
 
 @Injectable()
 export class OpportunityQueries {
-  constructor(private readonly db: Database) {}
+  private readonly pages;
+
+  constructor(private readonly db: Database) {
+    const own = eq(opportunities.userId, sql.placeholder('userId'));
+    this.pages = new QueryVariants('opportunities_page', (listing: Listing, narrowing) =>
+      db.orm
+        .select(listedColumns)
+        .from(opportunities)
+        .leftJoin(applications, itsApplication)
+        .leftJoin(vacancies, itsVacancy)
+        .leftJoin(organizations, itsOrganization)
+        .where(and(own, marked(listing), listing.group && eq(group, listing.group), narrowing))
+        .orderBy(...latestMovedFirst.columns)
+        .limit(listing.limit + 1),
+    );
+  }
 
   async page(userId: string, query: OpportunityQuery): Promise<Page<ListedOpportunity>> {
-    const rows = await this.db.orm
-      .select(listedColumns)
-      .from(opportunities)
-      .leftJoin(applications, itsApplication)
-      .leftJoin(vacancies, itsVacancy)
-      .leftJoin(organizations, itsOrganization)
-      .where(
-        and(matching(userId, query), query.group && eq(group, query.group), latestMovedFirst.after(query)),
-      )
-      .orderBy(...latestMovedFirst.columns)
-      .limit(query.limit + 1);
+    const { starred, archived, limit } = query;
+    const narrowing = and(narrowedBy(query), latestMovedFirst.after(query));
+    const rows = await this.pages.run(
+      { starred, archived, limit, group: query.group },
+      { userId },
+      narrowing,
+    );
     return cutPage(rows, query, ({ movedAt, id }) => [movedAt, id]);
   }
 
@@ -90,7 +105,7 @@ export class OpportunityQueries {
       .select({ group, size: count() })
       .from(opportunities)
       .leftJoin(applications, itsApplication)
-      .where(matching(userId, filter))
+      .where(and(eq(opportunities.userId, userId), marked(filter), narrowedBy(filter)))
       .groupBy(group);
   }
 

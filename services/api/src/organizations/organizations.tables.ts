@@ -1,4 +1,4 @@
-import { type AnyColumn, type SQL, sql } from 'drizzle-orm';
+import { type AnyColumn, type Placeholder, type SQL, sql } from 'drizzle-orm';
 import { boolean, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { fileColumn, files } from '../media/media.tables';
 import { idColumn, stampColumn } from '../platform/database/columns';
@@ -41,7 +41,7 @@ export const organizationAdmins = pgTable(
 );
 
 /** The condition that a member administers the organization in `orgId`. */
-export function administeredBy(userId: string, orgId: AnyColumn): SQL<boolean> {
+export function administeredBy(userId: string | Placeholder, orgId: AnyColumn): SQL<boolean> {
   return sql`${orgId} in (select own.org_id from ${organizationAdmins} own where own.user_id = ${userId})`;
 }
 

@@ -10,6 +10,7 @@ import { administeredBy, organizations } from '../organizations/organizations.ta
 import { Database } from '../platform/database/database';
 import { onlyRow } from '../platform/database/only-row';
 import { creationOf, cutPage, TimeOrder } from '../platform/database/paging';
+import { QueryVariants } from '../platform/database/query-variants';
 import { members } from '../profiles/profiles.tables';
 import { likes, postFiles, type PostRow, posts } from './posts.tables';
 
@@ -24,17 +25,67 @@ const mediaOfPost = sql`array(
   media.map((file) => ({ ...file, url: fileUrlOf(file.url) })),
 );
 
-function writtenBy(userId: string): SQL<boolean> {
-  return sql`coalesce(${posts.userId} = ${userId}, ${administeredBy(userId, posts.orgId)})`;
+const reader = sql.placeholder('userId');
+const own = sql<boolean>`coalesce(${posts.userId} = ${reader}, ${administeredBy(reader, posts.orgId)})`;
+const visible = and(or(not(posts.removed), own), notBlocked(reader, posts.authorId));
+
+const viewColumns = {
+  ...getTableColumns(posts),
+  authorType: sql<Post['authorType']>`case when ${posts.orgId} is null then 'user' else 'org' end`,
+  author: {
+    name: sql<string>`coalesce(${members.displayName}, ${organizations.name})`,
+    headline: sql<string>`coalesce(${members.headline}, '')`,
+    imageUrl: sql`coalesce(${members.photoUrl}, ${organizations.logoUrl})`.mapWith(members.photoUrl),
+  },
+  groupName: groups.name,
+  media: mediaOfPost,
+  liked: sql<boolean>`exists (select from ${likes} where ${likes.postId} = ${posts.id} and ${likes.userId} = ${reader})`,
+  own,
+  removable: sql<boolean>`coalesce(${groups.ownerId} = ${reader}, false)`,
+};
+
+/** Takes the newest few of each source through its index, so the cost does not grow with all posts. */
+function inFeed(count: number, after?: SQL): SQL {
+  const newestOf = (sources: SQL, column: typeof posts.groupId | typeof posts.authorId): SQL => sql`
+    select newest.* from (${sources}) source (id) cross join lateral (
+      select ${posts.id}, ${posts.createdAt} from ${posts}
+      where ${and(sql`${column} = source.id`, visible, after)}
+      order by ${sql.join(newestFirst.columns, sql`, `)} limit ${count}) newest`;
+  const authors = sql`
+    select target_id from ${follows} where follower_id = ${reader}
+    union select ${reader}::uuid
+    union select ${organizations.id} from ${organizations} where ${administeredBy(reader, organizations.id)}`;
+  const joined = sql`select group_id from ${groupMembers} where user_id = ${reader}`;
+  return sql`${posts.id} = any(array(
+    select id from (${newestOf(authors, posts.authorId)} union ${newestOf(joined, posts.groupId)}) merged
+    order by created_at desc, id desc limit ${count}))`;
 }
 
-function visibleTo(userId: string): SQL | undefined {
-  return and(or(not(posts.removed), writtenBy(userId)), notBlocked(userId, posts.authorId));
-}
+const SOURCE_COLUMNS = { post: posts.id, group: posts.groupId, author: posts.authorId };
+type Source = keyof typeof SOURCE_COLUMNS | 'feed';
 
 @Injectable()
 export class PostQueries {
-  constructor(private readonly db: Database) {}
+  private readonly views;
+
+  constructor(private readonly db: Database) {
+    this.views = new QueryVariants(
+      'post_views',
+      ({ source, count }: { source: Source; count: number }, after) => {
+        const chosen =
+          source === 'feed' ? inFeed(count, after) : eq(SOURCE_COLUMNS[source], sql.placeholder('id'));
+        return db.orm
+          .select(viewColumns)
+          .from(posts)
+          .leftJoin(members, eq(members.id, posts.userId))
+          .leftJoin(organizations, eq(organizations.id, posts.orgId))
+          .leftJoin(groups, eq(groups.id, posts.groupId))
+          .where(and(chosen, visible, after))
+          .orderBy(...newestFirst.columns)
+          .limit(count);
+      },
+    );
+  }
 
   async insert(post: typeof posts.$inferInsert, fileUrls: string[]): Promise<string> {
     const { id: postId } = onlyRow(await this.db.orm.insert(posts).values(post).returning());
@@ -47,34 +98,20 @@ export class PostQueries {
   }
 
   async byId(userId: string, id: string): Promise<PostView | undefined> {
-    const [post] = await this.views(userId, eq(posts.id, id), 1);
+    const [post] = await this.views.run({ source: 'post', count: 1 }, { userId, id });
     return post;
   }
 
-  /** Takes the newest few of each source through its index, so the cost does not grow with all posts. */
   feed(userId: string, query: PageQuery): Promise<Page<PostView>> {
-    const newestOf = (sources: SQL, column: typeof posts.groupId | typeof posts.authorId): SQL => sql`
-      select newest.* from (${sources}) source (id) cross join lateral (
-        select ${posts.id}, ${posts.createdAt} from ${posts}
-        where ${and(sql`${column} = source.id`, visibleTo(userId), newestFirst.after(query))}
-        order by ${sql.join(newestFirst.columns, sql`, `)} limit ${query.limit + 1}) newest`;
-    const authors = sql`
-      select target_id from ${follows} where follower_id = ${userId}
-      union select ${userId}::uuid
-      union select ${organizations.id} from ${organizations} where ${administeredBy(userId, organizations.id)}`;
-    const joined = sql`select group_id from ${groupMembers} where user_id = ${userId}`;
-    const chosen = sql`${posts.id} = any(array(
-      select id from (${newestOf(authors, posts.authorId)} union ${newestOf(joined, posts.groupId)}) merged
-      order by created_at desc, id desc limit ${query.limit + 1}))`;
-    return this.page(userId, chosen, query);
+    return this.page('feed', { userId }, query);
   }
 
   inGroup(userId: string, groupId: string, query: PageQuery): Promise<Page<PostView>> {
-    return this.page(userId, eq(posts.groupId, groupId), query);
+    return this.page('group', { userId, id: groupId }, query);
   }
 
   byAuthor(userId: string, authorId: string, query: PageQuery): Promise<Page<PostView>> {
-    return this.page(userId, eq(posts.authorId, authorId), query);
+    return this.page('author', { userId, id: authorId }, query);
   }
 
   async fileUrlsOf(id: string): Promise<string[]> {
@@ -90,36 +127,12 @@ export class PostQueries {
     await this.db.orm.delete(posts).where(eq(posts.id, id));
   }
 
-  private async page(userId: string, condition: SQL, query: PageQuery): Promise<Page<PostView>> {
-    return cutPage(
-      await this.views(userId, and(condition, newestFirst.after(query)), query.limit + 1),
-      query,
-      creationOf,
-    );
-  }
-
-  private views(userId: string, condition: SQL | undefined, limit: number): Promise<PostView[]> {
-    return this.db.orm
-      .select({
-        ...getTableColumns(posts),
-        authorType: sql<Post['authorType']>`case when ${posts.orgId} is null then 'user' else 'org' end`,
-        author: {
-          name: sql<string>`coalesce(${members.displayName}, ${organizations.name})`,
-          headline: sql<string>`coalesce(${members.headline}, '')`,
-          imageUrl: sql`coalesce(${members.photoUrl}, ${organizations.logoUrl})`.mapWith(members.photoUrl),
-        },
-        groupName: groups.name,
-        media: mediaOfPost,
-        liked: sql<boolean>`exists (select from ${likes} where ${likes.postId} = ${posts.id} and ${likes.userId} = ${userId})`,
-        own: writtenBy(userId),
-        removable: sql<boolean>`coalesce(${groups.ownerId} = ${userId}, false)`,
-      })
-      .from(posts)
-      .leftJoin(members, eq(members.id, posts.userId))
-      .leftJoin(organizations, eq(organizations.id, posts.orgId))
-      .leftJoin(groups, eq(groups.id, posts.groupId))
-      .where(and(condition, visibleTo(userId)))
-      .orderBy(...newestFirst.columns)
-      .limit(limit);
+  private async page(
+    source: Source,
+    values: { userId: string; id?: string },
+    query: PageQuery,
+  ): Promise<Page<PostView>> {
+    const rows = await this.views.run({ source, count: query.limit + 1 }, values, newestFirst.after(query));
+    return cutPage(rows, query, creationOf);
   }
 }

@@ -1,4 +1,4 @@
-import { type Column, getTableColumns, getTableName, is, SQL, sql } from 'drizzle-orm';
+import { type Column, getTableColumns, getTableName, SQL, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import { PgCustomColumn, type PgInsertOnConflictDoUpdateConfig, type PgTable } from 'drizzle-orm/pg-core';
 import type { Database } from './database';
@@ -9,10 +9,10 @@ interface Statement {
 
 function storedValue(column: Column, given: unknown): unknown {
   const value = given === undefined ? (column.defaultFn?.() ?? column.default) : given;
-  if (is(value, SQL)) throw new Error(`An Inserter cannot compute the default of ${column.name}.`);
+  if (value instanceof SQL) throw new Error(`An Inserter cannot compute the default of ${column.name}.`);
   // The database's JSON refuses half of a character, which text that was cut short can end in.
   if (typeof value === 'string' && !value.isWellFormed()) return value.toWellFormed();
-  return value !== null && value !== undefined && is(column, PgCustomColumn)
+  return value !== null && value !== undefined && column instanceof PgCustomColumn
     ? column.mapToDriverValue(value)
     : value;
 }
@@ -57,9 +57,11 @@ export class Inserter<Table extends PgTable> {
   }
 
   private values(rows: Record<string, unknown>[]): { rows: string } {
-    const stored = rows.map((row) =>
-      Object.fromEntries(this.columns.map(([key, name, column]) => [name, storedValue(column, row[key])])),
-    );
+    const stored = rows.map((row) => {
+      const named: Record<string, unknown> = {};
+      for (const [key, name, column] of this.columns) named[name] = storedValue(column, row[key]);
+      return named;
+    });
     return { rows: JSON.stringify(stored) };
   }
 }
