@@ -5,7 +5,10 @@ import { ThreadPool } from '../platform/thread-pool';
 import { type ReadProfile, unreadable } from './found-profile';
 import type { WorkerReply } from './read-cv.worker';
 
-const readers = new ThreadPool<ReceivedFile, WorkerReply>('read-cv', { maxOldGenerationSizeMb: 384 });
+const readers = new ThreadPool<ReceivedFile, WorkerReply>('read-cv', {
+  maxOldGenerationSizeMb: 384,
+  maxYoungGenerationSizeMb: 4,
+});
 
 export async function readInWorker(
   file: ReceivedFile,

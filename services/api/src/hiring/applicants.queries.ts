@@ -40,7 +40,6 @@ export type ApplicantRecord = NamedApplication & {
 };
 export type ExportedApplicant = ApplicantRecord & { snapshot: ProfileSnapshot };
 type Listing = Pick<ApplicantQuery, 'status' | 'limit'>;
-type RankedListing = Listing & { sort: keyof typeof RANKS };
 type ApplicantPage = Page<ApplicantRecord & { match: Match | null }>;
 
 const newestFirst = new TimeOrder(applications.createdAt, applications.id);
@@ -68,8 +67,7 @@ const RANKS: Record<Exclude<ApplicantOrder, 'newest'>, SQL<number>> = {
   due: sql`(case when ${replyOwed} then -extract(epoch from ${applications.replyDueAt}) else -1e12 end)::float8`,
 };
 
-const vacancyId = sql.placeholder('vacancyId');
-const inScope = appliedTo(vacancyId, sql.placeholder('adminId'));
+const inScope = appliedTo(sql.placeholder('vacancyId'), sql.placeholder('adminId'));
 const listedColumns = {
   ...applicantColumns,
   match: sql<Match | null>`(select match from ${applicationFits}
@@ -83,7 +81,6 @@ function valuesOf({ adminId, vacancy }: ApplicantScope): { adminId: string; vaca
 @Injectable()
 export class ApplicantQueries {
   private readonly newest;
-  private readonly ranked;
   private readonly statusSizes;
 
   constructor(private readonly db: Database) {
@@ -96,28 +93,6 @@ export class ApplicantQueries {
         .orderBy(...newestFirst.columns)
         .limit(limit + 1),
     );
-    this.ranked = new QueryVariants(
-      'ranked_applicants',
-      ({ status, limit, sort }: RankedListing, narrowing) => {
-        const top = db.orm
-          .select({ id: applications.id, rank: RANKS[sort].as('rank') })
-          .from(applications)
-          .leftJoin(
-            applicationFits,
-            and(eq(applicationFits.applicationId, applications.id), eq(applicationFits.vacancyId, vacancyId)),
-          )
-          .where(and(inScope, hasStatus(status), narrowing))
-          .orderBy(sql`rank desc`, desc(applications.id))
-          .limit(limit + 1)
-          .as('top');
-        return db.orm
-          .select({ ...listedColumns, rank: top.rank })
-          .from(top)
-          .innerJoin(applications, eq(applications.id, top.id))
-          .innerJoin(members, ofItsApplicant)
-          .orderBy(desc(top.rank), desc(top.id));
-      },
-    );
     this.statusSizes = new QueryVariants('applicant_counts', (_: null, narrowing) =>
       db.orm
         .select({ status: applications.status, count: count() })
@@ -129,18 +104,11 @@ export class ApplicantQueries {
 
   /** A row's `match` is the stored one, unless that was scored for another `demandKey`. */
   async page(scope: ApplicantScope, query: ApplicantQuery, demandKey: number): Promise<ApplicantPage> {
-    const { status, limit, sort, cursor } = query;
     const values = { ...valuesOf(scope), demandKey };
-    const narrowing = narrowedBy(scope, query);
-    if (sort === 'newest') {
-      const rows = await this.newest.run({ status, limit }, values, and(narrowing, newestFirst.after(query)));
-      return cutPage(rows, query, creationOf);
-    }
-    // Pages by rank and id, not by position, because deciding on one page takes rows out of the list.
-    const last = cursor ? readCursor(cursor, rankPosition) : undefined;
-    const after = last && sql`(${RANKS[sort]}, ${applications.id}) < (${last[0]}::float8, ${last[1]}::uuid)`;
-    const rows = await this.ranked.run({ status, limit, sort }, values, and(narrowing, after));
-    return cutPage(rows, query, (row) => [row.rank, row.id]);
+    if (query.sort !== 'newest') return this.ranked(scope, query, RANKS[query.sort], values);
+    const narrowing = and(narrowedBy(scope, query), newestFirst.after(query));
+    const rows = await this.newest.run({ status: query.status, limit: query.limit }, values, narrowing);
+    return cutPage(rows, query, creationOf);
   }
 
   async counts(scope: ApplicantScope, filters: ApplicantFilters): Promise<StatusCounts> {
@@ -176,5 +144,41 @@ export class ApplicantQueries {
       .where(and(matching(scope, {}), inArray(applications.id, ids)))
       .orderBy(applications.id)
       .for('no key update', { of: applications });
+  }
+
+  /**
+   * Pages by rank and id, not by position, because deciding on one page takes rows out of the list. It is planned
+   * afresh each time, since a plan that suits five applicants is a hundred times too slow for five thousand.
+   */
+  private async ranked(
+    scope: ApplicantScope,
+    query: ApplicantQuery,
+    rank: SQL<number>,
+    values: Record<string, unknown>,
+  ): Promise<ApplicantPage> {
+    const last = query.cursor ? readCursor(query.cursor, rankPosition) : undefined;
+    const after = last && sql`(${rank}, ${applications.id}) < (${last[0]}::float8, ${last[1]}::uuid)`;
+    const top = this.db.orm
+      .select({ id: applications.id, rank: rank.as('rank') })
+      .from(applications)
+      .leftJoin(
+        applicationFits,
+        and(
+          eq(applicationFits.applicationId, applications.id),
+          eq(applicationFits.vacancyId, scope.vacancy.id),
+        ),
+      )
+      .where(and(matching(scope, query), after))
+      .orderBy(sql`rank desc`, desc(applications.id))
+      .limit(query.limit + 1)
+      .as('top');
+    const rows = await this.db.orm
+      .select({ ...listedColumns, rank: top.rank })
+      .from(top)
+      .innerJoin(applications, eq(applications.id, top.id))
+      .innerJoin(members, ofItsApplicant)
+      .orderBy(desc(top.rank), desc(top.id))
+      .execute(values);
+    return cutPage(rows, query, (row) => [row.rank, row.id]);
   }
 }

@@ -1,10 +1,13 @@
 import { readFile } from 'node:fs/promises';
 import { MEDIA_LIMITS } from '@rung/shared/media';
+import pLimit from 'p-limit';
 import sharp, { type Sharp } from 'sharp';
 import { Refusal, tooLarge, wrongFile } from '../platform/http/refusals';
 
 // Each photo is seen once, so libvips's cache would only hold memory.
 sharp.cache(false);
+/** A photo can take hundreds of megabytes while it is converted. */
+const inTurn = pLimit(2);
 
 interface PreparedPhoto {
   path: string;
@@ -38,7 +41,10 @@ async function convert(source: string): Promise<PreparedPhoto> {
   const format = hasAlpha ? 'png' : 'jpeg';
   const path = `${source}.photo`;
   const thumbnailPath = `${source}.thumbnail`;
-  const saved = await fitted(image, MEDIA_LIMITS.photoLongSide).toFormat(format).toFile(path);
+  // Optimised coding would hold the whole picture in memory, to save a few percent.
+  const saved = await fitted(image, MEDIA_LIMITS.photoLongSide)
+    .toFormat(format, { optimiseCoding: false })
+    .toFile(path);
   await fitted(sharp(path), MEDIA_LIMITS.thumbnailLongSide).toFormat(format).toFile(thumbnailPath);
   return {
     path,
@@ -53,7 +59,7 @@ async function convert(source: string): Promise<PreparedPhoto> {
 
 /** Writes the photo again, upright and without its metadata, and a thumbnail, both beside the source. */
 export function preparePhoto(source: string): Promise<PreparedPhoto> {
-  return convert(source).catch((error: unknown) => {
+  return inTurn(convert, source).catch((error: unknown) => {
     throw error instanceof Refusal ? error : wrongFile('This photo is damaged and could not be read.');
   });
 }
