@@ -1,6 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useFocusEffect } from '@react-navigation/native';
 import type { Post } from '@rung/shared/posts';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { OrganizationsToFollow, PeopleToFollow } from '@/components/follows/follow-suggestions';
 import { ArrivalOffer } from '@/components/jobs/arrival-offer';
 import { Banner, PagedList, Screen } from '@/components/kit';
@@ -42,10 +42,10 @@ function withSuggestions(posts: Post[], choosing: boolean): Row[] {
 
 /** An empty Feed keeps its lists until the member leaves or posts, so that the first Follow does not take them away. */
 function useChoosing({ items, firstPage }: PostList): boolean {
-  const focused = useIsFocused();
   const [wasChoosing, setWasChoosing] = useState(false);
+  useFocusEffect(useCallback(() => setWasChoosing(false), []));
   const empty = firstPage !== undefined && items.length === 0;
-  const choosing = empty || (wasChoosing && focused && !items.some(({ own }) => own));
+  const choosing = empty || (wasChoosing && !items.some(({ own }) => own));
   if (choosing !== wasChoosing) setWasChoosing(choosing);
   return choosing;
 }

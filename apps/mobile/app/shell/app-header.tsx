@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { Avatar, IconButton, Text, type IconName } from '@/components/kit';
 import { Wordmark } from '@/components/kit/wordmark';
@@ -13,12 +13,18 @@ const HEADER_SCREENS: Record<string, IconName> = {
   Notifications: 'notifications-outline',
 };
 
-function HeaderButton({ screen, icon }: { screen: NamedScreen; icon: IconName }): ReactElement {
+const HeaderButton = memo(function HeaderButton({
+  screen,
+  icon,
+}: {
+  screen: NamedScreen;
+  icon: IconName;
+}): ReactElement {
   const { name, title, useBadge = () => 0 } = screen;
   return (
     <IconButton label={title} icon={icon} badge={useBadge()} onPress={() => goToDestination({ name })} />
   );
-}
+});
 
 export function AppHeader({
   current,

@@ -9,6 +9,9 @@ import {
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+/** Unlike `visibility`, this spares the browser styling the whole screen again at each move. */
+const COVERED = '[content-visibility:hidden] [@supports_not_(content-visibility:hidden)]:invisible';
+
 /**
  * Lays screens over each other, so that a covered list keeps its place. The library's own navigators would bring
  * 30 kB of headers, tab bars and transitions that a browser never shows here.
@@ -27,7 +30,7 @@ function layeredNavigator(router: RouterFactory<NavigationState, never, object>)
             <View
               key={key}
               aria-hidden={key !== showing}
-              className={`absolute inset-0 ${key === showing ? '' : 'invisible'}`}
+              className={`absolute inset-0 ${key === showing ? 'z-10' : COVERED}`}
             >
               {opened.includes(key) && descriptors[key]?.render()}
             </View>

@@ -1,5 +1,5 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { memo, useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useCrashReports } from '@/lib/crash-reports';
 import { isTab, navigationRef, TABS_ROUTE } from '@/lib/navigation';
 import { adoptNewRelease } from '@/lib/release';
@@ -24,6 +24,20 @@ function TabScreens(): ReactElement {
     </Tabs.Navigator>
   );
 }
+
+// The frame is drawn again after every move, and the navigators inside it need not be.
+const StageScreens = memo(function StageScreens({ stage }: { stage: Stage }): ReactElement {
+  return (
+    <Stack.Navigator initialRouteName={FIRST_SCREENS[stage]} screenOptions={{ headerShown: false }}>
+      {stage === 'member' && <Stack.Screen name={TABS_ROUTE} component={TabScreens} />}
+      {DECLARED_SCREENS.filter((declared) => !isTab(declared.name) && isOpenTo(stage, declared)).map(
+        ({ name }) => (
+          <Stack.Screen key={name} name={name} component={ScreenHost} />
+        ),
+      )}
+    </Stack.Navigator>
+  );
+});
 
 function StageNavigator({ stage }: { stage: Stage }): ReactElement {
   const palette = usePalette();
@@ -53,14 +67,7 @@ function StageNavigator({ stage }: { stage: Stage }): ReactElement {
       onStateChange={noteCurrent}
     >
       <Frame current={current}>
-        <Stack.Navigator initialRouteName={FIRST_SCREENS[stage]} screenOptions={{ headerShown: false }}>
-          {stage === 'member' && <Stack.Screen name={TABS_ROUTE} component={TabScreens} />}
-          {DECLARED_SCREENS.filter((declared) => !isTab(declared.name) && isOpenTo(stage, declared)).map(
-            ({ name }) => (
-              <Stack.Screen key={name} name={name} component={ScreenHost} />
-            ),
-          )}
-        </Stack.Navigator>
+        <StageScreens stage={stage} />
       </Frame>
     </NavigationContainer>
   );

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { CountBadge, Icon, Text } from '@/components/kit';
 import { goToDestination } from '@/lib/navigation';
@@ -13,7 +13,7 @@ interface ScreenLinkProps {
   onOpen?: () => void;
 }
 
-export function ScreenLink({
+export const ScreenLink = memo(function ScreenLink({
   screen,
   shape,
   role,
@@ -68,4 +68,4 @@ export function ScreenLink({
       <CountBadge count={badge} className="absolute left-1/2 top-0.5 ml-1" />
     </Pressable>
   );
-}
+});

@@ -19,11 +19,7 @@ function moveFocus(): void {
   main.ariaLabel = document.title;
   const focused = document.activeElement;
   // The screen has put it in one of its own boxes.
-  if (
-    main.contains(focused) &&
-    focused?.matches('input, textarea') &&
-    getComputedStyle(focused).visibility === 'visible'
-  )
+  if (main.contains(focused) && focused?.matches('input, textarea') && !focused.closest('[aria-hidden=true]'))
     return;
   main.focus({ preventScroll: true });
   lastFocused.get(showing)?.deref()?.focus({ preventScroll: true });
