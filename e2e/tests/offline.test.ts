@@ -1,6 +1,7 @@
 import { spawn } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import type { Page } from '@playwright/test';
+import { applicationRoutes } from '@rung/shared/applications';
 import { postRoutes } from '@rung/shared/posts';
 import { chooseFiles, expect, expectAccessible, shown, test } from '../support';
 import { signInContext } from '../support/sign-in.js';
@@ -61,6 +62,35 @@ test('acceptance 9: a post with three photos is queued offline, survives a reloa
   await expect(page.getByRole('button', { name: /^View photo \d of 3/ })).toHaveCount(3);
   await expect(shown(page, 'Waiting to send')).toHaveCount(0);
   expect((await member.call(postRoutes.feed)).items.map(({ media }) => media.length)).toEqual([3, 0]);
+});
+
+test('Profile, applications and a job saved just now show offline without having been opened', async ({
+  world,
+  openAs,
+}) => {
+  const [admin, member] = await Promise.all([world.member(), world.member()]);
+  const [applied, saved] = [
+    await world.vacancy(admin, { title: 'Harbour pilot' }),
+    await world.vacancy(admin, { title: 'Lock keeper' }),
+  ];
+  await member.call(applicationRoutes.submit, {
+    body: { vacancyId: applied.id, fieldId: member.fields[0].id },
+  });
+  const page = await openAs(member, `/jobs/${saved.id}`, INSTALLED);
+  await keptOffline(page);
+  await expect.poll(() => stored(page)).toContain('group=submitted');
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await expect.poll(() => stored(page)).toContain('group=saved');
+
+  await page.context().setOffline(true);
+  for (const [path, text] of [
+    ['/applications', 'Harbour pilot'],
+    ['/applications?tab=saved', 'Lock keeper'],
+    ['/profile', 'Edit profile'],
+  ]) {
+    await page.goto(path);
+    for (const wanted of [/^Offline$/, text]) await expect(shown(page, wanted)).toBeVisible();
+  }
 });
 
 test('two tabs send a queued post once', async ({ world, openAs }) => {

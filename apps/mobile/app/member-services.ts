@@ -2,6 +2,7 @@ import { useHeldDecisionDelivery } from '@/lib/hiring/decisions';
 import { useThreadUpdates } from '@/lib/chat';
 import { useReviewAfterOnboarding } from '@/lib/cvs/review-after-onboarding';
 import { useLiveUpdates } from '@/lib/live';
+import { useOfflineCopies } from '@/lib/offline-copies';
 import { usePush } from '@/lib/push';
 import { useFreshMember } from '@/lib/session/use-fresh-member';
 import { useDeviceReminders } from '@/lib/tracker/use-device-reminders';
@@ -13,6 +14,7 @@ export function useMemberServices(): void {
   usePush();
   useDeviceReminders();
   useHeldDecisionDelivery();
+  useOfflineCopies();
   useLiveUpdates();
   useThreadUpdates();
 }

@@ -8,9 +8,10 @@ import {
 } from '@tanstack/react-query';
 import { useMemo, useRef } from 'react';
 import { newId } from '../ids';
-import { invalidate, readKey } from './cache';
+import { invalidate } from './cache';
 import { callEndpoint, type CallArguments, type CallInput } from './client';
 import { isTemporary, toastFailure } from './errors';
+import { oneRead, pagedRead } from './reads';
 import type { LooseInput } from './urls';
 
 export interface ReadOptions {
@@ -30,8 +31,7 @@ export function useRead<R extends Route>(
   const input: LooseInput = given ?? {};
   const { keepPrevious, ...rest } = options ?? {};
   return useQuery<unknown>({
-    queryKey: readKey(route, input, 'one'),
-    queryFn: ({ signal }) => callEndpoint(route, input, { signal }),
+    ...oneRead(route, input),
     placeholderData: keepPrevious ? keepPreviousData : undefined,
     ...rest,
   }) as Read<RouteOutput<R>>;
@@ -62,13 +62,7 @@ export function usePagedRead<R extends Route>(
   const input: LooseInput = given ?? {};
   const { keepPrevious, ...rest } = options ?? {};
   const list = useInfiniteQuery({
-    queryKey: readKey(route, input, 'pages'),
-    queryFn: ({ pageParam: cursor, signal }) =>
-      callEndpoint(route, { ...input, query: { ...input.query, cursor } }, { signal }) as Promise<
-        Page<ItemOf<R>>
-      >,
-    initialPageParam: '',
-    getNextPageParam: (page) => page.nextCursor,
+    ...pagedRead<ItemOf<R>>(route, input),
     placeholderData: keepPrevious ? keepPreviousData : undefined,
     ...rest,
   });

@@ -1,10 +1,11 @@
 import type { Side } from '@rung/shared/applications';
 import {
+  OPPORTUNITY_STATUSES,
   opportunityRoutes,
   type OpportunityFilter,
   type OpportunityStatus,
 } from '@rung/shared/opportunities';
-import { usePagedRead, type PagedReadOf } from '../api';
+import { readAhead, readListAhead, usePagedRead, type PagedReadOf } from '../api';
 
 /** What a member's own change to an opportunity puts out of date. */
 export const TRACKER_PATHS = ['/opportunities', '/applications'];
@@ -31,4 +32,13 @@ export function useGroup(
 
 export function useNextUp(side: Side, enabled = true): PagedReadOf<typeof opportunityRoutes.nextUp> {
   return usePagedRead(opportunityRoutes.nextUp, { query: { side, limit: NEXT_UP_PAGE } }, { enabled });
+}
+
+/** Reads what the Applied and Saved tabs of My Applications open with. */
+export async function readTrackerAhead(): Promise<void> {
+  const filter = { archived: false };
+  const { groups } = await readAhead(opportunityRoutes.counts, { query: filter });
+  await readListAhead(opportunityRoutes.nextUp, { query: { side: 'applicant', limit: NEXT_UP_PAGE } });
+  for (const group of OPPORTUNITY_STATUSES.filter((status) => groups[status] > 0))
+    await readListAhead(opportunityRoutes.list, { query: { ...filter, group, limit: GROUP_PAGE } });
 }
