@@ -8,7 +8,7 @@ const HEIGHT = 780;
 const SCENES = [
   { audience: 'seeker', path: '/jobs', width: 390, ready: /Suggested for you/i },
   { audience: 'seeker', path: '/applications', width: 390, ready: /Next up/i },
-  { audience: 'employer', path: '/candidates', width: 1180, ready: /Strong fit/, open: true },
+  { audience: 'employer', path: '/candidates', width: 1280, ready: /Strong fit/, open: true },
 ];
 
 const browser = await chromium.launch({ executablePath: findBrowser() });

@@ -14,8 +14,8 @@ export function useOfflineCopies(): void {
   const online = useOnline();
   useEffect(() => {
     if (!online) return;
-    const readAll = (): Promise<unknown> =>
-      Promise.allSettled([
+    const readAll = (): void =>
+      void Promise.allSettled([
         readTrackerAhead(),
         readAhead(memberRoutes.profile, { params: { id } }),
         readListAhead(postRoutes.feed, {}),

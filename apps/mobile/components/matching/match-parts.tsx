@@ -34,8 +34,9 @@ export function MatchPill({ match }: { match: Match }): ReactElement {
 }
 
 /** "Met by Senior Civil Engineer", or only "Met" where the entry would repeat what is asked. */
-function describeState({ kind, label, state, evidence }: Criterion): string {
+function describeState({ kind, label, state, evidence, through }: Criterion): string {
   const word = CRITERION_STATE_LABELS[state];
+  if (through) return `${word} through the job's field ${through}, by ${evidence}`;
   if (!evidence || evidence.toLowerCase() === label.toLowerCase()) return word;
   if (kind === 'years') return `${word}: ${evidence}`;
   return `${word} ${state === 'met' ? 'by' : 'to'} ${evidence}`;

@@ -38,7 +38,7 @@ export function PostMediaGrid({ media }: { media: PostMedia[] }): ReactElement |
           className={`grow active:opacity-80 ${media.length === 3 ? 'basis-1/4' : 'basis-2/5'}`}
           style={{ aspectRatio: alone ? framing(first) : 1.2 }}
         >
-          <Photo source={url} thumbnail={!alone} label={`Photo ${index + 1}`} className="h-full w-full" />
+          <Photo source={url} thumbnail label={`Photo ${index + 1}`} className="h-full w-full" />
           {hidden > 0 && index === TILES_SHOWN - 1 && (
             <View className="absolute inset-0 items-center justify-center bg-scrim/60">
               <Text variant="title" tone="white">

@@ -33,9 +33,8 @@ export function pagedRead<Item>(route: Route, input: LooseInput): PagedDefinitio
 
 /** Fills the cache for a `useRead` to come. It asks only for what is missing or has been invalidated. */
 export function readAhead<R extends Route>(route: R, input: CallInput<R>): Promise<RouteOutput<R>> {
-  return queryClient.fetchQuery({ ...oneRead(route, input as LooseInput), staleTime: Infinity }) as Promise<
-    RouteOutput<R>
-  >;
+  const read = oneRead(route, input as LooseInput) as ReadDefinition<RouteOutput<R>>;
+  return queryClient.fetchQuery({ ...read, staleTime: Infinity });
 }
 
 /** As `readAhead`, for a `usePagedRead`. */

@@ -37,6 +37,8 @@ export const criterion = z.object({
   state: z.enum(CRITERION_STATES),
   /** The title of the profile entry that shows it, the field's name, or the years counted. */
   evidence: z.string().nullable(),
+  /** The vacancy's field tag that ties a role to its evidence, when the titles have little in common. */
+  through: z.string().optional(),
 });
 export type Criterion = z.output<typeof criterion>;
 

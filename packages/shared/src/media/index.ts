@@ -7,7 +7,7 @@ export const MEDIA_LIMITS = {
   photoBytes: 30 * MEGABYTE,
   photoPixels: 120_000_000,
   photoLongSide: 2048,
-  thumbnailLongSide: 480,
+  thumbnailLongSide: 720,
   documentBytes: 10 * MEGABYTE,
   videoBytes: 200 * MEGABYTE,
   videoSeconds: 120,

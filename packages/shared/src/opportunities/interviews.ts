@@ -5,7 +5,7 @@ import { INTERVIEW_STATUSES } from './statuses';
 export const MAX_PROPOSED_TIMES = 5;
 export const DEFAULT_INTERVIEW_MINUTES = 60;
 
-export const interviewArrangements = z.object({
+const interviewArrangements = z.object({
   minutes: z.int().min(5).max(600).default(DEFAULT_INTERVIEW_MINUTES),
   /** An address, a call link or a phone number. */
   place: clearable(line(1, 500)),

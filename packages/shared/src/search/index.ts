@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { line, pageOf, pageQuery, route } from '../core';
 
-export const MAX_SEARCH_LENGTH = 200;
+const MAX_SEARCH_LENGTH = 200;
 
 export const searchText = line(0, MAX_SEARCH_LENGTH);
 

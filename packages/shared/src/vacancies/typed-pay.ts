@@ -49,7 +49,7 @@ export function currencyIn(text: string): string | null {
 }
 
 /** The decimal mark that a figure gives away. `1,234` and `1234` give none. */
-export function decimalMarkOf(figure: string): DecimalMark | null {
+function decimalMarkOf(figure: string): DecimalMark | null {
   const marks = figure.match(/[.,]/g) ?? [];
   const last = marks.at(-1);
   if (!last || /^[1-9]\d{0,2}[.,]\d{3}$/.test(figure)) return null;

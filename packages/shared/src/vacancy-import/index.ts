@@ -25,7 +25,7 @@ export const vacancyImportChoices = tableChoices.extend({
 });
 export type VacancyImportChoices = z.output<typeof vacancyImportChoices>;
 
-export const vacancyImportQuery = vacancyImportChoices.extend({
+const vacancyImportQuery = vacancyImportChoices.extend({
   orgId: recordId,
   /** A row that names an organization goes to yours of that name, which is created if need be. */
   organizationsFromFile: queryFlag.default(false),

@@ -17,16 +17,19 @@ export function leastPoints(level: keyof typeof FIT_SCORES): number {
 }
 
 function judgeRole(demand: Demand, offer: Offer): { credit: number; criterion: Criterion } {
-  let best = { credit: 0, near: 0, shownBy: '' };
+  let best = { credit: 0, near: 0, shownBy: '', topic: '' };
+  let nearTheTitle = 0;
   for (const topic of demand.topics) {
     for (const { title, strength, shownBy } of offer.titles) {
       const near = nearness(topic.title, title) * topic.weight;
-      if (near * strength > best.credit) best = { credit: near * strength, near, shownBy };
+      if (topic.text === demand.title) nearTheTitle = Math.max(nearTheTitle, near);
+      if (near * strength > best.credit) best = { credit: near * strength, near, shownBy, topic: topic.text };
     }
   }
   const state = best.near >= SAME_ROLE ? 'met' : best.near >= RELATED_ROLE ? 'related' : 'missing';
   const evidence = state === 'missing' ? null : best.shownBy;
-  return { credit: best.credit, criterion: { kind: 'role', label: demand.title, state, evidence } };
+  const through = evidence && nearTheTitle < RELATED_ROLE ? best.topic : undefined;
+  return { credit: best.credit, criterion: { kind: 'role', label: demand.title, state, evidence, through } };
 }
 
 function judgeYears(minYears: number, years: number): Criterion {

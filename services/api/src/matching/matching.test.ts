@@ -48,6 +48,14 @@ describe('a match', () => {
     ]);
   });
 
+  it('says so when only a tag ties the role to the member', async () => {
+    const [employer, nurse] = await Promise.all([server.employer(), memberWith('Nursing')]);
+    const roleFor = async (title) =>
+      (await matchOf(nurse, await employer.publish({ title, fieldTags: ['Nursing'] }))).criteria[0];
+    expect(await roleFor('Fleet Manager')).toMatchObject({ evidence: 'Nursing', through: 'Nursing' });
+    expect(await roleFor('Staff Nurse')).not.toHaveProperty('through');
+  });
+
   it('does not find Go, R or Java in "go-to-market for our JavaScript tools"', async () => {
     const vacancy = await (
       await server.employer()
