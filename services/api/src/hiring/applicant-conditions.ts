@@ -30,7 +30,8 @@ export const replyOwed = sql`(${isUndecided} and ${isNull(applications.repliedAt
 export const teamRating = sql<number | null>`(
   select avg(stars)::float8 from ${teamRatings} where application_id = applications.id)`;
 
-const fitScore = sql<number>`coalesce((select score from ${applicationFits} where application_id = applications.id), 0)`;
+/** A look-up for each row. A join takes a hundred times as long when a rush of applicants has outrun the statistics. */
+export const fitScore = sql<number>`coalesce((select score from ${applicationFits} where application_id = applications.id), 0)`;
 
 /** An admin who has applied is only an applicant as far as that application goes. */
 export function notOwnApplication(adminId: string | Placeholder): SQL {

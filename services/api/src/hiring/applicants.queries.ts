@@ -24,6 +24,7 @@ import {
   type ApplicantScope,
   appliedTo,
   countsFrom,
+  fitScore,
   hasStatus,
   matching,
   narrowedBy,
@@ -62,7 +63,7 @@ const applicantColumns = {
 
 /** Highest first. */
 const RANKS: Record<Exclude<ApplicantOrder, 'newest'>, SQL<number>> = {
-  fit: sql`coalesce(${applicationFits.score}, 0)`,
+  fit: fitScore,
   rating: sql`coalesce(${teamRating}, 0)`,
   due: sql`(case when ${replyOwed} then -extract(epoch from ${applications.replyDueAt}) else -1e12 end)::float8`,
 };
@@ -146,10 +147,7 @@ export class ApplicantQueries {
       .for('no key update', { of: applications });
   }
 
-  /**
-   * Pages by rank and id, not by position, because deciding on one page takes rows out of the list. It is planned
-   * afresh each time, since a plan that suits five applicants is a hundred times too slow for five thousand.
-   */
+  /** Pages by rank and id, not by position, because deciding on one page takes rows out of the list. */
   private async ranked(
     scope: ApplicantScope,
     query: ApplicantQuery,
@@ -161,13 +159,6 @@ export class ApplicantQueries {
     const top = this.db.orm
       .select({ id: applications.id, rank: rank.as('rank') })
       .from(applications)
-      .leftJoin(
-        applicationFits,
-        and(
-          eq(applicationFits.applicationId, applications.id),
-          eq(applicationFits.vacancyId, scope.vacancy.id),
-        ),
-      )
       .where(and(matching(scope, query), after))
       .orderBy(sql`rank desc`, desc(applications.id))
       .limit(query.limit + 1)
