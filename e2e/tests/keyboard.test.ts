@@ -118,3 +118,20 @@ test('at a desk, the focus crosses from a job to its detail and back', async ({ 
   await page.keyboard.press('Escape');
   await expect(job).toBeFocused();
 });
+
+test('Ctrl+Z presses the Undo of a toast, except in a text box', async ({ world, openAs }) => {
+  const field = uniqueWord();
+  const member = await world.member({ fields: [field] });
+  await world.vacancy(await world.member(), { title: field, fieldTags: [field] });
+  const page = await openAs(member, '/jobs');
+  const turnDown = button(page, `Not for me: ${field}`);
+
+  await use(page, turnDown);
+  await page.getByRole('searchbox').press('Control+z');
+  await expect(button(page, 'Undo')).toBeVisible();
+  await expect(turnDown).toHaveCount(0);
+
+  await page.keyboard.press('Tab');
+  await page.keyboard.press('Control+z');
+  await expect(turnDown).toBeVisible();
+});

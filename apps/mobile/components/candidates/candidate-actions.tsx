@@ -3,7 +3,7 @@ import { appLinks } from '@rung/shared/links';
 import { useState, type ReactElement } from 'react';
 import { toastFailure } from '@/lib/api';
 import { useFitVerdict, type Yardstick } from '@/lib/candidates';
-import { toast } from '@/lib/feedback';
+import { toastWithUndo } from '@/lib/feedback';
 import { useNamesHidden } from '@/lib/hiring/hidden-names';
 import { openPath } from '@/lib/navigation';
 import { writeTo } from '../hiring/write-to';
@@ -60,8 +60,7 @@ function NotAFitChip({ candidate, vacancyId }: { candidate: Candidate; vacancyId
   const restore = useFitVerdict('restore', vacancyId);
   const params = { id: vacancyId, userId: candidate.userId };
   const undo = (): void => restore.send({ params });
-  const announce = (): unknown =>
-    toast('Set aside for this vacancy.', { action: { label: 'Undo', onPress: undo } });
+  const announce = (): unknown => toastWithUndo('Set aside for this vacancy.', undo);
   return (
     <ChoiceChip
       role="checkbox"

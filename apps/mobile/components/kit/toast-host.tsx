@@ -3,7 +3,7 @@ import { useCallback, useEffect, useId, type ReactElement } from 'react';
 import { AccessibilityInfo, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
-import { dismissToast, useToasts, type Toast } from '@/lib/feedback';
+import { dismissToast, takeAction, useToasts, type Toast } from '@/lib/feedback';
 import { FLOATING_SHADOW } from '@/lib/theme';
 import { Icon } from './icon';
 import { Text } from './text';
@@ -48,10 +48,7 @@ function ToastCard({ id, message, tone, action, milliseconds }: Toast): ReactEle
       {action && (
         <Pressable
           role="button"
-          onPress={() => {
-            dismissToast(id);
-            action.onPress();
-          }}
+          onPress={() => takeAction({ id, action })}
           className="min-h-11 justify-center rounded-sm px-3 active:opacity-70"
         >
           <Text variant="label" weight="extrabold" tone="page" className="underline">

@@ -3,7 +3,7 @@ import { entryRoutes, type NextStep, type Strength } from '@rung/shared/profiles
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { toastFailure } from '@/lib/api';
-import { toast } from '@/lib/feedback';
+import { toastWithUndo } from '@/lib/feedback';
 import { openPath } from '@/lib/navigation';
 import { useProfileWrite, type ProfileField } from '@/lib/profile';
 import { Button, Card, ProgressBar, Text } from '../kit';
@@ -19,9 +19,7 @@ export function StrengthCard({ field, strength }: { field: ProfileField; strengt
 
   async function addSkill(title: string): Promise<void> {
     const { id } = await add.submit({ params: { id: field.id }, body: { kind: 'skill', title } });
-    toast(`${title} added to ${field.name}.`, {
-      action: { label: 'Undo', onPress: () => remove.send({ params: { id } }) },
-    });
+    toastWithUndo(`${title} added to ${field.name}.`, () => remove.send({ params: { id } }));
   }
 
   function take({ target, skill }: NextStep): void {

@@ -12,6 +12,7 @@ export interface Toast extends ToastOptions {
 }
 
 const MOST_SHOWN = 2;
+const UNDO = 'Undo';
 let lastId = 0;
 
 export const useToasts = create<{ toasts: Toast[] }>(() => ({ toasts: [] }));
@@ -29,4 +30,20 @@ export function toast(message: string, options: ToastOptions = {}): number {
     ),
   }));
   return id;
+}
+
+export function toastWithUndo(message: string, undo: () => void, milliseconds?: number): number {
+  return toast(message, { action: { label: UNDO, onPress: undo }, milliseconds });
+}
+
+export function takeAction({ id, action }: Pick<Toast, 'id' | 'action'>): void {
+  dismissToast(id);
+  action?.onPress();
+}
+
+/** Presses the newest Undo that is showing, and tells whether there was one. */
+export function takeLatestUndo(): boolean {
+  const latest = useToasts.getState().toasts.findLast(({ action }) => action?.label === UNDO);
+  if (latest) takeAction(latest);
+  return latest !== undefined;
 }

@@ -12,7 +12,7 @@ import { AppState } from 'react-native';
 import { create } from 'zustand';
 import { call } from '../api';
 import { clearDraft, readDraft, saveDraft, useDraft } from '../drafts';
-import { dismissToast, toast } from '../feedback';
+import { dismissToast, toastWithUndo } from '../feedback';
 import { enqueue, useQueued } from '../outbox';
 import { readMatchingIds, type ApplicantView } from '.';
 import { useAutoReplies, type HiringVacancy } from './templates';
@@ -130,12 +130,10 @@ export function decide(verdict: Verdict, onUndo?: () => void): void {
   countdown = {
     onUndo,
     timer: setTimeout(sendHeldDecision, UNDO_MS),
-    toastId: toast(
+    toastId: toastWithUndo(
       `${APPLICATION_STATUS_LABELS[verdict.status]} ${verdict.who}${verdict.message ? ', with a message' : ''}.`,
-      {
-        action: { label: 'Undo', onPress: undoDecision },
-        milliseconds: UNDO_MS,
-      },
+      undoDecision,
+      UNDO_MS,
     ),
   };
 }

@@ -2,7 +2,7 @@ import { suggestedJobRoutes as routes, type SuggestedJob } from '@rung/shared/jo
 import type { OwnMember } from '@rung/shared/profiles';
 import { call, invalidate, toastFailure, updateCached, usePagedRead, type PagedReadOf } from '../api';
 import { useDraft } from '../drafts';
-import { toast } from '../feedback';
+import { toastWithUndo } from '../feedback';
 import { useMember } from '../session';
 
 type OwnField = OwnMember['fields'][number];
@@ -28,7 +28,8 @@ async function tell(route: typeof routes.dismiss | typeof routes.restore, id: st
 export function dismissSuggestion({ id }: SuggestedJob): void {
   updateCached(routes.list, (page) => ({ ...page, items: page.items.filter((job) => job.id !== id) }));
   const dismissing = tell(routes.dismiss, id);
-  toast('You will see fewer jobs like this.', {
-    action: { label: 'Undo', onPress: () => void dismissing.then(() => tell(routes.restore, id)) },
-  });
+  toastWithUndo(
+    'You will see fewer jobs like this.',
+    () => void dismissing.then(() => tell(routes.restore, id)),
+  );
 }

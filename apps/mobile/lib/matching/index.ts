@@ -2,7 +2,7 @@ import { suggestedJobRoutes } from '@rung/shared/jobs';
 import { vocabularyRoutes } from '@rung/shared/matching';
 import { entryRoutes } from '@rung/shared/profiles';
 import { type PagedReadOf, usePagedRead, useRead, useWrite } from '../api';
-import { toast } from '../feedback';
+import { toastWithUndo } from '../feedback';
 
 const SIMILAR_SHOWN = 3;
 const SHOWING_SKILLS = ['/me', '/users', '/vacancies'];
@@ -24,9 +24,9 @@ export function useAddSkill(
   const { send, isPending } = useWrite(entryRoutes.add, {
     invalidates: SHOWING_SKILLS,
     onSuccess: ({ id, title }) =>
-      toast(`${title} is now among your skills in ${fieldName}.`, {
-        action: { label: 'Undo', onPress: () => removal.send({ params: { id } }) },
-      }),
+      toastWithUndo(`${title} is now among your skills in ${fieldName}.`, () =>
+        removal.send({ params: { id } }),
+      ),
   });
   return { add: (title) => send({ params: { id: fieldId }, body: { kind: 'skill', title } }), isPending };
 }

@@ -7,7 +7,7 @@ import {
   type OpportunityStatus,
 } from '@rung/shared/opportunities';
 import { call, invalidate, toastFailure } from '../api';
-import { askToConfirm, showActions, toast, type MenuAction } from '../feedback';
+import { askToConfirm, showActions, toast, toastWithUndo, type MenuAction } from '../feedback';
 import { mark } from './private-records';
 import { SHARED_PATHS, TRACKER_PATHS } from './reads';
 
@@ -37,9 +37,7 @@ export async function undoLast(id: string): Promise<void> {
 
 async function moveTo(id: string, status: OpportunityStatus): Promise<void> {
   if (await succeeds(call(opportunityRoutes.move, { params: { id }, body: { status } })))
-    toast(`Moved to ${OPPORTUNITY_STATUS_LABELS[status]}.`, {
-      action: { label: 'Undo', onPress: () => void undoLast(id) },
-    });
+    toastWithUndo(`Moved to ${OPPORTUNITY_STATUS_LABELS[status]}.`, () => void undoLast(id));
 }
 
 export type Arrangement = 'interview' | 'offer';
@@ -78,8 +76,5 @@ export async function withdraw({ applicationId, title, organization }: Opportuni
 export function toggleArchived(job: Opportunity): void {
   const archived = !job.archived;
   void mark(job, { archived });
-  if (archived)
-    toast('Archived. Only you can tell.', {
-      action: { label: 'Undo', onPress: () => void mark(job, { archived: false }) },
-    });
+  if (archived) toastWithUndo('Archived. Only you can tell.', () => void mark(job, { archived: false }));
 }
