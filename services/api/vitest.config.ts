@@ -8,6 +8,7 @@ export default defineConfig({
     globalSetup: './test/prepare.ts',
     // Each file has its own server and database, so files can share a process and its loaded modules.
     isolate: false,
+    execArgv: ['--expose-gc'],
     testTimeout: 60_000,
     hookTimeout: 120_000,
   },
